@@ -1,0 +1,27 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { createPersistor, recordsLoaded } from './persistence/createPersistor';
+import { RECORDS, SLICES } from './slices';
+import { personalStateReset } from './storedState';
+
+const reduceSlices = combineSlices(...SLICES);
+
+function reduceRoot(state, action) {
+  if (recordsLoaded.match(action)) return { ...state, ...action.payload };
+  if (personalStateReset.match(action)) {
+    return reduceSlices({ install: state.install, persistence: state.persistence }, action);
+  }
+  return reduceSlices(state, action);
+}
+
+/** Creates the store. It neither reads nor writes storage until `synchronizeStoredState` is dispatched. */
+export function createAppStore(platform, preloadedState) {
+  const extraArgument = { platform };
+  const store = configureStore({
+    reducer: reduceRoot,
+    preloadedState,
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
+  });
+  extraArgument.persistor = createPersistor(store, platform, RECORDS);
+  return store;
+}
