@@ -1,0 +1,127 @@
+package streets
+
+import (
+	"bytes"
+	"encoding/gob"
+	"fmt"
+
+	"mimosa/server/internal/geo"
+	"mimosa/server/internal/osm"
+)
+
+// FormatVersion identifies the encoding that Compile writes and Load reads.
+const FormatVersion = 1
+
+// maxEdgeLengthM is where a way without junctions is split, so that edges stay cheap to snap to.
+const maxEdgeLengthM = 250
+
+// Compile builds the graph of extract and encodes it for Load.
+func Compile(extract *osm.Extract) ([]byte, error) {
+	var data bytes.Buffer
+	if err := gob.NewEncoder(&data).Encode(Build(extract).network); err != nil {
+		return nil, fmt.Errorf("encode street graph: %w", err)
+	}
+	return data.Bytes(), nil
+}
+
+// Load decodes the output of Compile.
+func Load(data []byte) (*Graph, error) {
+	var stored network
+	if err := gob.NewDecoder(bytes.NewReader(data)).Decode(&stored); err != nil {
+		return nil, fmt.Errorf("decode street graph: %w", err)
+	}
+	return newGraph(stored), nil
+}
+
+// Build returns the graph of extract.
+func Build(extract *osm.Extract) *Graph {
+	b := builder{
+		extract:    extract,
+		network:    network{Bounds: extract.Bounds},
+		isJunction: findJunctions(extract),
+		nodeByOSM:  map[int32]int32{},
+	}
+	for _, way := range extract.Ways {
+		b.addWay(way)
+	}
+	graph := newGraph(b.network)
+	for profile := range Profile(profileCount) {
+		graph.markConnectivity(profile, b.boundaryNodes)
+	}
+	return graph
+}
+
+// findJunctions reports, for each node of extract, whether the ways through it are split there.
+func findJunctions(extract *osm.Extract) []bool {
+	isUsed := make([]bool, len(extract.Nodes))
+	isJunction := make([]bool, len(extract.Nodes))
+	for _, way := range extract.Ways {
+		for _, index := range way.NodeIndexes {
+			isJunction[index] = isUsed[index] || extract.Nodes[index].Blocked != 0
+			isUsed[index] = true
+		}
+	}
+	return isJunction
+}
+
+type builder struct {
+	extract       *osm.Extract
+	network       network
+	isJunction    []bool
+	nodeByOSM     map[int32]int32
+	boundaryNodes []int32
+}
+
+func (b *builder) addWay(way osm.Way) {
+	vertices := &b.network.Vertices
+	start, firstVertex, lengthM := way.NodeIndexes[0], vertices.Len(), 0.0
+	vertices.Append(b.extract.Nodes[start].Point)
+	for position := 1; position < len(way.NodeIndexes); position++ {
+		end, vertex := way.NodeIndexes[position], vertices.Len()
+		vertices.Append(b.extract.Nodes[end].Point)
+		lengthM += geo.DistanceM(vertices.Get(vertex-1), vertices.Get(vertex))
+		isLast := position == len(way.NodeIndexes)-1
+		// A loop is split before it closes, so that a node identifies one end of an edge.
+		if !isLast && !b.isJunction[end] && lengthM < maxEdgeLengthM && way.NodeIndexes[position+1] != start {
+			continue
+		}
+		e := edge{
+			From: b.addEdgeEnd(start, firstVertex), To: b.addEdgeEnd(end, vertex),
+			FirstVertex: firstVertex, LastVertex: vertex, Length: toDecimetres(lengthM),
+		}
+		e.Forward, e.Backward = toProfileSets(way.Access)
+		// A point above a tunnel cannot enter it.
+		if !way.IsTunnel {
+			e.Snappable = e.Forward | e.Backward
+		}
+		b.network.Edges = append(b.network.Edges, e)
+		start, firstVertex, lengthM = end, vertex, 0
+	}
+}
+
+// addEdgeEnd returns the graph node at which an edge meets the extract's node osmIndex. At a
+// barrier, each edge ends at a node of its own, and a zero-length edge that only some profiles can
+// use leads from there to the barrier.
+func (b *builder) addEdgeEnd(osmIndex, vertex int32) int32 {
+	osmNode := b.extract.Nodes[osmIndex]
+	node, exists := b.nodeByOSM[osmIndex]
+	if !exists {
+		node = b.addNode()
+		b.nodeByOSM[osmIndex] = node
+		if osmNode.IsBoundary {
+			b.boundaryNodes = append(b.boundaryNodes, node)
+		}
+	}
+	if osmNode.Blocked == 0 {
+		return node
+	}
+	passage := edge{From: b.addNode(), To: node, FirstVertex: vertex, LastVertex: vertex}
+	passage.Forward, passage.Backward = toProfileSets(^osmNode.Blocked)
+	b.network.Edges = append(b.network.Edges, passage)
+	return passage.From
+}
+
+func (b *builder) addNode() int32 {
+	b.network.NodeCount++
+	return int32(b.network.NodeCount - 1)
+}
