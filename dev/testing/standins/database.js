@@ -1,0 +1,24 @@
+import Sqlite from 'better-sqlite3';
+
+// better-sqlite3 binds `?1` as a named parameter.
+const toNamedParameters = (parameters) => Object.fromEntries(parameters.map((value, index) => [index + 1, value]));
+
+/** Returns an `openDatabase` whose in-memory databases last as long as the function does. */
+export function createOpenDatabase() {
+  const connections = new Map();
+  return async function openDatabase(name) {
+    if (!connections.has(name)) connections.set(name, new Sqlite(':memory:'));
+    const connection = connections.get(name);
+    return {
+      async executeScript(script) {
+        connection.exec(script);
+      },
+      async query(sql, parameters = []) {
+        return connection.prepare(sql).all(toNamedParameters(parameters));
+      },
+      async execute(sql, parameters = []) {
+        connection.prepare(sql).run(toNamedParameters(parameters));
+      },
+    };
+  };
+}

@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useTimetable } from './useTimetable';
+
+/** Returns the React Query options of `read(timetable)`, a SQLite read whose result is fixed for each copy. */
+export function getTimetableQuery(timetable, key, read) {
+  return {
+    queryKey: ['timetable', timetable?.copyId, ...key],
+    queryFn: () => read(timetable),
+    enabled: timetable !== null,
+    networkMode: 'always',
+    staleTime: Infinity,
+    structuralSharing: false,
+  };
+}
+
+export function useTimetableQuery(key, read) {
+  return useQuery(getTimetableQuery(useTimetable(), key, read));
+}

@@ -1,0 +1,3 @@
+export function openSocket(url) {
+  return new WebSocket(url);
+}

@@ -1,0 +1,64 @@
+import { skipToken } from '@tanstack/react-query';
+
+import { SECOND_MS } from '../../config/constants';
+import { parseDeparture } from '../../utils/departures/departure';
+import { MAX_DEPARTURE_COUNT } from '../../utils/departures/mergeDepartures';
+import { getNow } from '../clock';
+
+// A failed request is not retried: the next one is at most 30 s away, and the screen shows scheduled times meanwhile.
+const POLLING_OPTIONS = { refetchInterval: 30 * SECOND_MS, staleTime: 5 * SECOND_MS, retry: false };
+
+/**
+ * Options of the cache entry that holds a stop's `DepartureResponse`. Polling and the socket both write to it.
+ * It is persisted, so that a cancellation survives a restart without signal.
+ */
+export function getDepartureResponseQuery(stopId) {
+  return { queryKey: ['departures', stopId], queryFn: skipToken, meta: { persist: true } };
+}
+
+export function storeDepartures(queryClient, stopId, departures) {
+  queryClient.setQueryData(getDepartureResponseQuery(stopId).queryKey, {
+    fetchedAt: getNow(),
+    departures: departures.slice(0, MAX_DEPARTURE_COUNT).map(parseDeparture),
+  });
+}
+
+/** Options of the query that refreshes the cache entries of up to 50 stops with one request. */
+export function getDeparturePollingQuery(api, stopIds) {
+  return {
+    ...POLLING_OPTIONS,
+    queryKey: ['departurePolling', stopIds],
+    async queryFn({ client, signal }) {
+      const params = { stopId: stopIds };
+      const { data } = await api.get('/departures', { params, paramsSerializer: { indexes: null }, signal });
+      for (const stopId of stopIds) {
+        const isAtStop = (departure) => departure.parentStopId === stopId || departure.stopId === stopId;
+        storeDepartures(client, stopId, data.departures.filter(isAtStop));
+      }
+      return null;
+    },
+  };
+}
+
+export function getTripStatusQuery(api, tripId, serviceDate) {
+  return {
+    ...POLLING_OPTIONS,
+    queryKey: ['tripStatus', tripId, serviceDate],
+    queryFn: async ({ signal }) => (await api.get('/trip', { params: { tripId, serviceDate }, signal })).data,
+    meta: { persist: true },
+  };
+}
+
+const getVehiclesKey = (lineId) => ['vehicles', lineId];
+
+export function getVehiclesQuery(api, lineId) {
+  return {
+    ...POLLING_OPTIONS,
+    queryKey: getVehiclesKey(lineId),
+    queryFn: async ({ signal }) => (await api.get('/vehicles', { params: { lineId }, signal })).data.vehicles,
+  };
+}
+
+export function storeVehicles(queryClient, lineId, vehicles) {
+  queryClient.setQueryData(getVehiclesKey(lineId), vehicles);
+}

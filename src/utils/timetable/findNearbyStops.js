@@ -1,0 +1,31 @@
+import { measureDistanceM } from '../geo/distance';
+
+const METRES_PER_DEGREE_OF_LATITUDE = 111_000;
+
+function measureStop(stop, position) {
+  const distanceM = Math.min(...stop.platforms.map((platform) => measureDistanceM(position, platform)));
+  return { stop, distanceM };
+}
+
+const compareDistances = (a, b) => a.distanceM - b.distanceM;
+
+/** Returns the parent stops that have a platform within `radiusM`, nearest first. */
+export function findNearbyStops(stops, position, radiusM) {
+  const radiusDegrees = radiusM / METRES_PER_DEGREE_OF_LATITUDE;
+  const isInLatitudeBand = (platform) => Math.abs(platform.lat - position.lat) <= radiusDegrees;
+  return stops
+    .filter((stop) => stop.platforms.some(isInLatitudeBand))
+    .map((stop) => measureStop(stop, position))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort(compareDistances);
+}
+
+/** Returns the nearest parent stop with its distance, or null when `stops` is empty. */
+export function findNearestStop(stops, position) {
+  let nearest = null;
+  for (const stop of stops) {
+    const candidate = measureStop(stop, position);
+    if (!nearest || candidate.distanceM < nearest.distanceM) nearest = candidate;
+  }
+  return nearest;
+}
