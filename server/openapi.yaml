@@ -697,13 +697,17 @@ components:
       description: |
         Trips of one line with the same calls. Trip `t` leaves call `c` at
         `serviceDay.startsAt + trips.startTimes[t] + profiles[trips.profileIndexes[t]].departures[c]`.
-      required: [id, lineIndex, mode, direction, headsign, stopIndexes, noBoardingCalls, noAlightingCalls, bookingCalls, shapeIndex, profiles, trips]
+      required: [id, lineIndex, mode, direction, headsign, callHeadsigns, stopIndexes, noBoardingCalls, noAlightingCalls, bookingCalls, shapeIndex, profiles, trips]
       properties:
         id: { type: string }
         lineIndex: { type: integer }
         mode: { $ref: "#/components/schemas/TransitMode" }
         direction: { type: integer, minimum: 0, maximum: 1 }
         headsign: { type: string }
+        callHeadsigns:
+          type: array
+          description: The calls whose headsign differs from the pattern's.
+          items: { $ref: "#/components/schemas/CallHeadsign" }
         stopIndexes: { type: array, items: { type: integer } }
         noBoardingCalls:
           type: array
@@ -717,6 +721,12 @@ components:
         shapeIndex: { type: integer }
         profiles: { type: array, items: { $ref: "#/components/schemas/TimeProfile" } }
         trips: { $ref: "#/components/schemas/PatternTrips" }
+    CallHeadsign:
+      type: object
+      required: [callIndex, headsign]
+      properties:
+        callIndex: { type: integer }
+        headsign: { type: string }
     BookingCall:
       type: object
       required: [callIndex, bookingRuleIndex]

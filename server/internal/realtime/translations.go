@@ -1,0 +1,105 @@
+package realtime
+
+import (
+	"net/url"
+	"regexp"
+	"slices"
+	"strings"
+
+	gtfsrt "github.com/MobilityData/gtfs-realtime-bindings/golang/gtfs"
+	"golang.org/x/net/html"
+)
+
+// fallbackLanguages are tried after the rider's: French, then the untagged text.
+var fallbackLanguages = []string{"fr", ""}
+
+// Translation is one text in one language.
+type Translation struct {
+	// Language is a lower-case primary language subtag, or empty.
+	Language string
+	Text     string
+}
+
+// Translations holds the non-empty versions of one text, in the feed's order.
+type Translations []Translation
+
+// SelectText returns the text in language, a primary language subtag, or the best substitute.
+func (t Translations) SelectText(language string) string {
+	for _, candidate := range append([]string{language}, fallbackLanguages...) {
+		if index := slices.IndexFunc(t, func(other Translation) bool { return other.Language == candidate }); index >= 0 {
+			return t[index].Text
+		}
+	}
+	if len(t) == 0 {
+		return ""
+	}
+	return t[0].Text
+}
+
+func readTranslations(source *gtfsrt.TranslatedString, convertText func(string) string) Translations {
+	var translations Translations
+	for _, translation := range source.GetTranslation() {
+		if text := convertText(translation.GetText()); text != "" {
+			language, _, _ := strings.Cut(strings.ToLower(translation.GetLanguage()), "-")
+			translations = append(translations, Translation{language, text})
+		}
+	}
+	return translations
+}
+
+// filterWebURL returns text when it is an http or https URL, and "" otherwise.
+func filterWebURL(text string) string {
+	parsed, err := url.Parse(strings.TrimSpace(text))
+	if err != nil || parsed.Host == "" || parsed.Scheme != "http" && parsed.Scheme != "https" {
+		return ""
+	}
+	return parsed.String()
+}
+
+// tagSeparators gives the text that stands for a start tag and for an end tag.
+var tagSeparators = map[string][2]string{
+	"br": {"\n", ""}, "li": {"\n• ", ""}, "tr": {"\n", ""}, "td": {"", " "}, "th": {"", " "},
+	"p": {"\n\n", "\n\n"}, "div": {"\n\n", "\n\n"}, "ul": {"", "\n\n"}, "ol": {"", "\n\n"},
+	"h1": {"\n\n", "\n\n"}, "h2": {"\n\n", "\n\n"}, "h3": {"\n\n", "\n\n"},
+	"h4": {"\n\n", "\n\n"}, "h5": {"\n\n", "\n\n"}, "h6": {"\n\n", "\n\n"},
+}
+
+var (
+	repeatedBlankLines = regexp.MustCompile(`\n{3,}`)
+	bulletWithoutText  = regexp.MustCompile(`•\n+`)
+)
+
+// convertHTMLToText returns the plain text of source, with its paragraphs and line breaks. Source
+// that is plain text already keeps its own line breaks.
+func convertHTMLToText(source string) string {
+	var text strings.Builder
+	tokenizer := html.NewTokenizer(strings.NewReader(source))
+	for tokenizer.Next() != html.ErrorToken {
+		switch token := tokenizer.Token(); token.Type {
+		case html.TextToken:
+			text.WriteString(token.Data)
+		case html.StartTagToken, html.SelfClosingTagToken:
+			text.WriteString(tagSeparators[token.Data][0])
+			if token.Data == "script" || token.Data == "style" {
+				tokenizer.Next() // The element's content, which is code.
+			}
+		case html.EndTagToken:
+			text.WriteString(tagSeparators[token.Data][1])
+		}
+	}
+	lines := strings.Split(text.String(), "\n")
+	for index, line := range lines {
+		lines[index] = collapseSpaces(line)
+	}
+	joined := bulletWithoutText.ReplaceAllString(strings.Join(lines, "\n"), "• ")
+	return strings.TrimSpace(repeatedBlankLines.ReplaceAllString(joined, "\n\n"))
+}
+
+func convertHTMLToLine(source string) string { return collapseSpaces(convertHTMLToText(source)) }
+
+func extractFirstLine(source string) string {
+	line, _, _ := strings.Cut(convertHTMLToText(source), "\n")
+	return line
+}
+
+func collapseSpaces(text string) string { return strings.Join(strings.Fields(text), " ") }
