@@ -1,0 +1,3 @@
+import { createKeepAwake } from '../../testing/standins/keepAwake';
+
+export const keepAwake = createKeepAwake();

@@ -1,0 +1,12 @@
+export function createKeepAwake() {
+  let isActive = false;
+  return {
+    async activate() {
+      isActive = true;
+    },
+    async deactivate() {
+      isActive = false;
+    },
+    isActive: () => isActive,
+  };
+}

@@ -1,0 +1,8 @@
+export const MIN_ZOOM = 8;
+export const MAX_ZOOM = 18;
+export const STREET_ZOOM = 15;
+
+export const CAMERA_DURATION_MS = 500;
+
+/** Grasse, Cannes and Antibes, as [west, south, east, north]. */
+export const OVERVIEW_BOUNDS = [6.9, 43.53, 7.15, 43.68];

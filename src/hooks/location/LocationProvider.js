@@ -1,0 +1,64 @@
+import { createContext, useCallback, useEffect, useMemo, useState } from 'react';
+
+import { MINUTE_MS } from '../../config/constants';
+import { fetchPosition } from '../../services/positionService';
+import { useIsAppActive } from '../useIsAppActive';
+import { usePlatform } from '../usePlatform';
+
+/** After a longer time in the background, the previous position is no longer shown as the rider's. */
+const SHOWN_FIX_MAX_AGE_MS = 5 * MINUTE_MS;
+
+export const LocationContext = createContext(null);
+
+/** Shares the location permission and the latest position, which stays in memory only. */
+export function LocationProvider({ children }) {
+  const { location } = usePlatform();
+  const isAppActive = useIsAppActive();
+  const [access, setAccess] = useState({ status: 'loading', isApproximate: false });
+  const [position, setPosition] = useState(null);
+
+  // The permission can change in the system settings while the app is in the background.
+  useEffect(() => {
+    if (!isAppActive) return undefined;
+    let isCurrent = true;
+    async function refreshAccess() {
+      const newAccess = await location.getAccess();
+      const cachedPosition =
+        newAccess.status === 'granted'
+          ? await location.getLastKnownPosition(SHOWN_FIX_MAX_AGE_MS).catch(() => null)
+          : null;
+      if (!isCurrent) return;
+      setAccess(newAccess);
+      setPosition(cachedPosition);
+    }
+    refreshAccess();
+    return () => {
+      isCurrent = false;
+    };
+  }, [isAppActive, location]);
+
+  const requestPosition = useCallback(async () => {
+    const currentAccess = await location.getAccess();
+    const newAccess = currentAccess.status === 'notAsked' ? await location.requestAccess() : currentAccess;
+    setAccess(newAccess);
+    if (newAccess.status !== 'granted') return { failure: newAccess.status === 'off' ? 'off' : 'denied' };
+
+    const newPosition = await fetchPosition(location);
+    if (!newPosition) return { failure: 'noFix' };
+    setPosition(newPosition);
+    return { position: newPosition };
+  }, [location]);
+
+  const value = useMemo(
+    () => ({
+      ...access,
+      position: access.status === 'granted' ? position : null,
+      setPosition,
+      requestPosition,
+      openSettings: () => location.openSettings(access.status),
+    }),
+    [access, position, requestPosition, location],
+  );
+
+  return <LocationContext value={value}>{children}</LocationContext>;
+}

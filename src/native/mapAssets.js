@@ -1,0 +1,33 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+import { unzipSync } from 'fflate';
+
+import { GLYPH_PACK, MAP_ARCHIVE } from '../config/map/assets';
+
+/** Unpacks the glyph ranges once per asset hash, and resolves with their directory. */
+async function unpackGlyphs(glyphPack) {
+  const directory = new Directory(Paths.cache, `glyphs-${glyphPack.hash}`);
+  // Written last, so that an interrupted run starts again.
+  const completionMarker = new File(directory, 'complete');
+  if (completionMarker.exists) return directory;
+
+  const ranges = unzipSync(await new File(glyphPack.localUri).bytes());
+  for (const [path, bytes] of Object.entries(ranges)) {
+    const file = new File(directory, path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+  }
+  completionMarker.create();
+  return directory;
+}
+
+/** Resolves with the local addresses of the bundled tiles and glyphs. */
+export async function loadMapAssets() {
+  const [archive, glyphPack] = await Asset.loadAsync([MAP_ARCHIVE, GLYPH_PACK]);
+  const glyphDirectory = await unpackGlyphs(glyphPack);
+  return {
+    archiveUrl: `pmtiles://${archive.localUri}`,
+    // A directory's URI ends with a slash.
+    glyphsUrl: `${glyphDirectory.uri}{fontstack}/{range}.pbf`,
+  };
+}

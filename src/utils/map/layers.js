@@ -1,0 +1,48 @@
+import { createLabelPaint, MAP_FONT } from '../../config/map/basemapStyle';
+
+/** Builds the filter for features whose `kind` property is one of `kinds`. */
+export function filterByKind(...kinds) {
+  return ['match', ['get', 'kind'], kinds, true, false];
+}
+
+/** Builds a layer of marker images, which are drawn even where they overlap. */
+export function createMarkerLayer(id, filter, layout) {
+  return { id, type: 'symbol', filter, layout: { 'icon-allow-overlap': true, ...layout } };
+}
+
+/** Builds a layer with each feature's `name`, `offsetEm` away from its point, on a side that has room. */
+export function createNameLayer(id, filter, offsetEm, palette) {
+  return {
+    id,
+    type: 'symbol',
+    filter,
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': MAP_FONT,
+      'text-size': 12,
+      'text-max-width': 9,
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': offsetEm,
+      'text-justify': 'auto',
+    },
+    paint: createLabelPaint(palette.strongLabel, palette),
+  };
+}
+
+export function createDotLayer(id, filter, { radius, color, strokeColor, strokeWidth }) {
+  return {
+    id,
+    type: 'circle',
+    filter,
+    paint: {
+      'circle-radius': radius,
+      'circle-color': color,
+      'circle-stroke-color': strokeColor,
+      'circle-stroke-width': strokeWidth,
+    },
+  };
+}
+
+export function createHaloLayer(id, radius, color) {
+  return { id, type: 'circle', paint: { 'circle-radius': radius, 'circle-color': color, 'circle-opacity': 0.22 } };
+}

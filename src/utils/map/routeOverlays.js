@@ -1,0 +1,119 @@
+import { FIRST_LABEL_LAYER_ID, interpolateByZoom, ROUND_LINE_LAYOUT } from '../../config/map/basemapStyle';
+import { getContrastRatio } from '../color';
+import { createFeatureCollection, createLineFeature, createPointFeature, toPoint } from '../geo/geometry';
+import { createDotLayer, createMarkerLayer, createNameLayer, filterByKind } from './layers';
+
+const ROUTE_WIDTH = 5;
+const CASING_WIDTH = 8;
+const MIN_ROUTE_CONTRAST = 2;
+
+/** Returns the colours of a route. One that is close to the land's colour gets a contrasting casing. */
+function getRouteColors(color, palette) {
+  const isFaint = getContrastRatio(color, palette.land) < MIN_ROUTE_CONTRAST;
+  return { color, casingColor: isFaint ? palette.contrastCasing : palette.routeCasing };
+}
+
+function createRouteLayers(palette) {
+  const createLine = (id, kind, paint) => ({
+    id,
+    type: 'line',
+    beforeId: FIRST_LABEL_LAYER_ID,
+    filter: filterByKind(kind),
+    layout: ROUND_LINE_LAYOUT,
+    paint,
+  });
+  const stopColors = { color: palette.stopFill, strokeColor: palette.stopStroke };
+
+  return [
+    // A dash of length 0 with round caps is a dot.
+    createLine('route-walks', 'walk', { 'line-color': palette.walk, 'line-width': 4.5, 'line-dasharray': [0, 1.8] }),
+    createLine('route-casings', 'ride', { 'line-color': ['get', 'casingColor'], 'line-width': CASING_WIDTH }),
+    createLine('route-rides', 'ride', { 'line-color': ['get', 'color'], 'line-width': ROUTE_WIDTH }),
+    {
+      ...createDotLayer('route-stops', filterByKind('stop'), {
+        ...stopColors,
+        radius: interpolateByZoom(10.5, 1.5, 15, 4.5),
+        strokeWidth: interpolateByZoom(10.5, 0.5, 15, 2),
+      }),
+      minzoom: 10.5,
+    },
+    createDotLayer('route-key-stops', filterByKind('keyStop'), { ...stopColors, radius: 5, strokeWidth: 2.5 }),
+    createDotLayer('route-origin', filterByKind('origin'), {
+      radius: 7,
+      color: palette.origin,
+      strokeColor: palette.markerRing,
+      strokeWidth: 2.5,
+    }),
+    { ...createNameLayer('route-stop-names', filterByKind('stop'), 0.8, palette), minzoom: 13.5 },
+    createNameLayer('route-key-stop-names', filterByKind('keyStop'), 0.9, palette),
+    createMarkerLayer('route-destination', filterByKind('destination'), { 'icon-image': 'destination' }),
+  ];
+}
+
+function createLegFeatures(leg, palette) {
+  if (leg.mode === 'walk') return [createLineFeature(leg.geometry, { kind: 'walk' })];
+
+  const servedStops = leg.intermediateStops.filter(({ isSkipped }) => !isSkipped);
+  return [
+    createLineFeature(leg.geometry, { kind: 'ride', ...getRouteColors(leg.line?.colour ?? palette.bike, palette) }),
+    ...servedStops.map(({ coord, name }) => createPointFeature(toPoint(coord), { kind: 'stop', name })),
+    createPointFeature(toPoint(leg.fromCoord), { kind: 'keyStop', name: leg.from.name }),
+    createPointFeature(toPoint(leg.toCoord), { kind: 'keyStop', name: leg.to.name }),
+  ];
+}
+
+/** Builds the overlay of an itinerary's legs, stops and endpoints. */
+export function createItineraryOverlay(legs, palette) {
+  return {
+    id: 'route',
+    data: createFeatureCollection([
+      ...legs.flatMap((leg) => createLegFeatures(leg, palette)),
+      createPointFeature(toPoint(legs[0].fromCoord), { kind: 'origin' }),
+      createPointFeature(toPoint(legs.at(-1).toCoord), { kind: 'destination' }),
+    ]),
+    layers: createRouteLayers(palette),
+  };
+}
+
+/** Builds the overlay of a line's shapes and stops. The termini and the highlighted stop are always named. */
+export function createLineOverlay({ line, shapes, stops, highlightedStopId, onStopPress }, palette) {
+  const keyStopIds = [stops[0]?.id, stops.at(-1)?.id, highlightedStopId];
+  return {
+    id: 'route',
+    data: createFeatureCollection([
+      ...shapes.map((shape) => createLineFeature(shape, { kind: 'ride', ...getRouteColors(line.colour, palette) })),
+      ...stops.map((stop) =>
+        createPointFeature(stop, {
+          kind: keyStopIds.includes(stop.id) ? 'keyStop' : 'stop',
+          name: stop.name,
+          stopId: stop.id,
+        }),
+      ),
+    ]),
+    layers: createRouteLayers(palette),
+    onFeaturePress: onStopPress && (({ properties }) => properties.stopId && onStopPress(properties.stopId)),
+  };
+}
+
+// Every map draws the same shapes, so they are decoded once per timetable.
+const networkDataByShapes = new WeakMap();
+
+/** Builds the faint overlay of every line, which orients the rider on an archive without streets. */
+export function createNetworkOverlay(shapes, palette) {
+  if (!networkDataByShapes.has(shapes)) {
+    networkDataByShapes.set(shapes, createFeatureCollection(shapes.map(({ polyline }) => createLineFeature(polyline))));
+  }
+  return {
+    id: 'network',
+    data: networkDataByShapes.get(shapes),
+    layers: [
+      {
+        id: 'network-lines',
+        type: 'line',
+        beforeId: 'rail',
+        layout: ROUND_LINE_LAYOUT,
+        paint: { 'line-color': palette.networkLine, 'line-width': interpolateByZoom(9, 0.9, 14, 2.5, 18, 6) },
+      },
+    ],
+  };
+}
