@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+
+import { version as appVersion } from '../../package.json';
+import { App } from '../../src/App';
+import { openSocket } from '../../src/native/socket';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { emulateFontScale } from './emulateFontScale';
+import { exposeToTests } from './exposeToTests';
+import { backgroundTask } from './standins/backgroundTask';
+import { connectivity } from './standins/connectivity';
+import { openDatabase } from './standins/database';
+import { DateTimePicker } from './standins/DateTimePicker';
+import { keepAwake } from './standins/keepAwake';
+import { linking } from './standins/linking';
+import { locale } from './standins/locale';
+import { location } from './standins/location';
+import { loadMapAssets } from './standins/mapAssets';
+import { MapView } from './standins/MapView';
+import { notifications } from './standins/notifications';
+import { shareText } from './standins/shareText';
+
+// Each option comes from the query string, such as `?fontScale=2`, or from a test's init script.
+const { apiUrl = process.env.EXPO_PUBLIC_API_URL, fontScale = 1 } = {
+  ...window.mimosaPreviewConfig,
+  ...Object.fromEntries(new URLSearchParams(window.location.search)),
+};
+
+const doNothing = () => {};
+
+const platform = {
+  apiUrl,
+  appVersion,
+  system: { name: 'android', version: 'preview' },
+  storage: AsyncStorage,
+  backgroundTask,
+  connectivity,
+  createUuid: () => crypto.randomUUID(),
+  DateTimePicker,
+  haptics: { select: doNothing, confirm: doNothing, warn: doNothing },
+  hideSplashScreen: doNothing,
+  keepAwake,
+  linking,
+  loadMapAssets,
+  locale,
+  location,
+  MapView,
+  notifications,
+  openDatabase,
+  openSocket,
+  setNativeTheme: doNothing,
+  shareText,
+};
+
+if (Number(fontScale) !== 1) emulateFontScale(Number(fontScale));
+exposeToTests('navigationRef', navigationRef);
+registerRootComponent(() => <App platform={platform} />);

@@ -1,0 +1,12 @@
+export const connectivity = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    reportState();
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};

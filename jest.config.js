@@ -1,0 +1,45 @@
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@maplibre',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'expo',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createProject(platformName) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platformName}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platformName,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch: ['**/__tests__/**/*.test.js', `**/__tests__/**/*.test.${platformName}.js`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // The React Native builds are `.mjs` files, and need an XMLHttpRequest that Jest lacks.
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    },
+    transform: { ...preset.transform, '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/dev/testing/mockNativeViews.js',
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorState, Screen, ScreenScrollView } from '../common';
+
+export function CrashScreen({ error, onRetry, onBack }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={onRetry}>
+          {onBack && <Button label={t('actions.back')} variant="text" onPress={onBack} />}
+        </ErrorState>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useLayoutEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { FormatContext } from '../../hooks/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
+import { i18n, resolveLanguage } from '../../locales';
+import { selectLanguagePreference, selectTimeFormatPreference } from '../../store/preferencesSlice';
+import { createFormatter } from '../../utils/formatter';
+
+/** Applies the language and time format preferences to translations and to `useFormat`. */
+export function LanguageProvider({ children }) {
+  const { locale } = usePlatform();
+  const language = resolveLanguage(useSelector(selectLanguagePreference), locale);
+  const timeFormat = useSelector(selectTimeFormatPreference);
+  const is24Hour = timeFormat === 'system' ? locale.uses24HourClock() : timeFormat === '24h';
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  const formatter = useMemo(
+    () => createFormatter({ t: i18n.getFixedT(language), language, is24Hour }),
+    [language, is24Hour],
+  );
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <FormatContext value={formatter}>{children}</FormatContext>
+    </I18nextProvider>
+  );
+}

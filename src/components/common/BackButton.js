@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={() => navigation.goBack()} />;
+}

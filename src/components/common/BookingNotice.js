@@ -1,0 +1,26 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../hooks/usePlatform';
+import { Banner } from './Banner';
+
+/** @param {{rule: import('../../services/api').components['schemas']['BookingRule']}} props */
+export function BookingNotice({ rule, style }) {
+  const { t } = useTranslation();
+  const { linking } = usePlatform();
+
+  function getAction() {
+    if (rule.phoneNumber) {
+      const url = `tel:${rule.phoneNumber.replace(/[^\d+]/g, '')}`;
+      return { label: t('booking.call', { phoneNumber: rule.phoneNumber }), onPress: () => linking.openUrl(url) };
+    }
+    if (/^https?:\/\//i.test(rule.url)) {
+      return { label: t('booking.bookOnline'), onPress: () => linking.openUrl(rule.url) };
+    }
+    return undefined;
+  }
+
+  return (
+    <Banner icon={Phone} title={t('booking.required')} message={rule.message} action={getAction()} style={style} />
+  );
+}

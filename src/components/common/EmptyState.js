@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { AppText } from './AppText';
+import { IconCircle } from './IconCircle';
+
+/** Explains why there is no content. `children` are the buttons that say what to do next. */
+export function EmptyState({ icon, tone = 'primary', title, message, children, style }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.container, isLargeText && styles.compactContainer, style]}>
+      <IconCircle icon={icon} tone={tone} size={isLargeText ? 64 : 96} />
+      <View aria-live="polite" style={styles.texts}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.xxl,
+  },
+  compactContainer: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
+  texts: { maxWidth: 360, width: '100%', gap: SPACING.sm },
+  actions: { maxWidth: 360, width: '100%', gap: SPACING.md, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,23 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with a divider between each two. */
+export function RowGroup({ children, style, ...viewProps }) {
+  return (
+    <Card style={[styles.group, style]} {...viewProps}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { padding: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { AppText } from './AppText';
+import { SettingsButton } from './SettingsButton';
+
+/** The header of a tab's root screen. `children` are placed before the Settings button. */
+export function TabHeader({ title, children }) {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="largeTitle" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+      <SettingsButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: SPACING.sm,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+/** Navigation to a tab from any stack. Screens above the target are closed. */
+export function useAppNavigation() {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const openTab = (tabName, params) => navigation.navigate('Tabs', { screen: tabName, params }, { pop: true });
+    return {
+      openTab,
+      /** Opens Plan with the given `origin` or `destination` filled in. */
+      openPlan: (places) => openTab('PlanTab', { screen: 'Plan', params: places, pop: true }),
+    };
+  }, [navigation]);
+}

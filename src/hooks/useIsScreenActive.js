@@ -1,0 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { useIsAppActive } from './useIsAppActive';
+
+/** Whether the screen is focused and the app is in the foreground. */
+export function useIsScreenActive() {
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  return isFocused && isAppActive;
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/common';
+import { usePlatform } from './usePlatform';
+
+/** Returns a function that opens a URL outside the app, and shows a toast when no app handles it. */
+export function useOpenUrl() {
+  const { t } = useTranslation('settings');
+  const { linking } = usePlatform();
+  const showToast = useToast();
+  return (url) => linking.openUrl(url).catch(() => showToast({ message: t('linkFailure') }));
+}

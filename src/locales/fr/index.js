@@ -1,0 +1,13 @@
+export { default as alerts } from './alerts.json';
+export { default as common } from './common.json';
+export { default as departures } from './departures.json';
+export { default as favorites } from './favorites.json';
+export { default as itinerary } from './itinerary.json';
+export { default as lines } from './lines.json';
+export { default as map } from './map.json';
+export { default as nearby } from './nearby.json';
+export { default as plan } from './plan.json';
+export { default as settings } from './settings.json';
+export { default as tickets } from './tickets.json';
+export { default as timetable } from './timetable.json';
+export { default as trip } from './trip.json';

@@ -1,0 +1,3 @@
+export const planRoutes = [
+  { name: 'Plan', rootOfTab: 'PlanTab', getComponent: () => require('../../screens/plan/PlanScreen').PlanScreen },
+];

@@ -1,0 +1,55 @@
+// A `time` is epoch milliseconds or an RFC 3339 string. A `date` is `YYYY-MM-DD` in the region's time zone.
+import { DAY_MS, HOUR_MS, MINUTE_MS, REGION_TIME_ZONE } from '../config/constants';
+
+const wallClockFormat = new Intl.DateTimeFormat('en-US', {
+  timeZone: REGION_TIME_ZONE,
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+});
+
+// On Hermes each `Intl` call crosses into native code. The region's offset changes only on a whole UTC hour.
+const offsetsByHour = new Map();
+
+function getUtcOffsetMs(epochMs) {
+  const hourStart = epochMs - (epochMs % HOUR_MS);
+  if (!offsetsByHour.has(hourStart)) {
+    const [month, day, year, hour, minute] = wallClockFormat.format(hourStart).match(/\d+/g).map(Number);
+    // With `hour12: false`, some engines write midnight as 24.
+    offsetsByHour.set(hourStart, Date.UTC(year, month - 1, day, hour % 24, minute) - hourStart);
+  }
+  return offsetsByHour.get(hourStart);
+}
+
+/** Returns a Date whose UTC fields are the region's wall clock at `time`. */
+function toWallClock(time) {
+  const epochMs = toEpochMs(time);
+  return new Date(epochMs + getUtcOffsetMs(epochMs));
+}
+
+export function toEpochMs(time) {
+  return typeof time === 'number' ? time : Date.parse(time);
+}
+
+export function getRegionDate(time) {
+  return toWallClock(time).toISOString().slice(0, 10);
+}
+
+export function getRegionClock(time) {
+  const wallClock = toWallClock(time);
+  return { hour: wallClock.getUTCHours(), minute: wallClock.getUTCMinutes() };
+}
+
+export function addDays(date, dayCount) {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the epoch milliseconds of a wall-clock time. A time that daylight saving skips moves forward. */
+export function getRegionTime(date, hour = 0, minute = 0) {
+  const wallClockMs = Date.parse(date) + hour * HOUR_MS + minute * MINUTE_MS;
+  const estimate = wallClockMs - getUtcOffsetMs(wallClockMs);
+  return wallClockMs - getUtcOffsetMs(estimate);
+}
