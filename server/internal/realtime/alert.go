@@ -43,10 +43,19 @@ type Alert struct {
 	URL           Translations
 	// Periods is not empty, and is ordered by Start.
 	Periods []Period
+	// Fingerprint is a hash of the other fields.
+	Fingerprint uint64
 }
 
-// FindPeriod returns the current or next period. There is none when the alert has expired.
-func (a *Alert) FindPeriod(now time.Time) (Period, bool) {
+// CurrentAlert is an alert that has not expired, with its current or next period.
+type CurrentAlert struct {
+	*Alert
+	Period     Period
+	IsUpcoming bool
+}
+
+// findPeriod returns the current or next period. There is none when the alert has expired.
+func (a *Alert) findPeriod(now time.Time) (Period, bool) {
 	index := slices.IndexFunc(a.Periods, func(period Period) bool { return period.endsAfter(now) })
 	if index < 0 {
 		return Period{}, false
@@ -64,7 +73,7 @@ type Ride struct {
 // affectsRide reports whether the alert is active during ride and names its line, its trip, or the
 // stop where it starts or ends.
 func (a *Alert) affectsRide(tt *timetable.Timetable, ride Ride) bool {
-	if period, isFound := a.FindPeriod(ride.Start); !isFound || period.Start.After(ride.End) {
+	if period, isFound := a.findPeriod(ride.Start); !isFound || period.Start.After(ride.End) {
 		return false
 	}
 	pattern := tt.GetPattern(ride.Trip)

@@ -2,6 +2,8 @@ package realtime
 
 import (
 	"cmp"
+	"fmt"
+	"hash/fnv"
 	"slices"
 	"strings"
 	"time"
@@ -59,7 +61,14 @@ func (m *alertMatcher) matchAlert(entity *gtfsrt.FeedEntity) (*Alert, Outcome) {
 		return nil, NoUsableData
 	}
 	alert.Periods = readPeriods(source.GetActivePeriod(), m.firstSeenTimes[entity.GetId()])
+	alert.Fingerprint = hashAlert(alert)
 	return alert, Matched
+}
+
+func hashAlert(alert *Alert) uint64 {
+	hash := fnv.New64a()
+	fmt.Fprint(hash, *alert)
+	return hash.Sum64()
 }
 
 // addSelector adds what selector names to alert, and reports whether any of it is in the region.
