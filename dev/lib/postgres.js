@@ -1,0 +1,60 @@
+const os = require('node:os');
+
+const { Client, escapeIdentifier } = require('pg');
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const USER_NAME = encodeURIComponent(os.userInfo().username);
+
+/** What a default installation accepts without a password: Homebrew's, Debian's, and one that trusts `postgres`. */
+const LOCAL_URLS = [
+  `postgres://${USER_NAME}@localhost:5432/postgres`,
+  `postgres://${USER_NAME}@localhost/postgres?host=/var/run/postgresql`,
+  'postgres://postgres@localhost:5432/postgres',
+];
+
+async function runQuery(url, sql, values) {
+  const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  await client.connect();
+  try {
+    return await client.query(sql, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Returns DATABASE_URL, or else the first local address that accepts a connection. */
+async function findPostgresUrl() {
+  const errors = [];
+  for (const url of process.env.DATABASE_URL ? [process.env.DATABASE_URL] : LOCAL_URLS) {
+    try {
+      await runQuery(url, 'SELECT 1');
+      return url;
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  throw new Error(
+    `PostgreSQL is not available (${errors[0].message || errors[0].code}). Start it, or set DATABASE_URL for a role that can create databases.`,
+  );
+}
+
+function getDatabaseUrl(postgresUrl, name) {
+  const url = new URL(postgresUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+/** Creates the database unless it exists, and returns its address. */
+async function ensureDatabase(postgresUrl, name, templateName = 'template1') {
+  const { rowCount } = await runQuery(postgresUrl, 'SELECT FROM pg_database WHERE datname = $1', [name]);
+  if (rowCount === 0) {
+    await runQuery(postgresUrl, `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE ${escapeIdentifier(templateName)}`);
+  }
+  return getDatabaseUrl(postgresUrl, name);
+}
+
+async function dropDatabase(postgresUrl, name) {
+  await runQuery(postgresUrl, `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`);
+}
+
+module.exports = { dropDatabase, ensureDatabase, findPostgresUrl };

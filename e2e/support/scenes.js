@@ -1,0 +1,67 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { ROOT_DIRECTORY } from '../../dev/lib/paths';
+import { expect, test } from './fixtures';
+
+const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const FRAME_INTERVAL_MS = 250;
+const MAX_FRAME_COUNT = 8;
+
+/** The axe-core rules for labels, roles and contrast. Its rules on document structure have no meaning on a phone. */
+const ACCESSIBILITY_RULES = [
+  'aria-command-name',
+  'aria-dialog-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-required-attr',
+  'aria-roles',
+  'aria-tab-name',
+  'aria-toggle-field-name',
+  'aria-valid-attr-value',
+  'button-name',
+  'color-contrast',
+  'image-alt',
+  'label',
+  'link-name',
+  'nested-interactive',
+  'role-img-alt',
+];
+
+/** Takes pictures until two in a row are equal, so that transitions have ended and the map is drawn. */
+async function saveStableScreenshot(page, filePath) {
+  let previousImage;
+  for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const image = await page.screenshot({ path: filePath, animations: 'disabled' });
+    if (previousImage?.equals(image)) return;
+    previousImage = image;
+  }
+}
+
+async function listAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
+}
+
+/**
+ * Defines a picture of `npm run screenshots`, saved as screenshots/NAME.VARIANT.png and checked with axe-core.
+ *
+ * @param {string} name
+ * @param {object} options Test options of fixtures.js.
+ * @param {(fixtures: object) => Promise<void>} arrangeScene Brings the app to the state to capture.
+ */
+export function defineScene(name, options, arrangeScene) {
+  test.describe(() => {
+    test.use(options);
+    test(name, async ({ page, app, feeds, fakeApi, api }, testInfo) => {
+      await arrangeScene({ page, app, feeds, fakeApi, api });
+      await page.mouse.move(0, 0);
+      await saveStableScreenshot(page, path.join(SCREENSHOT_DIRECTORY, `${name}.${testInfo.project.name}.png`));
+      expect(await listAccessibilityViolations(page), 'accessibility violations').toEqual([]);
+    });
+  });
+}
+
+export { expect };
