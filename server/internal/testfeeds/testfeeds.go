@@ -1,0 +1,109 @@
+// Package testfeeds loads the real feeds under MIMOSA_TESTDATA_DIR for tests and benchmarks. Each
+// function skips the test when that variable is unset.
+package testfeeds
+
+import (
+	"bytes"
+	"os"
+	"path/filepath"
+	"slices"
+	"testing"
+	"time"
+
+	"mimosa/server/config"
+	"mimosa/server/internal/geo"
+	"mimosa/server/internal/gtfs"
+	"mimosa/server/internal/region"
+	"mimosa/server/internal/timetable"
+)
+
+const defaultColour = "#0A6FC2"
+
+var feedPaths = map[string]string{
+	"envibus":    "riviera/envibus.zip",
+	"palmbus":    "riviera/palmbus.zip",
+	"sillages":   "riviera/sillages-line-a-reconstructed.zip",
+	"ter":        "riviera/sncf-national.zip",
+	"lignesazur": "scale/lignes-azur.zip",
+}
+
+// GetPath returns the absolute path of a file under MIMOSA_TESTDATA_DIR.
+func GetPath(tb testing.TB, relativePath string) string {
+	tb.Helper()
+	directory := os.Getenv("MIMOSA_TESTDATA_DIR")
+	if directory == "" {
+		tb.Skip("MIMOSA_TESTDATA_DIR is not set")
+	}
+	path, err := filepath.Abs(filepath.Join(directory, relativePath))
+	if err != nil {
+		tb.Fatal(err)
+	}
+	return path
+}
+
+// NewRivieraRegion returns the production region with a file address for each GTFS feed and no other
+// source. networkIDs selects its networks, by default all four, and can include "lignesazur".
+func NewRivieraRegion(tb testing.TB, networkIDs ...string) *region.Region {
+	tb.Helper()
+	riviera, err := region.Parse(config.Riviera)
+	if err != nil {
+		tb.Fatal(err)
+	}
+	if len(networkIDs) > 0 {
+		lignesAzur := region.Network{ID: "lignesazur", Name: "Lignes d'Azur", Area: "Nice", Colour: defaultColour}
+		riviera.Networks = slices.DeleteFunc(append(riviera.Networks, lignesAzur), func(network region.Network) bool {
+			return !slices.Contains(networkIDs, network.ID)
+		})
+	}
+	for index := range riviera.Networks {
+		network := &riviera.Networks[index]
+		network.GTFSFeedURL = "file://" + GetPath(tb, feedPaths[network.ID])
+		network.RTFeedURL, network.AlertsFeedURL, network.VehiclesFeedURL = "", "", ""
+	}
+	riviera.BikeFeedURLs, riviera.AddressesURL, riviera.StreetsURL = nil, "", ""
+	return riviera
+}
+
+// LoadRiviera returns the timetable of NewRivieraRegion.
+func LoadRiviera(tb testing.TB, networkIDs ...string) *timetable.Timetable {
+	tb.Helper()
+	riviera := NewRivieraRegion(tb, networkIDs...)
+	var networks []timetable.Network
+	var feeds []timetable.Schedule
+	for _, network := range riviera.Networks {
+		options := gtfs.Options{Network: network, Location: riviera.Location, BoundingBox: riviera.BoundingBox}
+		feed := ReadFeed(tb, feedPaths[network.ID], options)
+		networks = append(networks, feed.Schedule.Networks[0])
+		feeds = append(feeds, feed.Schedule)
+	}
+	return timetable.New(timetable.Merge(networks, feeds), riviera.Location)
+}
+
+// LoadFeed returns the timetable of one archive, with no bounding box and no filter.
+func LoadFeed(tb testing.TB, networkID, relativePath, timezone string) *timetable.Timetable {
+	tb.Helper()
+	location, err := time.LoadLocation(timezone)
+	if err != nil {
+		tb.Fatal(err)
+	}
+	feed := ReadFeed(tb, relativePath, gtfs.Options{
+		Network:     region.Network{ID: networkID, Name: networkID, Colour: defaultColour},
+		Location:    location,
+		BoundingBox: geo.BoundingBox{West: -180, South: -90, East: 180, North: 90},
+	})
+	return timetable.New(feed.Schedule, location)
+}
+
+// ReadFeed reads one archive with the given options.
+func ReadFeed(tb testing.TB, relativePath string, options gtfs.Options) *gtfs.Feed {
+	tb.Helper()
+	archive, err := os.ReadFile(GetPath(tb, relativePath))
+	if err != nil {
+		tb.Fatal(err)
+	}
+	feed, err := gtfs.Read(tb.Context(), bytes.NewReader(archive), int64(len(archive)), options)
+	if err != nil {
+		tb.Fatalf("%s: %v", relativePath, err)
+	}
+	return feed
+}
