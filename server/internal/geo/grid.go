@@ -113,7 +113,11 @@ func NewPointIndex(points []Point) *PointIndex {
 // in no particular order.
 func (p *PointIndex) FindWithin(center Point, radiusM float64) iter.Seq2[int, float64] {
 	return func(yield func(int, float64) bool) {
-		for index := range p.grid.FindCandidates(BoundCircle(center, radiusM)) {
+		box := BoundCircle(center, radiusM)
+		for index := range p.grid.FindCandidates(box) {
+			if !box.Contains(p.points[index]) {
+				continue
+			}
 			if distanceM := DistanceM(center, p.points[index]); distanceM <= radiusM && !yield(index, distanceM) {
 				return
 			}

@@ -32,7 +32,7 @@ const (
 // Place is a named destination.
 type Place struct {
 	Name string
-	// Aliases holds the place's other names, separated by spaces or semicolons.
+	// Aliases holds other words that find the place: its other names and its type.
 	Aliases string
 	// City is the addr:city tag, which most places lack.
 	City     string
@@ -75,6 +75,23 @@ var placeRules = []struct {
 	{"building", nil, CategoryBusiness},
 }
 
+// keywordsByTag has the words by which riders look for a type of place, whatever its name.
+var keywordsByTag = map[osm.Tag]string{
+	{Key: "aeroway", Value: "aerodrome"}:    "aéroport airport",
+	{Key: "amenity", Value: "cinema"}:       "cinéma",
+	{Key: "amenity", Value: "clinic"}:       "clinique",
+	{Key: "amenity", Value: "hospital"}:     "hôpital hospital",
+	{Key: "amenity", Value: "library"}:      "bibliothèque médiathèque library",
+	{Key: "amenity", Value: "pharmacy"}:     "pharmacie pharmacy",
+	{Key: "amenity", Value: "school"}:       "école school",
+	{Key: "amenity", Value: "townhall"}:     "mairie hôtel de ville",
+	{Key: "amenity", Value: "university"}:   "université university",
+	{Key: "leisure", Value: "beach_resort"}: "plage beach",
+	{Key: "natural", Value: "beach"}:        "plage beach",
+	{Key: "tourism", Value: "hotel"}:        "hôtel",
+	{Key: "tourism", Value: "museum"}:       "musée museum",
+}
+
 // parsePlace returns the place that tags describe, without its point.
 func parsePlace(tags osm.Tags) (place Place, isPlace bool) {
 	name := strings.TrimSpace(tags.Find("name"))
@@ -84,7 +101,8 @@ func parsePlace(tags osm.Tags) (place Place, isPlace bool) {
 	}
 	for _, rule := range placeRules {
 		if value := tags.Find(rule.key); value != "" && (rule.values == nil || slices.Contains(rule.values, value)) {
-			aliases := strings.TrimSpace(tags.Find("short_name") + " " + tags.Find("alt_name"))
+			keywords := keywordsByTag[osm.Tag{Key: rule.key, Value: value}]
+			aliases := strings.TrimSpace(strings.Join([]string{keywords, tags.Find("short_name"), tags.Find("alt_name")}, " "))
 			return Place{Name: name, Aliases: aliases, City: tags.Find("addr:city"), Category: rule.category}, true
 		}
 	}

@@ -1,0 +1,125 @@
+package geocode
+
+import "slices"
+
+// The cost of a match adds up its differences from the query. Lower is better.
+var (
+	costByMatchType = [matchTypeCount]float32{
+		matchExact: 0, matchIncomplete: 0.4, matchTruncated: 1, matchTypo: 1.6, matchPrefixTypo: 2.2,
+	}
+	costByRole = [...]float32{roleName: 0, roleAlias: 0.2, roleContext: 0.1}
+	// extraTermCosts apply to a word of the query that the document lacks.
+	extraTermCosts = [wordClassCount]float32{classDistinctive: 4.5, classStreetType: 2, classArticle: 0.3}
+	// omittedWordCosts apply to a word of the document's name that the query lacks.
+	omittedWordCosts = [wordClassCount]float32{classDistinctive: 0.5, classStreetType: 0.15, classArticle: 0.03}
+)
+
+const (
+	// interruptionCost tells "route de cannes grasse" from "route de grasse cannes".
+	interruptionCost = 0.7
+	missingHouseCost = 1.5
+	otherSuffixCost  = 0.6
+)
+
+const noHouse = -1
+
+// match is a document that fits a query.
+type match struct {
+	document *document
+	// house is the house that was asked for or, when isHouseExact is false, the nearest number.
+	house        int32
+	isHouseExact bool
+	// textCost measures the words only; cost adds prominence and distance.
+	textCost, cost float32
+}
+
+// matchDocument compares d with terms. Each word of the name matches at most one term.
+func (ix *Index) matchDocument(d *document, terms []term) (m match, isMatch bool) {
+	m = match{document: d, house: noHouse}
+	var matchedWords uint64
+	var namedCount, distinctiveCount, extraCount int
+	var isInterrupted bool
+	for index := 0; index < len(terms); index++ {
+		t := &terms[index]
+		position, cost := findBestWord(d.words, t, matchedWords)
+		switch {
+		case position >= 0 && d.words[position].role == roleContext:
+			isInterrupted = isInterrupted || namedCount > 0 && d.words[position].class == classDistinctive
+		case position >= 0:
+			matchedWords |= 1 << position
+			if isInterrupted {
+				cost, isInterrupted = cost+interruptionCost, false
+			}
+			if class := d.words[position].class; class != classArticle {
+				namedCount++
+				if class == classDistinctive && t.matches[d.words[position].id] >= matchTypo {
+					distinctiveCount++
+				}
+			}
+		case t.number != 0 && m.house == noHouse && d.kind == KindStreet:
+			suffix := ""
+			// The next word can also begin the street's name: "4 b" for "4 boulevard".
+			if next := index + 1; next < len(terms) && terms[next].isSuffix {
+				if wordPosition, _ := findBestWord(d.words, &terms[next], matchedWords); wordPosition < 0 || next < len(terms)-1 {
+					suffix, index = terms[next].text, next
+				}
+			}
+			m.house, m.isHouseExact, cost = ix.findHouse(d, t.number, suffix)
+		default:
+			cost = extraTermCosts[t.class]
+			if t.class != classArticle {
+				extraCount++
+			}
+		}
+		m.textCost += cost
+	}
+	// Extra words are tolerated, such as a building's name, but only beside a recognised name.
+	if namedCount == 0 || extraCount > 2*distinctiveCount {
+		return m, false
+	}
+	for position, word := range d.words {
+		if word.role == roleName && matchedWords&(1<<position) == 0 {
+			m.textCost += omittedWordCosts[word.class]
+		}
+	}
+	return m, true
+}
+
+// findBestWord returns the position in words of the cheapest match for t, or -1.
+func findBestWord(words []documentWord, t *term, matchedWords uint64) (bestPosition int, bestCost float32) {
+	bestPosition = -1
+	for position, word := range words {
+		matchType := t.matches[word.id]
+		if matchType == matchNone || matchedWords&(1<<position) != 0 {
+			continue
+		}
+		if cost := costByMatchType[matchType] + costByRole[word.role]; bestPosition < 0 || cost < bestCost {
+			bestPosition, bestCost = position, cost
+		}
+	}
+	return bestPosition, bestCost
+}
+
+// findHouse returns the house of street with number and suffix, else one with that number, else
+// the one with the nearest number.
+func (ix *Index) findHouse(street *document, number int32, suffix string) (house int32, isExact bool, cost float32) {
+	numbers := ix.houses.Numbers[street.firstHouse:street.endHouse]
+	first, isFound := slices.BinarySearch(numbers, number)
+	if !isFound {
+		if first == len(numbers) || first > 0 && number-numbers[first-1] <= numbers[first]-number {
+			first--
+		}
+		return street.firstHouse + int32(first), false, missingHouseCost
+	}
+	house, cost = street.firstHouse+int32(first), otherSuffixCost
+	for candidate := house; candidate < street.endHouse && ix.houses.Numbers[candidate] == number; candidate++ {
+		candidateSuffix := ix.suffixes[ix.houses.SuffixIndexes[candidate]]
+		if candidateSuffix == suffix {
+			return candidate, true, 0
+		}
+		if areSuffixesEquivalent(candidateSuffix, suffix) {
+			house, cost = candidate, 0
+		}
+	}
+	return house, true, cost
+}
