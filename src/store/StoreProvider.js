@@ -6,9 +6,9 @@ import { createAppStore } from './createAppStore';
 import { synchronizeStoredState } from './storedState';
 
 /** Provides the store, and renders `children` once the stored state has been read. */
-export function StoreProvider({ store: providedStore, children }) {
+export function StoreProvider({ children }) {
   const platform = usePlatform();
-  const [store] = useState(() => providedStore ?? createAppStore(platform));
+  const [store] = useState(() => createAppStore(platform));
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {

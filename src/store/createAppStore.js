@@ -15,11 +15,10 @@ function reduceRoot(state, action) {
 }
 
 /** Creates the store. It neither reads nor writes storage until `synchronizeStoredState` is dispatched. */
-export function createAppStore(platform, preloadedState) {
+export function createAppStore(platform) {
   const extraArgument = { platform };
   const store = configureStore({
     reducer: reduceRoot,
-    preloadedState,
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
   });
   extraArgument.persistor = createPersistor(store, platform, RECORDS);

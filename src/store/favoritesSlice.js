@@ -1,6 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { getLabelError, isSameFavorite, MAX_FAVORITE_COUNT, normalizeLabel } from '../utils/favorites/favorite';
+import {
+  FAVORITE_KINDS,
+  getLabelError,
+  isSameFavorite,
+  MAX_FAVORITE_COUNT,
+  normalizeLabel,
+} from '../utils/favorites/favorite';
 import { isPlace } from '../utils/places';
 import { isModeList } from './preferencesSlice';
 
@@ -51,6 +57,10 @@ export const favoritesRecord = { name: 'favorites', version: 1, isValidItem: isF
 
 export const { favoriteRemoved, favoriteRenamed, favoriteMoved } = favoritesSlice.actions;
 export const { selectFavorites } = favoritesSlice.selectors;
+
+export const selectFavoritesByKind = createSelector([selectFavorites], (favorites) =>
+  Object.fromEntries(FAVORITE_KINDS.map((kind) => [kind, favorites.filter((favorite) => favorite.kind === kind)])),
+);
 
 /** The thunk returns 'added', 'duplicate' or 'limitReached'. Without `index`, the favorite is appended. */
 export function insertFavorite(favorite, index) {

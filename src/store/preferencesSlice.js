@@ -44,6 +44,18 @@ export const preferencesSlice = createSlice({
     preferencesChanged(preferences, { payload }) {
       Object.assign(preferences, payload);
     },
+    /** The last mode stays selected. Selecting the bike also allows bike legs, without which it has no effect. */
+    defaultModeToggled(preferences, { payload: toggledMode }) {
+      const modes = TRAVEL_MODES.filter((mode) => preferences.defaultModes.includes(mode) !== (mode === toggledMode));
+      if (modes.length > 0) preferences.defaultModes = modes;
+      if (modes.includes('bike')) preferences.allowBike = true;
+    },
+    bikeLegsToggled(preferences, { payload: allowBike }) {
+      preferences.allowBike = allowBike;
+      if (allowBike) return;
+      const modes = preferences.defaultModes.filter((mode) => mode !== 'bike');
+      preferences.defaultModes = modes.length > 0 ? modes : DEFAULT_PREFERENCES.defaultModes;
+    },
   },
   selectors: {
     selectPreferences: (preferences) => preferences,
@@ -61,6 +73,6 @@ export const preferencesRecord = {
   isValidField: (field, value) => VALIDATORS[field]?.(value) ?? false,
 };
 
-export const { preferencesChanged } = preferencesSlice.actions;
+export const { preferencesChanged, defaultModeToggled, bikeLegsToggled } = preferencesSlice.actions;
 export const { selectPreferences, selectLanguagePreference, selectThemePreference, selectTimeFormatPreference } =
   preferencesSlice.selectors;

@@ -5,7 +5,14 @@ import { preferencesRecord, preferencesSlice } from './preferencesSlice';
 import { recentsRecord, recentsSlice } from './recentsSlice';
 import { savedPlacesRecord, savedPlacesSlice } from './savedPlacesSlice';
 
-export const SLICES = [persistenceSlice, installSlice, preferencesSlice, favoritesSlice, recentsSlice, savedPlacesSlice];
+export const SLICES = [
+  persistenceSlice,
+  installSlice,
+  preferencesSlice,
+  favoritesSlice,
+  recentsSlice,
+  savedPlacesSlice,
+];
 
 /** Each record stores the slice of the same name. */
 export const RECORDS = [installRecord, preferencesRecord, favoritesRecord, recentsRecord, savedPlacesRecord];

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { persistenceStatusChanged } from './persistenceSlice';
 import { openRecord, removeRecords, writeRecord } from './records';
 
@@ -17,13 +18,8 @@ export const recordsLoaded = createAction('persistence/recordsLoaded');
 export function createPersistor(store, platform, schemas) {
   /** For each record that has been read, the slice state that storage holds. */
   const savedStates = new Map();
-  let queue = Promise.resolve();
-
-  function enqueue(operation) {
-    const result = queue.then(operation);
-    queue = result.catch(() => {});
-    return result;
-  }
+  const enqueue = createSerialQueue();
+  const initialState = store.getState();
 
   function getChangedSchemas() {
     const state = store.getState();
@@ -59,7 +55,6 @@ export function createPersistor(store, platform, schemas) {
     );
     const hasWriteFailure = results.some(({ status }) => status === 'rejected');
     store.dispatch(persistenceStatusChanged({ hasWriteFailure }));
-    return !hasWriteFailure;
   }
 
   async function eraseRecords(retainedSchemas) {
@@ -72,7 +67,6 @@ export function createPersistor(store, platform, schemas) {
     );
   }
 
-  const initialState = store.getState();
   let previousState = initialState;
   store.subscribe(() => {
     const state = store.getState();
@@ -85,7 +79,8 @@ export function createPersistor(store, platform, schemas) {
     /** Reads the records that have not been read yet. Never rejects: the status holds any failure. */
     load: () => enqueue(loadUnreadRecords),
     isLoaded: (schema) => savedStates.has(schema.name),
-    /** Writes the unsaved changes, and resolves to whether all were written. */
+    isSaved: (schema) => savedStates.get(schema.name) === store.getState()[schema.name],
+    /** Writes the unsaved changes. Never rejects. */
     flush: () => enqueue(saveChangedRecords),
     /** Removes every record and backup except `retainedSchemas`. Rejects when storage fails. */
     erase: (retainedSchemas) => enqueue(() => eraseRecords(retainedSchemas)),

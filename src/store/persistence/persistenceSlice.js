@@ -9,9 +9,14 @@ export const persistenceSlice = createSlice({
     },
   },
   selectors: {
-    selectPersistenceStatus: (status) => status,
+    /** @returns {'readFailure' | 'writeFailure' | 'damagedRecord' | null} The most serious problem. */
+    selectStorageProblem(status) {
+      if (status.hasReadFailure) return 'readFailure';
+      if (status.hasWriteFailure) return 'writeFailure';
+      return status.hasDamagedRecord ? 'damagedRecord' : null;
+    },
   },
 });
 
 export const { persistenceStatusChanged } = persistenceSlice.actions;
-export const { selectPersistenceStatus } = persistenceSlice.selectors;
+export const { selectStorageProblem } = persistenceSlice.selectors;

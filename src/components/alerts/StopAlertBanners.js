@@ -1,0 +1,8 @@
+import { useStopAlerts } from '../../hooks/alerts/useAlerts';
+import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { AlertBannerList } from './AlertBannerList';
+
+export function StopAlertBanners({ stopId, style }) {
+  const lines = useTimetable()?.getParentStop(stopId)?.lines;
+  return <AlertBannerList alerts={useStopAlerts(stopId)} lines={lines} style={style} />;
+}

@@ -1,0 +1,63 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
+import { useSelector } from 'react-redux';
+
+import { OfflineBanner, Screen, TabHeader } from '../../components/common';
+import { FavoriteEditor } from '../../components/favorites/FavoriteEditor';
+import { FavoriteSection } from '../../components/favorites/FavoriteSection';
+import { NoFavoritesState } from '../../components/favorites/NoFavoritesState';
+import { StorageBanner } from '../../components/settings/StorageBanner';
+import { TimetableBanner } from '../../components/timetable/TimetableBanner';
+import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { useDepartures } from '../../hooks/departures/useDepartures';
+import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { selectFavoritesByKind } from '../../store/favoritesSlice';
+import { FAVORITE_KINDS } from '../../utils/favorites/favorite';
+
+const DEPARTURE_OPTIONS = { limit: 2, includeLater: true };
+
+export function FavoritesScreen() {
+  const { t } = useTranslation();
+  const [editorProps, setEditorProps] = useState(null);
+  const favoritesByKind = useSelector(selectFavoritesByKind);
+  const timetable = useTimetable();
+  // Sorted, so that reordering the favorites does not change the request.
+  const stopIds = useMemo(
+    () =>
+      favoritesByKind.stop
+        .map((favorite) => favorite.refId)
+        .filter((stopId) => timetable?.getParentStop(stopId))
+        .sort(),
+    [favoritesByKind.stop, timetable],
+  );
+  const { departuresByStopId } = useDepartures(stopIds, DEPARTURE_OPTIONS);
+  const isEmpty = FAVORITE_KINDS.every((kind) => favoritesByKind[kind].length === 0);
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.favorites')} />
+      <ScrollViewContainer contentContainerStyle={styles.content}>
+        <StorageBanner />
+        {!isEmpty && <OfflineBanner />}
+        {!isEmpty && <TimetableBanner />}
+        {isEmpty && <NoFavoritesState />}
+        {FAVORITE_KINDS.map((kind) => (
+          <FavoriteSection
+            key={kind}
+            kind={kind}
+            favorites={favoritesByKind[kind]}
+            departuresByStopId={departuresByStopId}
+            onEdit={setEditorProps}
+          />
+        ))}
+      </ScrollViewContainer>
+      {editorProps && <FavoriteEditor {...editorProps} onClose={() => setEditorProps(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+});

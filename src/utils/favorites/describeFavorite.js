@@ -1,0 +1,54 @@
+import { formatRouteLabel, getLineName, toLabel } from './favorite';
+
+export function getPlaceName(place, t) {
+  return place.isMyLocation ? t('common:myLocation') : place.label;
+}
+
+/** Returns `name` once the rider has replaced the label that was generated from it, and null until then. */
+function getReplacedName(favorite, name) {
+  return favorite.label === toLabel(name) ? null : name;
+}
+
+function describeStopFavorite(favorite, timetable) {
+  const stop = timetable?.getParentStop(favorite.refId);
+  return {
+    mode: stop?.mode ?? 'bus',
+    details: [getReplacedName(favorite, (stop ?? favorite.snapshot).name), stop?.network.name],
+    isNoLongerServed: Boolean(timetable) && !stop?.lines.length,
+    screen: ['StopDepartures', { stopId: favorite.refId }],
+  };
+}
+
+function describeLineFavorite(favorite, timetable) {
+  const line = timetable?.getLine(favorite.refId);
+  return {
+    line: line ?? favorite.snapshot,
+    details: [getReplacedName(favorite, getLineName(line ?? favorite.snapshot)), line?.network.name],
+    isNoLongerServed: Boolean(timetable) && !line,
+    screen: ['LineDetail', { lineId: favorite.refId }],
+  };
+}
+
+function describeRouteFavorite({ label, origin, destination, modes }, t) {
+  const names = [getPlaceName(origin, t), getPlaceName(destination, t)];
+  return {
+    details: [
+      label === formatRouteLabel(...names) ? null : names.join(' → '),
+      modes.map((mode) => t(`common:modes.${mode}`)).join(', '),
+    ],
+    isNoLongerServed: false,
+    screen: ['Results', { search: { origin, destination, modes, timeMode: 'now' } }],
+  };
+}
+
+/**
+ * Resolves a favorite against the current timetable, which is null until one is installed.
+ *
+ * @returns {{ details: (string | null | undefined)[], isNoLongerServed: boolean, screen: [string, object],
+ *   mode?: string, line?: object }} `screen` holds the arguments of `navigate`.
+ */
+export function describeFavorite(favorite, timetable, t) {
+  if (favorite.kind === 'stop') return describeStopFavorite(favorite, timetable);
+  if (favorite.kind === 'line') return describeLineFavorite(favorite, timetable);
+  return describeRouteFavorite(favorite, t);
+}
