@@ -2,7 +2,7 @@ import { skipToken } from '@tanstack/react-query';
 
 import { SECOND_MS } from '../../config/constants';
 import { parseDeparture } from '../../utils/departures/departure';
-import { MAX_DEPARTURE_COUNT } from '../../utils/departures/mergeDepartures';
+import { DEPARTURE_WINDOW_MS, MAX_DEPARTURE_COUNT } from '../../utils/departures/mergeDepartures';
 import { getNow } from '../clock';
 
 // A failed request is not retried: the next one is at most 30 s away, and the screen shows scheduled times meanwhile.
@@ -13,7 +13,7 @@ const POLLING_OPTIONS = { refetchInterval: 30 * SECOND_MS, staleTime: 5 * SECOND
  * It is persisted, so that a cancellation survives a restart without signal.
  */
 export function getDepartureResponseQuery(stopId) {
-  return { queryKey: ['departures', stopId], queryFn: skipToken, meta: { persist: true } };
+  return { queryKey: ['departures', stopId], queryFn: skipToken, gcTime: DEPARTURE_WINDOW_MS, meta: { persist: true } };
 }
 
 export function storeDepartures(queryClient, stopId, departures) {

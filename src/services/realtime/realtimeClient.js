@@ -27,7 +27,7 @@ function parseMessage(text) {
  * and to the union of the topics that were added.
  *
  * @param {object} options
- * @param {(message: import('../apiTypes').components['schemas']['RealtimeMessage']) => void} options.onMessage
+ * @param {(message: import('../api').components['schemas']['RealtimeMessage']) => void} options.onMessage
  */
 export function createRealtimeClient({ apiUrl, openSocket, onMessage }) {
   const url = `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/realtime`;

@@ -6,7 +6,7 @@ import { insertBundle } from './insertBundle';
  *
  * @typedef {object} Confirmation
  * @property {number} confirmedAt
- * @property {import('../apiTypes').components['schemas']['NetworkFreshness'][]} networkFreshness
+ * @property {import('../api').components['schemas']['NetworkFreshness'][]} networkFreshness
  */
 
 async function readTimetable(database, copyId) {

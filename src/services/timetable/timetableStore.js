@@ -13,7 +13,7 @@ const BUNDLE_TIMEOUT_MS = 3 * MINUTE_MS;
  * @property {'opening' | 'idle' | 'checking' | 'downloading' | 'installing'} phase
  * @property {'network' | 'storageFull' | 'install' | null} failure Why the last operation failed.
  * @property {number | null} confirmedAt When the server last confirmed the installed version.
- * @property {import('../apiTypes').components['schemas']['NetworkFreshness'][]} networkFreshness
+ * @property {import('../api').components['schemas']['NetworkFreshness'][]} networkFreshness
  */
 
 /** @type {TimetableState} */

@@ -5,6 +5,7 @@ import { SECOND_MS } from '../../config/constants';
  *
  * @typedef {object} ScheduledTrip
  * @property {string} tripId
+ * @property {string} serviceDate
  * @property {object} pattern
  * @property {number} startsAt Epoch milliseconds.
  * @property {number[]} departures
@@ -37,6 +38,7 @@ export async function queryTrips(timetable, { patterns, serviceDate, tripId = nu
     const departures = JSON.parse(row.departures);
     return {
       tripId: row.trip_id,
+      serviceDate,
       pattern: timetable.patterns[row.pattern_index],
       startsAt: (timetable.serviceDays[dayIndex].startsAt + row.start_time) * SECOND_MS,
       departures,

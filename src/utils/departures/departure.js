@@ -1,4 +1,6 @@
+import { SECOND_MS } from '../../config/constants';
 import { getCallHeadsign } from '../lines/patterns';
+import { getDelayMinutes } from '../liveStatus';
 import { toEpochMs } from '../regionTime';
 
 /**
@@ -16,15 +18,15 @@ import { toEpochMs } from '../regionTime';
  * @property {number} expectedAt The estimate when `status` is 'live', otherwise `scheduledAt`.
  * @property {'live' | 'scheduled' | 'cancelled'} status
  * @property {number | null} receivedAt
- * @property {import('../../services/apiTypes').components['schemas']['BookingRule'] | null} bookingRule
+ * @property {import('../../services/api').components['schemas']['BookingRule'] | null} bookingRule
  */
 
-const getKey = ({ tripId, serviceDate, callIndex }) => `${tripId}|${serviceDate}|${callIndex}`;
+export const getDepartureKey = ({ tripId, serviceDate, callIndex }) => `${tripId}|${serviceDate}|${callIndex}`;
 
 /** @returns {Departure} */
 export function createScheduledDeparture(pattern, { tripId, serviceDate, callIndex, scheduledAt }) {
   return {
-    key: getKey({ tripId, serviceDate, callIndex }),
+    key: getDepartureKey({ tripId, serviceDate, callIndex }),
     tripId,
     serviceDate,
     callIndex,
@@ -40,13 +42,13 @@ export function createScheduledDeparture(pattern, { tripId, serviceDate, callInd
 }
 
 /**
- * @param {import('../../services/apiTypes').components['schemas']['Departure']} departure
+ * @param {import('../../services/api').components['schemas']['Departure']} departure
  * @returns {Departure}
  */
 export function parseDeparture(departure) {
   const { tripId, serviceDate, callIndex, lineId, stopId, headsign, status, bookingRule } = departure;
   return {
-    key: getKey(departure),
+    key: getDepartureKey(departure),
     tripId,
     serviceDate,
     callIndex,
@@ -59,4 +61,8 @@ export function parseDeparture(departure) {
     receivedAt: departure.receivedAt && toEpochMs(departure.receivedAt),
     bookingRule,
   };
+}
+
+export function getDepartureDelayMinutes({ scheduledAt, expectedAt }) {
+  return getDelayMinutes((expectedAt - scheduledAt) / SECOND_MS);
 }

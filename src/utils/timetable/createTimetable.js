@@ -1,7 +1,7 @@
 import { compareLineNames } from '../lines/compareLineNames';
 import { findMainPattern } from '../lines/patterns';
 
-/** @typedef {import('../../services/apiTypes').components['schemas']} Schemas */
+/** @typedef {import('../../services/api').components['schemas']} Schemas */
 /** @typedef {Schemas['Line'] & {network: Schemas['Network'], termini: string[], needsBooking: boolean}} Line */
 /** @typedef {Schemas['Stop'] & {network: Schemas['Network'], lines: Line[], mode: string, platforms: Stop[]}} Stop */
 /** @typedef {ReturnType<typeof createTimetable>} Timetable */
@@ -21,7 +21,8 @@ function sortLines(lines, networks) {
 }
 
 function describeRoute(patterns) {
-  const { stops } = findMainPattern(patterns);
+  const outboundPatterns = patterns.filter((pattern) => pattern.direction === 0);
+  const { stops } = findMainPattern(outboundPatterns.length > 0 ? outboundPatterns : patterns);
   return {
     termini: [stops[0].name, stops.at(-1).name],
     needsBooking: patterns.every((pattern) => pattern.bookingRulesByCall.size > 0),

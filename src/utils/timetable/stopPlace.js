@@ -1,4 +1,4 @@
-/** @returns {import('../../services/apiTypes').components['schemas']['Place']} */
+/** @returns {import('../../services/api').components['schemas']['Place']} */
 export function toPlace(stop) {
   return { label: stop.name, lat: stop.lat, lon: stop.lon, stopId: stop.id };
 }

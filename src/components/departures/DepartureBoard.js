@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useClockValue } from '../../hooks/useNow';
+import { DEPARTURE_WINDOW_MS } from '../../utils/departures/mergeDepartures';
+import { getRegionDate } from '../../utils/regionTime';
+import { Banner, BookingNotice, RowGroup, SectionTitle } from '../common';
+import { DepartureRow } from './DepartureRow';
+import { UpdatedAgo } from './UpdatedAgo';
+
+const LATER_DEPARTURE_COUNT = 3;
+
+function listBookingRules(departures) {
+  const rules = departures.map((departure) => departure.bookingRule).filter(Boolean);
+  return [...new Map(rules.map((rule) => [JSON.stringify(rule), rule]))];
+}
+
+/** The departures of the next 90 minutes or, when there is none, the first ones after that. `departures` is not empty. */
+export function DepartureBoard({ departures, updatedAt }) {
+  const { t } = useTranslation('departures');
+  const { formatDate, formatTime } = useFormat();
+  const navigation = useNavigation();
+  const today = useClockValue(getRegionDate);
+  const soonCount = useClockValue(
+    (now) => departures.filter((departure) => departure.expectedAt <= now + DEPARTURE_WINDOW_MS).length,
+  );
+  const openDeparture = useCallback(
+    ({ tripId, serviceDate, callIndex }) => navigation.push('DepartureDetail', { tripId, serviceDate, callIndex }),
+    [navigation],
+  );
+
+  function describeNextService() {
+    const { expectedAt } = departures[0];
+    const date = getRegionDate(expectedAt);
+    const key = date === today ? 'noneSoon.message' : 'noneSoon.messageOtherDay';
+    return t(key, { date: formatDate(date), time: formatTime(expectedAt) });
+  }
+
+  const visibleDepartures = departures.slice(0, soonCount || LATER_DEPARTURE_COUNT);
+  return (
+    <>
+      {soonCount === 0 && (
+        <Banner tone="primary" icon={Clock} title={t('noneSoon.title')} message={describeNextService()} />
+      )}
+      <SectionTitle title={t(soonCount > 0 ? 'next' : 'later')} trailing={<UpdatedAgo time={updatedAt} />} />
+      <RowGroup>
+        {visibleDepartures.map((departure) => (
+          <DepartureRow key={departure.key} departure={departure} onPress={openDeparture} />
+        ))}
+      </RowGroup>
+      {listBookingRules(visibleDepartures).map(([key, rule]) => (
+        <BookingNotice key={key} rule={rule} />
+      ))}
+    </>
+  );
+}

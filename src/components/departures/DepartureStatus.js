@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, LiveMarker } from '../common';
+
+export function DepartureStatus({ status }) {
+  const { t } = useTranslation();
+  if (status === 'live') return <LiveMarker />;
+  const isCancelled = status === 'cancelled';
+  return (
+    <AppText
+      variant="caption"
+      weight={isCancelled ? 'semiBold' : 'regular'}
+      color={isCancelled ? 'error' : 'textSecondary'}
+    >
+      {t(`status.${status}`)}
+    </AppText>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+import { useCountdown } from '../../hooks/departures/useCountdown';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from '../common';
+import { DepartureStatus } from './DepartureStatus';
+
+const TIME_COLORS = { live: 'live', scheduled: 'text', cancelled: 'textSecondary' };
+
+/** "14 min", "Now" or a clock time, above its status; beside it with `isInline`. */
+export function DepartureTime({ departure, size = 'large', isInline }) {
+  const { t } = useTranslation('departures');
+  const { formatDay, formatTime } = useFormat();
+  const { expectedAt, status } = departure;
+  const { minutes, laterDate } = useCountdown(expectedAt);
+  const color = TIME_COLORS[status];
+  const smallTextProps = { variant: 'caption', weight: 'semiBold', color, maxFontSizeMultiplier: 1.5 };
+
+  return (
+    <View style={isInline ? styles.inline : styles.stacked}>
+      {laterDate && <AppText {...smallTextProps}>{formatDay(laterDate)}</AppText>}
+      <AppText
+        variant={size === 'large' ? 'figure' : 'headline'}
+        weight="bold"
+        color={color}
+        tabular
+        style={status === 'cancelled' && styles.cancelled}
+      >
+        {minutes === null && formatTime(expectedAt)}
+        {minutes === 0 && t('now')}
+        {minutes > 0 && (
+          <>
+            {minutes} <AppText {...smallTextProps}>{t('minuteUnit')}</AppText>
+          </>
+        )}
+      </AppText>
+      <DepartureStatus status={status} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { alignItems: 'flex-end' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  cancelled: { textDecorationLine: 'line-through' },
+});

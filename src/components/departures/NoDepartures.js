@@ -1,0 +1,26 @@
+import Clock from 'lucide-react-native/icons/clock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+
+import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { useFormat } from '../../hooks/useFormat';
+import { useClockValue } from '../../hooks/useNow';
+import { getRegionDate } from '../../utils/regionTime';
+import { coversDate } from '../../utils/timetable/validity';
+import { EmptyState } from '../common';
+import { NoTimetableState } from '../timetable/NoTimetableState';
+
+/** Says why the timetable has no departure left at `stop`. */
+export function NoDepartures({ stop }) {
+  const { t } = useTranslation('departures');
+  const { formatDate } = useFormat();
+  const timetable = useTimetable();
+  const today = useClockValue(getRegionDate);
+
+  if (!coversDate(stop.network, today)) return <NoTimetableState network={stop.network} date={today} />;
+  if (timetable.getBoardingCalls(stop.id).length === 0) {
+    return <EmptyState icon={LogOut} title={t('arrivalsOnly.title')} message={t('arrivalsOnly.message')} />;
+  }
+  const date = formatDate(stop.network.validUntil);
+  return <EmptyState icon={Clock} title={t('none.title')} message={t('none.message', { date })} />;
+}

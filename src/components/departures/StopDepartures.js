@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { useDepartures } from '../../hooks/departures/useDepartures';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useClockValue } from '../../hooks/useNow';
+import { getRegionDate } from '../../utils/regionTime';
+import { toPlace } from '../../utils/timetable/stopPlace';
+import { StopAlertBanners } from '../alerts/StopAlertBanners';
+import {
+  Button,
+  ButtonRow,
+  ErrorState,
+  OfflineBanner,
+  RefreshIndicator,
+  ScreenScrollView,
+  SkeletonRows,
+} from '../common';
+import { NoTimetableState } from '../timetable/NoTimetableState';
+import { TimetableBanner } from '../timetable/TimetableBanner';
+import { DepartureBoard } from './DepartureBoard';
+import { NoDepartures } from './NoDepartures';
+import { StopAccess } from './StopAccess';
+import { StopLines } from './StopLines';
+
+/** The content of the Stop departures screen, for a parent stop. */
+export function StopDepartures({ stop }) {
+  const { t } = useTranslation('departures');
+  const { openPlan } = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  const today = useClockValue(getRegionDate);
+  const { departuresByStopId, updatedAt, isError, refresh } = useDepartures([stop.id]);
+  const departures = departuresByStopId[stop.id];
+  const lineIds = useMemo(() => stop.lines.map((line) => line.id), [stop]);
+
+  function renderDepartures() {
+    if (!departures) return isError ? <ErrorState onRetry={refresh} /> : <SkeletonRows />;
+    if (departures.length === 0) return <NoDepartures stop={stop} />;
+    // Before the timetable starts, its first departure is not known to be the next one.
+    if (today < stop.network.validFrom && departures[0].serviceDate > today) {
+      return <NoTimetableState network={stop.network} date={today} />;
+    }
+    return <DepartureBoard departures={departures} updatedAt={updatedAt} />;
+  }
+
+  const planButtons = (
+    <ButtonRow>
+      <Button variant="secondary" label={t('fromHere')} onPress={() => openPlan({ origin: toPlace(stop) })} />
+      <Button variant="secondary" label={t('goHere')} onPress={() => openPlan({ destination: toPlace(stop) })} />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <ScreenScrollView refreshControl={<RefreshIndicator onRefresh={refresh} />}>
+        <StopLines lines={stop.lines} />
+        <OfflineBanner />
+        <TimetableBanner />
+        <StopAlertBanners stopId={stop.id} lineIds={lineIds} />
+        {renderDepartures()}
+        <StopAccess stop={stop} />
+        {isLargeText && planButtons}
+      </ScreenScrollView>
+      {!isLargeText && <View style={styles.footer}>{planButtons}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { FONTS } from '../../config/fonts';
+import { TYPOGRAPHY } from '../../config/theme';
+import { MAX_GRID_FONT_SCALE } from '../../hooks/lines/useGridMetrics';
+import { useFormat } from '../../hooks/useFormat';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { getCallTime } from '../../utils/departures/tripCalls';
+import { getCellTime } from '../../utils/lines/buildTimetableGrid';
+import { Touchable } from '../common';
+
+/** One trip of the timetable grid. Times from `dayEnd` on are marked as being on the next day. */
+export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, isNext, metrics, onPress }) {
+  const { t } = useTranslation('lines');
+  const { formatTime } = useFormat();
+  const styles = useStyles();
+  const { stops } = trip.pattern;
+  const label = t('grid.run', {
+    origin: stops[0].name,
+    start: formatTime(getCallTime(trip, 0)),
+    destination: stops.at(-1).name,
+    end: formatTime(getCallTime(trip, stops.length - 1)),
+  });
+  const cellStyle = [styles.cell, { height: metrics.rowHeight }];
+  const timeStyle = [styles.time, isNext && styles.nextTime];
+
+  // A column has up to a hundred cells and is recycled while scrolling, so cells are plain Text without hooks.
+  function renderCell(row, rowIndex) {
+    const time = getCellTime(trip, row);
+    return (
+      <View key={rowIndex} style={cellStyle}>
+        <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={time === null ? styles.note : timeStyle}>
+          {time === null ? '–' : formatTime(time)}
+        </Text>
+        {time >= dayEnd && (
+          <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.note}>
+            +1
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={isNext ? `${t('grid.nextRun')}. ${label}` : label}
+      onPress={() => onPress(trip)}
+      // The delay keeps a column from flashing at the start of a scroll.
+      unstable_pressDelay={80}
+      style={[{ width: metrics.columnWidth }, isNext && styles.next]}
+      pressedStyle={styles.pressed}
+    >
+      {rows.map(renderCell)}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  next: { backgroundColor: colors.primaryTint },
+  pressed: { backgroundColor: colors.pressed },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  time: { ...TYPOGRAPHY.callout, color: colors.text, fontVariant: ['tabular-nums'] },
+  nextTime: { fontFamily: FONTS.bold, color: colors.primary },
+  note: { ...TYPOGRAPHY.footnote, color: colors.textSecondary },
+}));
