@@ -1,0 +1,65 @@
+// Package realtimetest builds GTFS-realtime feeds for tests.
+package realtimetest
+
+import (
+	"fmt"
+	"strings"
+	"testing"
+	"time"
+
+	gtfsrt "github.com/MobilityData/gtfs-realtime-bindings/golang/gtfs"
+	"google.golang.org/protobuf/encoding/prototext"
+	"google.golang.org/protobuf/proto"
+
+	"mimosa/server/internal/realtime"
+	"mimosa/server/internal/timetable"
+)
+
+// EncodeFeed returns the body of a feed stamped at timestamp. Each entity is a FeedEntity in
+// protobuf text format, without its id; ids count from "1".
+func EncodeFeed(t testing.TB, timestamp time.Time, entities ...string) []byte {
+	t.Helper()
+	var text strings.Builder
+	fmt.Fprintf(&text, `header {gtfs_realtime_version: "2.0" timestamp: %d}`, timestamp.Unix())
+	for index, entity := range entities {
+		fmt.Fprintf(&text, ` entity {id: "%d" %s}`, index+1, entity)
+	}
+	message := &gtfsrt.FeedMessage{}
+	if err := (prototext.UnmarshalOptions{AllowPartial: true}).Unmarshal([]byte(text.String()), message); err != nil {
+		t.Fatal(err)
+	}
+	body, err := proto.MarshalOptions{AllowPartial: true}.Marshal(message)
+	if err != nil {
+		t.Fatal(err)
+	}
+	return body
+}
+
+// Feeds is a store attached to a timetable, whose first network receives the published feeds.
+type Feeds struct {
+	*realtime.Overlay
+	Store *realtime.Store
+	t     testing.TB
+}
+
+// NewFeeds returns the feeds of tt, with nothing published.
+func NewFeeds(t testing.TB, tt *timetable.Timetable) *Feeds {
+	store := realtime.NewStore()
+	return &Feeds{Overlay: store.AttachTimetable(tt), Store: store, t: t}
+}
+
+// Publish applies a feed of entities, as EncodeFeed takes them, polled at now.
+func (f *Feeds) Publish(kind realtime.FeedKind, now time.Time, entities ...string) realtime.Report {
+	f.t.Helper()
+	return f.PublishBody(kind, now, EncodeFeed(f.t, now, entities...))
+}
+
+// PublishBody applies an encoded feed polled at now.
+func (f *Feeds) PublishBody(kind realtime.FeedKind, now time.Time, body []byte) realtime.Report {
+	f.t.Helper()
+	feed := realtime.Feed{Kind: kind}
+	if err := f.Store.Accept(feed, body, now); err != nil {
+		f.t.Fatal(err)
+	}
+	return f.Store.GetStatuses()[feed].Report
+}
