@@ -20,6 +20,8 @@ networks:
     rtFeedUrl: https://proxy.transport.data.gouv.fr/resource/palmbus-cannes-gtfs-rt-trip-update
     alertsFeedUrl: https://proxy.transport.data.gouv.fr/resource/palmbus-cannes-gtfs-rt-service-alert
     vehiclesFeedUrl: https://proxy.transport.data.gouv.fr/resource/palmbus-cannes-gtfs-rt-vehicle-position
+    # The feed has two booking rules but links no call to them.
+    bookingRuleIdsByAgency: { pad_A: PAD_MOUGINS, pad_R: PAD_7A_13A }
     ticketing:
       appName: Palm Bus
       androidPackage: com.is.android.cannes

@@ -5,15 +5,15 @@ import (
 	"slices"
 	"strings"
 	"time"
-	"unicode"
 
 	"mimosa/server/internal/timetable"
 )
 
 const (
-	maxNoticeDays    = 366
-	maxNoticeMinutes = maxNoticeDays * 24 * 60
-	endOfDaySeconds  = 24 * 60 * 60
+	maxNoticeDays      = 366
+	maxNoticeMinutes   = maxNoticeDays * 24 * 60
+	endOfDaySeconds    = 24 * 60 * 60
+	maxJoinedRuleCount = 3
 )
 
 func (p *parser) parseBookingRule(t *table) error {
@@ -54,7 +54,7 @@ func (b *builder) addBookingRule(route *routeRow, serviceType uint8, ruleID stri
 	}
 	rule, isFound := b.rows.bookingRules[ruleID]
 	if !isFound {
-		rule = b.rows.inferBookingRule(route)
+		rule = b.inferBookingRule(route)
 	}
 	index := slices.Index(b.schedule.BookingRules, rule)
 	if index < 0 {
@@ -64,23 +64,38 @@ func (b *builder) addBookingRule(route *routeRow, serviceType uint8, ruleID stri
 	return timetable.BookingRuleIndex(index)
 }
 
-// inferBookingRule serves the calls that name no rule. It returns the feed's only rule, else the rule
-// with the phone number of the route's agency, else that agency's contact details.
-func (r *feedRows) inferBookingRule(route *routeRow) timetable.BookingRule {
-	agency := r.agencies[route.agencyID]
-	if len(r.agencies) == 1 {
-		agency = r.agencies[getSortedKeys(r.agencies)[0]]
+// inferBookingRule serves the calls that name no rule. It returns the rule that the region file gives
+// the route's agency, else the feed's common rule, else the agency's contact details.
+func (b *builder) inferBookingRule(route *routeRow) timetable.BookingRule {
+	if rule, isFound := b.rows.bookingRules[b.options.Network.BookingRuleIDsByAgency[route.agencyID]]; isFound {
+		return rule
 	}
-	agencyDigits := filterDigits(agency.phoneNumber)
-	for _, id := range getSortedKeys(r.bookingRules) {
-		rule := r.bookingRules[id]
-		if len(r.bookingRules) == 1 || (agencyDigits != "" && filterDigits(rule.PhoneNumber) == agencyDigits) {
-			return rule
-		}
+	if rule, isFound := findCommonRule(b.rows.bookingRules); isFound {
+		return rule
+	}
+	agency := b.rows.agencies[route.agencyID]
+	if len(b.rows.agencies) == 1 {
+		agency = b.rows.agencies[getSortedKeys(b.rows.agencies)[0]]
 	}
 	return timetable.BookingRule{PhoneNumber: agency.phoneNumber, URL: filterWebAddress(agency.url)}
 }
 
-func filterDigits(text string) string {
-	return strings.Join(strings.FieldsFunc(text, func(character rune) bool { return !unicode.IsDigit(character) }), "")
+// findCommonRule joins the messages of a few rules that differ in nothing else.
+func findCommonRule(rules map[string]timetable.BookingRule) (timetable.BookingRule, bool) {
+	if len(rules) == 0 || len(rules) > maxJoinedRuleCount {
+		return timetable.BookingRule{}, false
+	}
+	var common timetable.BookingRule
+	var messages []string
+	for index, id := range getSortedKeys(rules) {
+		rule := rules[id]
+		messages = append(messages, rule.Message)
+		rule.Message = ""
+		if index > 0 && rule != common {
+			return timetable.BookingRule{}, false
+		}
+		common = rule
+	}
+	common.Message = strings.Join(slices.Compact(messages), "\n\n")
+	return common, true
 }

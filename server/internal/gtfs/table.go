@@ -2,6 +2,7 @@ package gtfs
 
 import (
 	"archive/zip"
+	"bytes"
 	"context"
 	"encoding/csv"
 	"errors"
@@ -61,12 +62,25 @@ func readTable(ctx context.Context, file *zip.File, requiredColumns []string, re
 
 func newTable(fileName string, content io.Reader) *table {
 	text := transform.NewReader(content, transform.Chain(unicode.BOMOverride(transform.Nop), encoding.UTF8Validator))
-	t := &table{fileName: fileName, rowLimiter: &io.LimitedReader{R: text}}
+	t := &table{fileName: fileName, rowLimiter: &io.LimitedReader{R: nulRejectingReader{text}}}
 	t.reader = csv.NewReader(t.rowLimiter)
 	t.reader.FieldsPerRecord = -1
 	t.reader.TrimLeadingSpace = true
 	t.reader.ReuseRecord = true
 	return t
+}
+
+// nulRejectingReader fails on a NUL character, which PostgreSQL cannot store in text.
+type nulRejectingReader struct {
+	io.Reader
+}
+
+func (r nulRejectingReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.Reader.Read(buffer)
+	if index := bytes.IndexByte(buffer[:byteCount], 0); index >= 0 {
+		return index, errors.New("NUL character: the file is not UTF-8 text")
+	}
+	return byteCount, err
 }
 
 func (t *table) readHeader(requiredColumns []string) error {

@@ -51,6 +51,8 @@ type Network struct {
 	TripStopIDPrefixes []string `yaml:"tripStopIdPrefixes"`
 	// BusStopIDPrefixes makes a bus of each trip whose first stop_id has one of them.
 	BusStopIDPrefixes []string `yaml:"busStopIdPrefixes"`
+	// BookingRuleIDsByAgency maps an agency_id to the booking_rule_id of its calls that name none.
+	BookingRuleIDsByAgency map[string]string `yaml:"bookingRuleIdsByAgency"`
 	// LineNamePrefix is prepended to each line's short name.
 	LineNamePrefix string `yaml:"lineNamePrefix"`
 }

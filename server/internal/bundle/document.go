@@ -1,0 +1,203 @@
+package bundle
+
+import (
+	"math"
+	"slices"
+
+	"mimosa/server/internal/api"
+	"mimosa/server/internal/geo"
+	"mimosa/server/internal/region"
+	"mimosa/server/internal/timetable"
+)
+
+// coordinateScale rounds degrees to about 10 cm.
+const coordinateScale = 1e6
+
+// BuildDocument returns the bundle's content with an empty version. Its arrays keep the indexes of
+// the timetable.
+func BuildDocument(source Source) *api.TimetableBundle {
+	tt := source.Timetable
+	dates := listCoveredDates(tt.Networks)
+	document := &api.TimetableBundle{
+		Region:       toRegion(source.Region),
+		Stops:        mapSlice(tt.Stops, source.toStop),
+		Lines:        mapSlice(tt.Lines, func(line timetable.Line) api.Line { return ToLine(tt, line) }),
+		Shapes:       mapSlice(tt.Shapes, geo.EncodePolyline),
+		BookingRules: mapSlice(tt.BookingRules, ToBookingRule),
+		ServiceDays: mapSlice(dates, func(date timetable.Date) api.ServiceDay {
+			return api.ServiceDay{Date: date.String(), StartsAt: date.Start(tt.Location).Unix()}
+		}),
+		Services: mapSlice(tt.Services, func(service timetable.Service) []int { return toDateIndexes(service, dates) }),
+		Networks: make([]api.Network, len(tt.Networks)),
+		Patterns: make([]api.LinePattern, len(tt.Patterns)),
+	}
+	for index, network := range tt.Networks {
+		document.Networks[index] = toNetwork(source.Region.Networks[index], network)
+	}
+	for index := range tt.Patterns {
+		document.Patterns[index] = toPattern(tt, timetable.PatternIndex(index))
+	}
+	return document
+}
+
+func listCoveredDates(networks []timetable.Network) []timetable.Date {
+	var dates []timetable.Date
+	for _, network := range networks {
+		for date := network.ValidFrom; hasTimetable(network) && date <= network.ValidUntil; date++ {
+			dates = append(dates, date)
+		}
+	}
+	slices.Sort(dates)
+	return slices.Compact(dates)
+}
+
+func hasTimetable(network timetable.Network) bool { return network.ValidUntil != 0 }
+
+func toDateIndexes(service timetable.Service, dates []timetable.Date) []int {
+	return mapSlice(service, func(date timetable.Date) int {
+		index, _ := slices.BinarySearch(dates, date)
+		return index
+	})
+}
+
+func toRegion(source *region.Region) api.Region {
+	box := source.BoundingBox
+	return api.Region{
+		Timezone:    source.Location.String(),
+		BoundingBox: []float64{box.West, box.South, box.East, box.North},
+		IsSample:    source.IsSample,
+		DataSources: mapSlice(source.DataSources, func(dataSource region.DataSource) api.DataSource {
+			return api.DataSource{
+				Name: dataSource.Name, Publisher: dataSource.Publisher, Licence: dataSource.Licence, URL: toOptional(dataSource.URL),
+			}
+		}),
+	}
+}
+
+func toNetwork(configuration region.Network, validity timetable.Network) api.Network {
+	ticketing := configuration.Ticketing
+	network := api.Network{
+		ID:          configuration.ID,
+		Name:        configuration.Name,
+		Area:        configuration.Area,
+		Colour:      configuration.Colour,
+		HasRealtime: configuration.RTFeedURL != "",
+		Ticketing: api.Ticketing{
+			AppName:        toOptional(ticketing.AppName),
+			AppURL:         toOptional(ticketing.AppURL),
+			AndroidPackage: toOptional(ticketing.AndroidPackage),
+			AppStoreID:     toOptional(ticketing.AppStoreID),
+			WebURL:         toOptional(ticketing.WebURL),
+		},
+	}
+	if hasTimetable(validity) {
+		network.ValidFrom, network.ValidUntil = new(validity.ValidFrom.String()), new(validity.ValidUntil.String())
+	}
+	return network
+}
+
+func (s Source) toStop(source timetable.Stop) api.Stop {
+	stop := api.Stop{
+		ID:         source.ID,
+		NetworkID:  s.Timetable.Networks[source.Network].ID,
+		Code:       source.Code,
+		Name:       source.Name,
+		Lat:        math.Round(source.Point.Lat*coordinateScale) / coordinateScale,
+		Lon:        math.Round(source.Point.Lon*coordinateScale) / coordinateScale,
+		Wheelchair: api.Wheelchair(source.Wheelchair.String()),
+		Platform:   toOptional(source.PlatformCode),
+	}
+	if source.Parent != timetable.NoIndex {
+		stop.ParentID = &s.Timetable.Stops[source.Parent].ID
+	} else if s.FindLocality != nil {
+		stop.Locality = toOptional(s.FindLocality(source.Point))
+	}
+	return stop
+}
+
+// ToLine converts a line of tt to its API form.
+func ToLine(tt *timetable.Timetable, line timetable.Line) api.Line {
+	return api.Line{
+		ID:         line.ID,
+		NetworkID:  tt.Networks[line.Network].ID,
+		ShortName:  line.ShortName,
+		LongName:   line.LongName,
+		Mode:       api.TransitMode(line.Mode.String()),
+		Colour:     line.Colour,
+		TextColour: line.TextColour,
+	}
+}
+
+// ToBookingRule converts a booking rule to its API form.
+func ToBookingRule(rule timetable.BookingRule) api.BookingRule {
+	return api.BookingRule{Message: rule.Message, PhoneNumber: rule.PhoneNumber, URL: rule.URL}
+}
+
+func toPattern(tt *timetable.Timetable, index timetable.PatternIndex) api.LinePattern {
+	source := &tt.Patterns[index]
+	trips := mapSlice(tt.PatternTrips[index], func(trip timetable.TripIndex) timetable.Trip { return tt.Trips[trip] })
+	pattern := api.LinePattern{
+		ID:               source.ID,
+		LineIndex:        int(source.Line),
+		Mode:             api.TransitMode(source.Mode.String()),
+		Direction:        int(source.Direction),
+		Headsign:         source.Headsign,
+		ShapeIndex:       int(source.Shape),
+		StopIndexes:      mapSlice(source.Calls, func(call timetable.Call) int { return int(call.Stop) }),
+		Profiles:         mapSlice(source.Profiles, toProfile),
+		NoBoardingCalls:  []int{},
+		NoAlightingCalls: []int{},
+		BookingCalls:     []api.BookingCall{},
+		CallHeadsigns:    []api.CallHeadsign{},
+		Trips: api.PatternTrips{
+			Ids:            mapSlice(trips, func(trip timetable.Trip) string { return trip.ID }),
+			StartTimes:     mapSlice(trips, func(trip timetable.Trip) int { return int(trip.StartTime) }),
+			ProfileIndexes: mapSlice(trips, func(trip timetable.Trip) int { return int(trip.ProfileIndex) }),
+			ServiceIndexes: mapSlice(trips, func(trip timetable.Trip) int { return int(trip.Service) }),
+		},
+	}
+	for callIndex, call := range source.Calls {
+		addCallAttributes(&pattern, callIndex, call)
+	}
+	return pattern
+}
+
+func addCallAttributes(pattern *api.LinePattern, callIndex int, call timetable.Call) {
+	if !call.CanBoard {
+		pattern.NoBoardingCalls = append(pattern.NoBoardingCalls, callIndex)
+	}
+	if !call.CanAlight {
+		pattern.NoAlightingCalls = append(pattern.NoAlightingCalls, callIndex)
+	}
+	if call.BoardingRule != timetable.NoIndex {
+		pattern.BookingCalls = append(pattern.BookingCalls, api.BookingCall{CallIndex: callIndex, BookingRuleIndex: int(call.BoardingRule)})
+	}
+	if call.Headsign != "" {
+		pattern.CallHeadsigns = append(pattern.CallHeadsigns, api.CallHeadsign{CallIndex: callIndex, Headsign: call.Headsign})
+	}
+}
+
+func toProfile(source timetable.TimeProfile) api.TimeProfile {
+	toInt := func(seconds int32) int { return int(seconds) }
+	profile := api.TimeProfile{Departures: mapSlice(source.Departures, toInt)}
+	if !slices.Equal(source.Arrivals, source.Departures) {
+		profile.Arrivals = new(mapSlice(source.Arrivals, toInt))
+	}
+	return profile
+}
+
+func toOptional(text string) *string {
+	if text == "" {
+		return nil
+	}
+	return &text
+}
+
+// mapSlice never returns nil, which JSON would encode as null.
+func mapSlice[From, To any](values []From, convert func(From) To) []To {
+	converted := make([]To, len(values))
+	for index, value := range values {
+		converted[index] = convert(value)
+	}
+	return converted
+}

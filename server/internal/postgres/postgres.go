@@ -1,0 +1,80 @@
+// Package postgres stores the imported data and the riders' diagnostic reports.
+package postgres
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+
+	"mimosa/server/migrations"
+)
+
+const undefinedTableCode = "42P01"
+
+// Store is a pool of connections to one database. It is safe for concurrent use.
+type Store struct {
+	pool *pgxpool.Pool
+}
+
+// Open returns a Store that connects on first use, and again after PostgreSQL restarts.
+func Open(ctx context.Context, databaseURL string) (*Store, error) {
+	pool, err := pgxpool.New(ctx, databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("open database: %w", err)
+	}
+	return &Store{pool}, nil
+}
+
+// Close closes every connection.
+func (s *Store) Close() { s.pool.Close() }
+
+// Migrate applies the migrations that the database lacks. Several processes can call it at once.
+func Migrate(databaseURL string) error {
+	// ParseConfig removes the pool_* parameters, which the server would refuse.
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("migrate database: %w", err)
+	}
+	database := stdlib.OpenDB(*config.ConnConfig)
+	defer database.Close()
+	if err := applyMigrations(database); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+		return fmt.Errorf("migrate database: %w", err)
+	}
+	return nil
+}
+
+func applyMigrations(database *sql.DB) error {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return err
+	}
+	driver, err := migratepgx.WithInstance(database, &migratepgx.Config{})
+	if err != nil {
+		return err
+	}
+	defer driver.Close()
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err != nil {
+		return err
+	}
+	return migrator.Up()
+}
+
+// wrapError prefixes a non-nil err with the operation, and names the remedy for a missing table.
+func wrapError(operation string, err error) error {
+	if err == nil {
+		return nil
+	}
+	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); isServerError && serverError.Code == undefinedTableCode {
+		return fmt.Errorf("%s: the database is not migrated, run `mimosa migrate`: %w", operation, err)
+	}
+	return fmt.Errorf("%s: %w", operation, err)
+}
