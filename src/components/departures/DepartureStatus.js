@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, LiveMarker } from '../common';
 
-export function DepartureStatus({ status }) {
+export function DepartureStatus({ status, hasLiveLabel = true }) {
   const { t } = useTranslation();
-  if (status === 'live') return <LiveMarker />;
+  if (status === 'live') return <LiveMarker hasLabel={hasLiveLabel} />;
   const isCancelled = status === 'cancelled';
   return (
     <AppText

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../config/theme';
 import { useCountdown } from '../../hooks/departures/useCountdown';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../common';
@@ -9,20 +8,22 @@ import { DepartureStatus } from './DepartureStatus';
 
 const TIME_COLORS = { live: 'live', scheduled: 'text', cancelled: 'textSecondary' };
 
-/** "14 min", "Now" or a clock time, above its status; beside it with `isInline`. */
+/** "14 min", "Now" or a clock time, above its status. With `isInline`, or in the small size, they share one line. */
 export function DepartureTime({ departure, size = 'large', isInline }) {
   const { t } = useTranslation('departures');
   const { formatDay, formatTime } = useFormat();
   const { expectedAt, status } = departure;
   const { minutes, laterDate } = useCountdown(expectedAt);
+  const isSmall = size === 'small';
   const color = TIME_COLORS[status];
   const smallTextProps = { variant: 'caption', weight: 'semiBold', color, maxFontSizeMultiplier: 1.5 };
 
   return (
-    <View style={isInline ? styles.inline : styles.stacked}>
+    <View style={isInline || isSmall ? styles.inline : styles.stacked}>
+      {isSmall && <DepartureStatus status={status} hasLiveLabel={false} />}
       {laterDate && <AppText {...smallTextProps}>{formatDay(laterDate)}</AppText>}
       <AppText
-        variant={size === 'large' ? 'figure' : 'headline'}
+        variant={isSmall ? 'headline' : 'figure'}
         weight="bold"
         color={color}
         tabular
@@ -36,13 +37,13 @@ export function DepartureTime({ departure, size = 'large', isInline }) {
           </>
         )}
       </AppText>
-      <DepartureStatus status={status} />
+      {!isSmall && <DepartureStatus status={status} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-end' },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   cancelled: { textDecorationLine: 'line-through' },
 });

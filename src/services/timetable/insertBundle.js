@@ -7,6 +7,7 @@ const CREATE_STAGING_TABLES = `
     service_index INTEGER, day_index INTEGER, PRIMARY KEY (service_index, day_index)
   ) WITHOUT ROWID;`;
 
+// They are emptied, not dropped: DROP TABLE fails while a screen's query is running on the connection.
 const CLEAR_STAGING_TABLES = 'DELETE FROM staged_bundle; DELETE FROM staged_patterns; DELETE FROM staged_services;';
 
 const SPLIT_STAGED_BUNDLE = `
@@ -57,7 +58,7 @@ const INSERT_COPY_ROWS = [
  * @param {string} bundleJson The body of `GET /timetable/bundle`.
  */
 export async function insertBundle(database, bundleJson) {
-  await database.executeScript(CREATE_STAGING_TABLES);
+  await database.executeScript(CREATE_STAGING_TABLES + CLEAR_STAGING_TABLES);
   try {
     await database.execute('INSERT INTO staged_bundle VALUES (jsonb(?1))', [bundleJson]);
     await database.executeScript(SPLIT_STAGED_BUNDLE);

@@ -18,11 +18,17 @@ function mergePattern(rows, pattern) {
   const lengths = buildCommonLengths(rows, stops);
   const mergedRows = [];
   let rowIndex = 0;
+
+  function shouldSkipRow(callIndex) {
+    const length = lengths[rowIndex][callIndex];
+    if (length === 0 || rows[rowIndex].stop === stops[callIndex]) return false;
+    // Stops before the first shared one go just above it, so rows are skipped for as long as no match is lost.
+    const isBeforeFirstMatch = length === lengths[0][0];
+    return isBeforeFirstMatch ? lengths[rowIndex + 1][callIndex] === length : lengths[rowIndex][callIndex + 1] < length;
+  }
+
   stops.forEach((stop, callIndex) => {
-    const canSkipRow = () => lengths[rowIndex + 1][callIndex] === lengths[rowIndex][callIndex];
-    while (rowIndex < rows.length && rows[rowIndex].stop !== stop && lengths[rowIndex][callIndex] > 0 && canSkipRow()) {
-      mergedRows.push(rows[rowIndex++]);
-    }
+    while (shouldSkipRow(callIndex)) mergedRows.push(rows[rowIndex++]);
     const row = rows[rowIndex]?.stop === stop ? rows[rowIndex++] : { stop, callIndexes: new Map() };
     row.callIndexes.set(pattern, callIndex);
     mergedRows.push(row);

@@ -1,0 +1,120 @@
+import { defineScene, expect } from '../support/scenes';
+import { getDepartures, openLine, openLines, openStop, pushScreen } from '../support/timetableScreens';
+
+const STOP_ID = 'palmbus:hotel-de-ville';
+const DAY_MS = 24 * 3600 * 1000;
+
+const expectText = (page, app, key) => expect(page.getByText(app.t(key)).last()).toBeVisible();
+const waitForMap = (page) =>
+  expect(page.locator('[data-map-idle="true"]:visible').last()).toBeVisible({ timeout: 30_000 });
+const openLinesTab = (page, app) => page.getByRole('tab', { name: app.t('common:tabs.lines') }).click();
+
+defineScene('timetable-downloading', {}, async ({ page, app }) => {
+  await page.route(`${app.apiUrl}/timetable/bundle`, () => {});
+  await app.open();
+  await openLinesTab(page, app);
+  await expectText(page, app, 'timetable:phases.downloading');
+});
+
+defineScene('timetable-first-launch-offline', {}, async ({ page, app }) => {
+  await app.setOffline(true);
+  await app.open();
+  await openLinesTab(page, app);
+  await expectText(page, app, 'timetable:offline.title');
+});
+
+defineScene('timetable-failed', {}, async ({ page, app }) => {
+  await page.route(`${app.apiUrl}/timetable/bundle`, (route) => route.abort());
+  await app.open();
+  await openLinesTab(page, app);
+  await expectText(page, app, 'timetable:network.title');
+});
+
+defineScene('lines', {}, async ({ page, app }) => {
+  await openLines(page, app);
+});
+
+defineScene('lines-stale', {}, async ({ page, app }) => {
+  await openLines(page, app);
+  await app.setOffline(true);
+  await app.advanceClock(8 * DAY_MS);
+  await expectText(page, app, 'timetable:stale.title');
+});
+
+defineScene('lines-no-match', {}, async ({ page, app }) => {
+  await openLines(page, app);
+  await page.getByPlaceholder(app.t('lines:filter')).fill('Marseille');
+  await expectText(page, app, 'lines:noMatch.title');
+});
+
+defineScene('line-stops', {}, async ({ page, app }) => {
+  await openLine(page, app, 'palmbus:22');
+});
+
+defineScene('line-map', {}, async ({ page, app }) => {
+  await openLine(page, app, 'palmbus:A', 'map');
+  await waitForMap(page);
+});
+
+defineScene('line-timetable', {}, async ({ page, app }) => {
+  await openLine(page, app, 'envibus:A', 'timetable');
+  await expectText(page, app, 'lines:grid.hint');
+});
+
+defineScene('line-reservation', {}, async ({ page, app }) => {
+  await openLine(page, app, 'palmbus:PAD', 'timetable');
+  await expectText(page, app, 'lines:grid.hint');
+});
+
+defineScene('line-no-service', { startTime: '2026-12-06T10:00:00+01:00' }, async ({ page, app }) => {
+  await openLine(page, app, 'envibus:20', 'timetable');
+  await expectText(page, app, 'lines:grid.noService.title');
+});
+
+defineScene('line-not-found', {}, async ({ page, app }) => {
+  await openLines(page, app);
+  await pushScreen(page, 'LineDetail', { lineId: 'palmbus:unknown' });
+  await expectText(page, app, 'lines:notFound.title');
+});
+
+defineScene('stop-departures', {}, async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await expect(getDepartures(page, app.t('common:status.live')).first()).toBeVisible();
+});
+
+defineScene('stop-offline', {}, async ({ page, app }) => {
+  await openLines(page, app);
+  await app.setOffline(true);
+  await pushScreen(page, 'StopDepartures', { stopId: 'ter:grasse' });
+  await expect(getDepartures(page).first()).toBeVisible();
+});
+
+defineScene('stop-next-service', { startTime: '2026-12-01T23:30:00+01:00' }, async ({ page, app }) => {
+  await openStop(page, app, 'envibus:biot-village');
+  await expectText(page, app, 'departures:noneSoon.title');
+});
+
+defineScene('stop-expired-timetable', {}, async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await app.setOffline(true);
+  await page.clock.setSystemTime('2028-01-10T08:00:00+01:00');
+  await expectText(page, app, 'timetable:noTimetable.title');
+});
+
+defineScene('stop-not-found', {}, async ({ page, app }) => {
+  await openStop(page, app, 'palmbus:unknown');
+  await expectText(page, app, 'departures:notFound.title');
+});
+
+defineScene('departure-detail', {}, async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await getDepartures(page, app.t('common:status.live')).first().click();
+  await waitForMap(page);
+});
+
+defineScene('departure-cancelled', {}, async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await getDepartures(page, app.t('common:status.cancelled')).first().click();
+  await expectText(page, app, 'departures:trip.cancelled');
+  await waitForMap(page);
+});
