@@ -15,10 +15,7 @@ function assertHttpsApiUrl(apiUrl = '') {
   }
 }
 
-// Expo sets NODE_ENV to production whenever it bundles for a release.
-if (process.env.NODE_ENV === 'production') assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
-
-module.exports = {
+const config = {
   name: 'Mimosa',
   slug: 'mimosa',
   description: 'Bus, vélo et train sur la Côte d’Azur',
@@ -95,4 +92,10 @@ module.exports = {
     './plugins/withLauncherQuery',
     ['./plugins/withNotificationIcon', { icon: './assets/icons/notification.png' }],
   ],
+};
+
+// Expo loads this module before it sets NODE_ENV to production for a release, so the check must be in a function.
+module.exports = () => {
+  if (process.env.NODE_ENV === 'production') assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  return config;
 };
