@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"mimosa/server/internal/api"
+	"mimosa/server/internal/bundle"
 	"mimosa/server/internal/timetable"
 )
 
@@ -25,6 +26,5 @@ func toAPIBookingRule(tt *timetable.Timetable, index timetable.BookingRuleIndex)
 	if index == timetable.NoIndex {
 		return nil
 	}
-	rule := tt.BookingRules[index]
-	return &api.BookingRule{Message: rule.Message, PhoneNumber: rule.PhoneNumber, URL: rule.URL}
+	return new(bundle.ToBookingRule(tt.BookingRules[index]))
 }

@@ -1,0 +1,30 @@
+package service
+
+import (
+	"strings"
+	"testing"
+	"time"
+)
+
+func readTestConfig(variables map[string]string) (Config, error) {
+	return ReadConfig(func(name string) string { return variables[name] })
+}
+
+func TestConfigDefaults(t *testing.T) {
+	config, err := readTestConfig(map[string]string{"DATABASE_URL": "postgres:///mimosa"})
+	if err != nil {
+		t.Fatal(err)
+	}
+	if config.HTTPAddress != "127.0.0.1:8080" || config.PollInterval != 15*time.Second || config.RateLimitPerMinute != 6000 {
+		t.Errorf("config = %+v", config)
+	}
+}
+
+func TestConfigErrorNamesEveryInvalidVariable(t *testing.T) {
+	_, err := readTestConfig(map[string]string{"RATE_LIMIT_PER_MINUTE": "-1", "POLL_INTERVAL": "15", "LOG_LEVEL": "loud"})
+	for _, expected := range []string{"DATABASE_URL", `RATE_LIMIT_PER_MINUTE is "-1"`, `POLL_INTERVAL is "15"`, `LOG_LEVEL is "loud"`} {
+		if err == nil || !strings.Contains(err.Error(), expected) {
+			t.Errorf("error = %v, expected it to contain %s", err, expected)
+		}
+	}
+}

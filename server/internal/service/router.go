@@ -1,0 +1,66 @@
+package service
+
+import (
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"mimosa/server/internal/bundle"
+	"mimosa/server/internal/geocode"
+	"mimosa/server/internal/httpapi"
+	"mimosa/server/internal/planning"
+	"mimosa/server/internal/realtime"
+)
+
+// handlers implements api.ServerInterface.
+type handlers struct {
+	httpapi.HealthHandler
+	*httpapi.PlanHandler
+	*httpapi.RealtimeHandler
+	*httpapi.SocketHandler
+	*httpapi.TimetableHandler
+	*httpapi.GeocodeHandler
+	*httpapi.BikesHandler
+	*httpapi.PrivacyHandler
+}
+
+func (s *Service) newHandlers() handlers {
+	realtimeHandler := &httpapi.RealtimeHandler{
+		Now:         s.now,
+		GetSnapshot: func(now time.Time) *realtime.Snapshot { return s.state.Load().overlay.GetSnapshot(now) },
+	}
+	return handlers{
+		PlanHandler:      &httpapi.PlanHandler{Now: s.now, GetPlanner: s.getPlanner, GetBikes: s.bikes.Snapshot},
+		RealtimeHandler:  realtimeHandler,
+		SocketHandler:    httpapi.NewSocketHandler(realtimeHandler, s.config.MaxSockets),
+		TimetableHandler: &httpapi.TimetableHandler{GetBundle: func() *bundle.Bundle { return s.state.Load().Bundle }},
+		GeocodeHandler:   &httpapi.GeocodeHandler{GetIndex: func() *geocode.Index { return s.state.Load().Addresses }},
+		BikesHandler:     &httpapi.BikesHandler{Now: s.now, Location: s.region.Location, GetStations: s.bikes.Snapshot},
+		PrivacyHandler:   &httpapi.PrivacyHandler{Store: s.store},
+	}
+}
+
+func (s *Service) getPlanner(now time.Time) (*planning.Planner, *realtime.Snapshot) {
+	current := s.state.Load()
+	return current.planner, current.overlay.GetSnapshot(now)
+}
+
+func (s *Service) buildRouter(hooks Hooks) error {
+	apiHandlers := s.newHandlers()
+	router, err := httpapi.NewRouter(apiHandlers, httpapi.Options{
+		Now:                s.now,
+		Logger:             s.logger,
+		IsReady:            func() bool { return s.state.Load() != nil },
+		RateLimitPerMinute: s.config.RateLimitPerMinute,
+		TrustedProxies:     s.config.TrustedProxies,
+		Middleware:         append([]gin.HandlerFunc{s.metrics.ObserveRequest}, hooks.Middleware...),
+	})
+	if err != nil {
+		return err
+	}
+	if hooks.AddRoutes != nil {
+		hooks.AddRoutes(router, s)
+	}
+	s.router, s.hub = router, apiHandlers.Hub
+	return nil
+}
