@@ -27,8 +27,9 @@ export function MapView({ mapStyle, overlays, camera, cameraDurationMs, onGestur
 
   // Camera's own props would ignore a return to the same target after the rider has panned away.
   useEffect(() => {
-    if (!isLoaded || !camera || camera === appliedCameraRef.current) return;
+    if (!isLoaded || camera === appliedCameraRef.current) return;
     appliedCameraRef.current = camera;
+    if (!camera) return;
     cameraRef.current.setStop({
       ...camera,
       ...(cameraDurationMs > 0 && { duration: cameraDurationMs, easing: 'ease' }),

@@ -4,6 +4,7 @@ import { persistenceSlice } from './persistence/persistenceSlice';
 import { preferencesRecord, preferencesSlice } from './preferencesSlice';
 import { recentsRecord, recentsSlice } from './recentsSlice';
 import { savedPlacesRecord, savedPlacesSlice } from './savedPlacesSlice';
+import { tripsRecord, tripsSlice } from './tripsSlice';
 
 export const SLICES = [
   persistenceSlice,
@@ -12,7 +13,8 @@ export const SLICES = [
   favoritesSlice,
   recentsSlice,
   savedPlacesSlice,
+  tripsSlice,
 ];
 
 /** Each record stores the slice of the same name. */
-export const RECORDS = [installRecord, preferencesRecord, favoritesRecord, recentsRecord, savedPlacesRecord];
+export const RECORDS = [installRecord, preferencesRecord, favoritesRecord, recentsRecord, savedPlacesRecord, tripsRecord];

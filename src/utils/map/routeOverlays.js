@@ -101,7 +101,7 @@ const networkDataByShapes = new WeakMap();
 /** Builds the faint overlay of every line, which orients the rider on an archive without streets. */
 export function createNetworkOverlay(shapes, palette) {
   if (!networkDataByShapes.has(shapes)) {
-    networkDataByShapes.set(shapes, createFeatureCollection(shapes.map(({ polyline }) => createLineFeature(polyline))));
+    networkDataByShapes.set(shapes, createFeatureCollection(shapes.map((shape) => createLineFeature(shape))));
   }
   return {
     id: 'network',

@@ -1,0 +1,42 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLocation } from '../../hooks/location/useLocation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Button, SkeletonRows } from '../common';
+import { NearbyList } from './NearbyList';
+import { NearbyNotice } from './NearbyNotice';
+
+/** The sheet's content for each status of `surroundings`, which comes from `useSurroundings`. */
+export function NearbyContent({ surroundings, onPlacePress, onSearchPress }) {
+  const { status, places, distantStop, retryFix } = surroundings;
+  const { t } = useTranslation('nearby');
+  const { requestPosition, openSettings } = useLocation();
+  const { openTab } = useAppNavigation();
+
+  if (status === 'ready') return <NearbyList places={places} distantStop={distantStop} onPlacePress={onPlacePress} />;
+  if (status === 'loading' || status === 'noTimetable') return <SkeletonRows count={4} style={styles.skeleton} />;
+
+  const { icon, actionLabel, onAction } = {
+    notAsked: { icon: LocateFixed, actionLabel: t('notAsked.action'), onAction: requestPosition },
+    denied: { icon: LocateOff, actionLabel: t('common:actions.openSettings'), onAction: openSettings },
+    off: { icon: LocateOff, actionLabel: t('common:actions.openSettings'), onAction: openSettings },
+    noFix: { icon: SatelliteDish, actionLabel: t('common:actions.retry'), onAction: retryFix },
+    outside: { icon: MapPinOff, actionLabel: t('outside.action'), onAction: () => openTab('PlanTab') },
+  }[status];
+
+  return (
+    <NearbyNotice icon={icon} title={t(`${status}.title`)} message={t(`${status}.message`)}>
+      <Button label={actionLabel} onPress={() => onAction()} />
+      <Button label={t('searchByName')} variant="text" onPress={onSearchPress} />
+    </NearbyNotice>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { boxShadow: [] },
+});

@@ -1,0 +1,81 @@
+import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OVERVIEW_BOUNDS, STREET_ZOOM } from '../../config/map/camera';
+import { useFittedCamera } from '../../hooks/map/useFittedCamera';
+import { useMapCamera } from '../../hooks/map/useMapCamera';
+import { useMapPalette } from '../../hooks/map/useMapPalette';
+import { useRiderOverlay } from '../../hooks/map/useRiderOverlay';
+import { useBikeAvailabilityText } from '../../hooks/nearby/useBikeAvailabilityText';
+import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { computeBounds, toLonLat } from '../../utils/geo/geometry';
+import { createBikeStationOverlay, createRadiusOverlay, createStopOverlay } from '../../utils/map/stopOverlays';
+import { NEARBY_RADIUS_M } from '../../utils/nearby/nearbyPlaces';
+import { useToast } from '../common';
+import { BaseMap } from '../map/BaseMap';
+import { RecenterButton } from '../map/RecenterButton';
+
+const CLUSTER_ZOOM_STEP = 2;
+
+/** Slightly less than the radius, so that the circle overflows the view and stops are no longer clustered. */
+const VIEW_RADIUS_M = 380;
+
+/** Every stop and bike station, framed on the rider. `ref.current.showPoint(point)` moves the map to a point. */
+export function NearbyMap({ ref, surroundings: { status, position, stations, distantStop }, padding, onStopPress }) {
+  const { t } = useTranslation('map');
+  const palette = useMapPalette();
+  const timetable = useTimetable();
+  const showToast = useToast();
+  const describeAvailability = useBikeAvailabilityText();
+
+  const center = status === 'ready' ? position : null;
+  const bounds = center ? computeBounds([center, distantStop?.stop ?? center], VIEW_RADIUS_M) : OVERVIEW_BOUNDS;
+  const fittedCamera = useFittedCamera(bounds, padding, center && !distantStop ? 0 : undefined);
+  const { camera, moveCamera, releaseCamera, resetCamera } = useMapCamera(fittedCamera);
+  useImperativeHandle(ref, () => ({
+    showPoint: (point) => moveCamera({ center: toLonLat(point), zoom: STREET_ZOOM + 1, padding: fittedCamera.padding }),
+  }));
+
+  // A ref, because a new handler would send every stop to the map again.
+  const clusterViewRef = useRef({ zoom: STREET_ZOOM, padding: fittedCamera.padding });
+  const handleStopPress = useCallback(
+    ({ properties, geometry }) => {
+      const view = clusterViewRef.current;
+      if (properties.stopId) onStopPress(properties.stopId);
+      else moveCamera({ center: geometry.coordinates, zoom: view.zoom + CLUSTER_ZOOM_STEP, padding: view.padding });
+    },
+    [moveCamera, onStopPress],
+  );
+
+  const radiusOverlay = useMemo(() => createRadiusOverlay(center, NEARBY_RADIUS_M, palette), [center, palette]);
+  const bikeOverlay = useMemo(
+    () =>
+      createBikeStationOverlay(stations, (station) =>
+        showToast({ message: `${station.name} · ${describeAvailability(station)}` }),
+      ),
+    [stations, showToast, describeAvailability],
+  );
+  const stopOverlay = useMemo(
+    () => createStopOverlay(timetable?.stops ?? [], palette, handleStopPress),
+    [timetable, palette, handleStopPress],
+  );
+  const riderOverlay = useRiderOverlay();
+  const overlays = useMemo(
+    () => [radiusOverlay, bikeOverlay, stopOverlay, riderOverlay],
+    [radiusOverlay, bikeOverlay, stopOverlay, riderOverlay],
+  );
+
+  return (
+    <>
+      <BaseMap
+        label={t('labels.nearby')}
+        overlays={overlays}
+        camera={camera}
+        padding={padding}
+        onGestureStart={releaseCamera}
+        onMoveEnd={({ zoom }) => (clusterViewRef.current = { zoom, padding: fittedCamera.padding })}
+      />
+      {center && <RecenterButton bottom={padding.bottom} onPress={resetCamera} />}
+    </>
+  );
+}

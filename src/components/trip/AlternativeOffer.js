@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MINUTE_MS } from '../../config/constants';
+import { SPACING } from '../../config/theme';
+import { useAlternative } from '../../hooks/trip/useAlternative';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlatform } from '../../hooks/usePlatform';
+import { getRegionDate, toEpochMs } from '../../utils/regionTime';
+import { AppText, Button, Skeleton } from '../common';
+import { LegChain } from '../itinerary/LegChain';
+
+/** The best route round the disruption of `guidance`, with the button that switches to it. */
+export function AlternativeOffer({ guidance }) {
+  const { t } = useTranslation('trip');
+  const { formatTime, formatDay, formatDuration } = useFormat();
+  const { haptics } = usePlatform();
+  const isOnline = useIsOnline();
+  const { query, originName, acceptAlternative } = useAlternative(guidance);
+  const alternative = query.data;
+
+  if (!alternative) {
+    if (isOnline && query.isPending) {
+      return (
+        <View accessible role="progressbar" aria-label={t('alternative.searching')} style={styles.offer}>
+          <Skeleton width="60%" />
+          <Skeleton height={26} width="80%" />
+          <Skeleton height={50} radius={25} />
+        </View>
+      );
+    }
+    const failureKey = query.isError ? 'failed' : 'none';
+    return (
+      <View style={styles.offer}>
+        <AppText variant="callout">{t(`alternative.${isOnline ? failureKey : 'offline'}`)}</AppText>
+        {isOnline && query.isError && (
+          <Button label={t('common:actions.retry')} isLoading={query.isFetching} onPress={() => query.refetch()} />
+        )}
+      </View>
+    );
+  }
+
+  const { departAt, arriveAt, legs } = alternative;
+  const extraMinutes = Math.round((toEpochMs(arriveAt) - toEpochMs(guidance.trip.itinerary.arriveAt)) / MINUTE_MS);
+  const departureDate = getRegionDate(departAt);
+  const day = departureDate === getRegionDate(guidance.now) ? '' : `${formatDay(departureDate)}, `;
+
+  function handleAccept() {
+    haptics.confirm();
+    acceptAlternative();
+  }
+
+  return (
+    <View style={styles.offer}>
+      <View accessible>
+        <AppText variant="caption" color="textSecondary">
+          {originName ? t('alternative.from', { stop: originName }) : t('alternative.title')}
+        </AppText>
+        <View style={styles.times}>
+          <AppText variant="title" tabular>
+            {`${day}${formatTime(departAt)} – ${formatTime(arriveAt)}`}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {extraMinutes > 0
+              ? t('alternative.later', { duration: formatDuration(extraMinutes) })
+              : t('alternative.noLater')}
+          </AppText>
+        </View>
+      </View>
+      <LegChain legs={legs} />
+      <Button label={t('alternative.accept')} onPress={handleAccept} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACING.md },
+  times: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

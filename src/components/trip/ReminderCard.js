@@ -1,0 +1,58 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { SPACING } from '../../config/theme';
+import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
+import { reminderAdded, reminderRemoved } from '../../store/tripsSlice';
+import { getRegionDate } from '../../utils/regionTime';
+import { getReminderTime } from '../../utils/trip/notices';
+import { getDestinationName } from '../../utils/trip/tripText';
+import { AppText, Button, ButtonRow, Card, Tag, useToast } from '../common';
+import { LegChain } from '../itinerary/LegChain';
+import { DisruptionCard } from './DisruptionCard';
+import { StartTripButton } from './StartTripButton';
+
+/** A trip with a leave reminder, which the rider can start or remove. */
+export function ReminderCard({ guidance }) {
+  const { trip, disruption } = guidance;
+  const { legs, departAt, arriveAt } = trip.itinerary;
+  const translator = useTripTranslator();
+  const { t, format } = translator;
+  const dispatch = useDispatch();
+  const showToast = useToast();
+
+  function removeReminder() {
+    dispatch(reminderRemoved(trip.id));
+    showToast({
+      message: t('reminder.removed'),
+      action: { label: t('common:actions.undo'), onPress: () => dispatch(reminderAdded(trip)) },
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Tag
+        icon={BellRing}
+        tone="accent"
+        label={t('reminder.setFor', { time: format.formatTime(getReminderTime(legs)) })}
+      />
+      <View accessible>
+        <AppText variant="title">{getDestinationName(legs, translator)}</AppText>
+        <AppText color="textSecondary" tabular>
+          {`${format.formatDay(getRegionDate(departAt))}, ${format.formatTime(departAt)} – ${format.formatTime(arriveAt)}`}
+        </AppText>
+      </View>
+      <LegChain legs={legs} />
+      {disruption && <DisruptionCard guidance={guidance} />}
+      <ButtonRow>
+        <Button label={t('common:actions.delete')} variant="secondary" onPress={removeReminder} />
+        {!disruption && <StartTripButton itinerary={trip.itinerary} request={trip.request} />}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+});

@@ -1,0 +1,64 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { describeStep } from '../../utils/trip/describeStep';
+import { AppText, BookingNotice, ListRow, MODE_ICONS } from '../common';
+import { LegProgressBar } from './LegProgressBar';
+import { RideStatus } from './RideStatus';
+
+const DETAIL_ICONS = { ...MODE_ICONS, stop: MapPin };
+
+/** The one thing to do now, and what comes next. `isCompact` leaves room for a disruption above it. */
+export function TripStep({ guidance, isCompact }) {
+  const translator = useTripTranslator();
+  const isLargeText = useIsLargeText();
+  const { title, details, ride, fraction } = describeStep(guidance, translator);
+  const isOnBoard = guidance.progress.phase === 'riding';
+
+  function renderDetail(detail, index) {
+    const time = translator.format.formatTime(detail.time);
+    return (
+      <ListRow
+        key={index}
+        accessible
+        icon={DETAIL_ICONS[detail.icon]}
+        title={detail.title}
+        subtitle={detail.subtitle}
+        value={isLargeText && time}
+        trailing={
+          !isLargeText && (
+            <AppText variant="headline" tabular>
+              {time}
+            </AppText>
+          )
+        }
+        style={styles.detail}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.step}>
+      {ride && !ride.cancellation && <RideStatus ride={ride} isOnBoard={isOnBoard} now={guidance.now} />}
+      <AppText
+        role="heading"
+        aria-live="polite"
+        variant={isCompact ? 'title' : 'largeTitle'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </AppText>
+      {fraction !== undefined && <LegProgressBar fraction={fraction} />}
+      <View>{(isCompact ? details.slice(0, 1) : details).map(renderDetail)}</View>
+      {ride?.bookingRule && !isOnBoard && <BookingNotice rule={ride.bookingRule} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { gap: SPACING.md },
+  detail: { minHeight: 52, paddingHorizontal: 0, paddingVertical: 6 },
+});

@@ -1,0 +1,78 @@
+import { FIRST_LABEL_LAYER_ID, MAP_FONT } from '../../config/map/basemapStyle';
+import { createCircleFeature, createFeatureCollection, createPointFeature } from '../geo/geometry';
+import { createDotLayer, createMarkerLayer, createNameLayer } from './layers';
+
+const IS_CLUSTER = ['has', 'point_count'];
+const IS_SINGLE = ['!', IS_CLUSTER];
+const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
+const BIKE_STATION_MIN_ZOOM = 13;
+
+/** Builds the overlay of every stop, clustered when zoomed out. Without `onFeaturePress` it ignores taps. */
+export function createStopOverlay(stops, palette, onFeaturePress) {
+  return {
+    id: 'stops',
+    data: createFeatureCollection(
+      stops.map((stop) => createPointFeature(stop, { stopId: stop.id, name: stop.name, mode: stop.mode })),
+    ),
+    clusterOptions: CLUSTER_OPTIONS,
+    layers: [
+      { ...createNameLayer('stop-names', IS_SINGLE, 1.4, palette), minzoom: 13 },
+      createMarkerLayer('stop-markers', IS_SINGLE, { 'icon-image': ['get', 'mode'], 'icon-padding': 0 }),
+      createDotLayer('stop-clusters', IS_CLUSTER, {
+        radius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],
+        color: palette.cluster,
+        strokeColor: palette.markerRing,
+        strokeWidth: 2,
+      }),
+      {
+        id: 'stop-cluster-counts',
+        type: 'symbol',
+        filter: IS_CLUSTER,
+        layout: {
+          'text-field': ['to-string', ['get', 'point_count']],
+          'text-font': MAP_FONT,
+          'text-size': 13,
+          'text-allow-overlap': true,
+          'text-padding': 10,
+        },
+        paint: { 'text-color': palette.markerRing },
+      },
+    ],
+    onFeaturePress,
+  };
+}
+
+export function createBikeStationOverlay(stations, onStationPress) {
+  return {
+    id: 'bike-stations',
+    data: createFeatureCollection(stations.map((station) => createPointFeature(station, { stationId: station.id }))),
+    layers: [
+      {
+        id: 'bike-station-markers',
+        type: 'symbol',
+        minzoom: BIKE_STATION_MIN_ZOOM,
+        // Unlike stops, these give way where they would overlap: parking zones can be 50 m apart.
+        layout: { 'icon-image': 'bike', 'icon-padding': 0 },
+      },
+    ],
+    onFeaturePress: ({ properties }) => onStationPress(stations.find(({ id }) => id === properties.stationId)),
+  };
+}
+
+/** Builds the overlay of the circle of `radiusM` around `center`, which may be null. */
+export function createRadiusOverlay(center, radiusM, palette) {
+  const beforeId = FIRST_LABEL_LAYER_ID;
+  return {
+    id: 'radius',
+    data: createFeatureCollection(center ? [createCircleFeature(center, radiusM)] : []),
+    layers: [
+      { id: 'radius-fill', type: 'fill', beforeId, paint: { 'fill-color': palette.rider, 'fill-opacity': 0.07 } },
+      {
+        id: 'radius-outline',
+        type: 'line',
+        beforeId,
+        paint: { 'line-color': palette.rider, 'line-opacity': 0.55, 'line-width': 1.2, 'line-dasharray': [4, 3] },
+      },
+    ],
+  };
+}
