@@ -47,13 +47,12 @@ func (p *Poller) Snapshot() *Snapshot { return p.snapshot.Load() }
 func (p *Poller) ListTasks(interval time.Duration) []polling.Task {
 	tasks := make([]polling.Task, len(p.feedURLs))
 	for index, feedURL := range p.feedURLs {
-		name := fmt.Sprintf("bikes%d", index+1)
-		tasks[index] = polling.Task{Name: name, Interval: interval, Run: func(ctx context.Context) error {
+		tasks[index] = polling.Task{Name: formatSystemID(index), Interval: interval, Run: func(ctx context.Context) error {
 			fetched, err := fetchSystem(ctx, feedURL)
 			if err != nil {
 				return err
 			}
-			stations, err := fetched.listStations(name+":", p.now())
+			stations, err := fetched.listStations(index, p.now())
 			if err != nil {
 				return err
 			}

@@ -12,9 +12,11 @@ const MaxStatusAge = 10 * time.Minute
 
 // Station is an installed dock station or parking zone.
 type Station struct {
-	ID    string
-	Name  string
-	Point geo.Point
+	ID string
+	// SystemIndex is the index of the station's feed. A bike is returned to its own system.
+	SystemIndex int
+	Name        string
+	Point       geo.Point
 	// FreeBikes counts bicycles only. It is zero while the station is not renting.
 	FreeBikes int
 	// EmptySlots is nil for a parking zone with no capacity limit, and zero while the station is

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"slices"
+	"strconv"
 	"strings"
 	"time"
 
@@ -18,8 +19,10 @@ type system struct {
 	vehicleTypes []vehicleType
 }
 
+func formatSystemID(systemIndex int) string { return "bikes" + strconv.Itoa(systemIndex+1) }
+
 // listStations returns the installed stations, ordered by id.
-func (s *system) listStations(idPrefix string, updatedAt time.Time) ([]Station, error) {
+func (s *system) listStations(systemIndex int, updatedAt time.Time) ([]Station, error) {
 	bicycleTypes := map[identifier]bool{}
 	for _, vehicleType := range s.vehicleTypes {
 		if vehicleType.FormFactor == "bicycle" || vehicleType.FormFactor == "cargo_bicycle" {
@@ -45,12 +48,13 @@ func (s *system) listStations(idPrefix string, updatedAt time.Time) ([]Station, 
 		}
 		delete(informationByID, status.ID)
 		stations = append(stations, Station{
-			ID:         idPrefix + string(status.ID),
-			Name:       cmp.Or(strings.TrimSpace(string(information.Name)), string(status.ID)),
-			Point:      geo.Point{Lat: information.Lat, Lon: information.Lon},
-			FreeBikes:  fleet.countFreeBikes(status),
-			EmptySlots: fleet.countEmptySlots(information, status),
-			UpdatedAt:  updatedAt,
+			ID:          formatSystemID(systemIndex) + ":" + string(status.ID),
+			SystemIndex: systemIndex,
+			Name:        cmp.Or(strings.TrimSpace(string(information.Name)), string(status.ID)),
+			Point:       geo.Point{Lat: information.Lat, Lon: information.Lon},
+			FreeBikes:   fleet.countFreeBikes(status),
+			EmptySlots:  fleet.countEmptySlots(information, status),
+			UpdatedAt:   updatedAt,
 		})
 	}
 	if len(s.statuses) > 0 && !hasKnownStation {
