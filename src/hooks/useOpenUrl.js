@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../components/common';
+import { useToast } from '../components/common/ToastProvider';
 import { usePlatform } from './usePlatform';
 
 /** Returns a function that opens a URL outside the app, and shows a toast when no app handles it. */

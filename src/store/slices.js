@@ -17,4 +17,11 @@ export const SLICES = [
 ];
 
 /** Each record stores the slice of the same name. */
-export const RECORDS = [installRecord, preferencesRecord, favoritesRecord, recentsRecord, savedPlacesRecord, tripsRecord];
+export const RECORDS = [
+  installRecord,
+  preferencesRecord,
+  favoritesRecord,
+  recentsRecord,
+  savedPlacesRecord,
+  tripsRecord,
+];

@@ -25,7 +25,7 @@ export const FavoriteDepartureRow = memo(function FavoriteDepartureRow({ departu
           {departure.headsign}
         </AppText>
       </View>
-      <DepartureTime departure={departure} size="small" />
+      <DepartureTime departure={departure} size="small" isInline />
     </View>
   );
 });

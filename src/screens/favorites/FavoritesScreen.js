@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
@@ -16,23 +16,15 @@ import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { selectFavoritesByKind } from '../../store/favoritesSlice';
 import { FAVORITE_KINDS } from '../../utils/favorites/favorite';
 
-const DEPARTURE_OPTIONS = { limit: 2, includeLater: true };
+const DEPARTURE_COUNT = 2;
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
   const [editorProps, setEditorProps] = useState(null);
   const favoritesByKind = useSelector(selectFavoritesByKind);
   const timetable = useTimetable();
-  // Sorted, so that reordering the favorites does not change the request.
-  const stopIds = useMemo(
-    () =>
-      favoritesByKind.stop
-        .map((favorite) => favorite.refId)
-        .filter((stopId) => timetable?.getParentStop(stopId))
-        .sort(),
-    [favoritesByKind.stop, timetable],
-  );
-  const { departuresByStopId } = useDepartures(stopIds, DEPARTURE_OPTIONS);
+  const stopIds = favoritesByKind.stop.map(({ refId }) => refId).filter((stopId) => timetable?.getParentStop(stopId));
+  const { departuresByStopId } = useDepartures(stopIds, { limit: DEPARTURE_COUNT });
   const isEmpty = FAVORITE_KINDS.every((kind) => favoritesByKind[kind].length === 0);
 
   return (
