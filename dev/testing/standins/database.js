@@ -1,13 +1,15 @@
+import path from 'node:path';
+
 import Sqlite from 'better-sqlite3';
 
 // better-sqlite3 binds `?1` as a named parameter.
 const toNamedParameters = (parameters) => Object.fromEntries(parameters.map((value, index) => [index + 1, value]));
 
-/** Returns an `openDatabase` whose in-memory databases last as long as the function does. */
-export function createOpenDatabase() {
+/** Returns an `openDatabase` whose databases are files in `directory` or, without one, live in memory. */
+export function createOpenDatabase({ directory } = {}) {
   const connections = new Map();
   return async function openDatabase(name) {
-    if (!connections.has(name)) connections.set(name, new Sqlite(':memory:'));
+    if (!connections.has(name)) connections.set(name, new Sqlite(directory ? path.join(directory, name) : ':memory:'));
     const connection = connections.get(name);
     return {
       async executeScript(script) {

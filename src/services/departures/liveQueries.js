@@ -29,8 +29,7 @@ export function getDeparturePollingQuery(api, stopIds) {
     ...POLLING_OPTIONS,
     queryKey: ['departurePolling', stopIds],
     async queryFn({ client, signal }) {
-      const params = { stopId: stopIds };
-      const { data } = await api.get('/departures', { params, paramsSerializer: { indexes: null }, signal });
+      const { data } = await api.get('/departures', { params: { stopId: stopIds }, signal });
       for (const stopId of stopIds) {
         const isAtStop = (departure) => departure.parentStopId === stopId || departure.stopId === stopId;
         storeDepartures(client, stopId, data.departures.filter(isAtStop));

@@ -1,4 +1,5 @@
 import { alignPatterns } from './alignPatterns';
+import { countCalls } from './patterns';
 
 /** A stop is occasional when less than this share of the trips calls there. */
 const MAIN_ROUTE_SHARE = 0.5;
@@ -7,15 +8,16 @@ const SHORT_RUN_SHARE = 0.05;
 
 const countTrips = (patterns) => patterns.reduce((count, pattern) => count + pattern.tripCount, 0);
 
-/** Keeps, for each stop, as many rows as one pattern has calls there: the rows that the most trips use. */
+const getRowWeight = (row) => [...row.callIndexes.keys()].reduce((weight, pattern) => weight + countCalls(pattern), 0);
+
+/** Keeps, for each stop, as many rows as one pattern has calls there: the rows of the main patterns. */
 function removeRepeats(rows, patterns) {
-  const countCalls = (pattern, stop) => pattern.stops.filter((patternStop) => patternStop === stop).length;
   return rows.filter((row) => {
-    const namesakes = rows.filter(({ stop }) => stop === row.stop);
-    if (namesakes.length === 1) return true;
-    const maxCallCount = Math.max(...patterns.map((pattern) => countCalls(pattern, row.stop)));
-    namesakes.sort((a, b) => countTrips([...b.callIndexes.keys()]) - countTrips([...a.callIndexes.keys()]));
-    return namesakes.indexOf(row) < maxCallCount;
+    const stopRows = rows.filter(({ stop }) => stop === row.stop);
+    if (stopRows.length === 1) return true;
+    const visitCounts = patterns.map((pattern) => pattern.stops.filter((stop) => stop === row.stop).length);
+    stopRows.sort((a, b) => getRowWeight(b) - getRowWeight(a));
+    return stopRows.indexOf(row) < Math.max(...visitCounts);
   });
 }
 

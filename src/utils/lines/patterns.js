@@ -1,4 +1,4 @@
-const countCalls = (pattern) => pattern.tripCount * pattern.stops.length;
+export const countCalls = (pattern) => pattern.tripCount * pattern.stops.length;
 
 /** Returns the pattern that best represents a line or a direction: the one with the most calls over all its trips. */
 export function findMainPattern(patterns) {
