@@ -21,6 +21,7 @@ import { shareText } from './src/native/shareText';
 import { openSocket } from './src/native/socket';
 import { hideSplashScreen, retainSplashScreen } from './src/native/splashScreen';
 import { createUuid } from './src/native/uuid';
+import { defineAlertRefreshTask } from './src/services/alerts/alertRefreshTask';
 
 const platform = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
@@ -46,5 +47,6 @@ const platform = {
   shareText,
 };
 
+defineAlertRefreshTask(platform);
 retainSplashScreen();
 registerRootComponent(() => <App platform={platform} />);

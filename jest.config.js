@@ -25,9 +25,12 @@ function createProject(platformName) {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      // The React Native builds are `.mjs` files, and need an XMLHttpRequest that Jest lacks.
+      // The icons' React Native build is `.mjs`, and that of axios needs an XMLHttpRequest, which Jest lacks.
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+      // Phones load the source; the gestures of the CommonJS build are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
     },
     transform: { ...preset.transform, '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [

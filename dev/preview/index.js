@@ -5,6 +5,7 @@ import { version as appVersion } from '../../package.json';
 import { App } from '../../src/App';
 import { openSocket } from '../../src/native/socket';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { defineAlertRefreshTask } from '../../src/services/alerts/alertRefreshTask';
 import { emulateFontScale } from './emulateFontScale';
 import { exposeToTests } from './exposeToTests';
 import { backgroundTask } from './standins/backgroundTask';
@@ -54,4 +55,5 @@ const platform = {
 
 if (Number(fontScale) !== 1) emulateFontScale(Number(fontScale));
 exposeToTests('navigationRef', navigationRef);
+defineAlertRefreshTask(platform);
 registerRootComponent(() => <App platform={platform} />);

@@ -1,4 +1,3 @@
-/* global jest */
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 

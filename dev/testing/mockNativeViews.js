@@ -1,4 +1,3 @@
-/* global jest */
 // Jest has no layout engine and no font loader. Device modules are not mocked: see createTestPlatform.js.
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

@@ -1,4 +1,3 @@
-/* global afterEach */
 import { NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { cleanup, configure, render, waitFor } from '@testing-library/react-native';

@@ -8,8 +8,10 @@ export function useAppNavigation() {
     const openTab = (tabName, params) => navigation.navigate('Tabs', { screen: tabName, params }, { pop: true });
     return {
       openTab,
-      /** Opens Plan with the given `origin` or `destination` filled in. */
-      openPlan: (places) => openTab('PlanTab', { screen: 'Plan', params: places, pop: true }),
+      /** Opens Plan with the given `origin` and `destination`. A field that is not given returns to its default. */
+      openPlan: (places = {}) => openTab('PlanTab', { screen: 'Plan', params: places, pop: true }),
+      /** Like `openPlan`, but a field that is not given keeps its value. */
+      updatePlan: (places) => openTab('PlanTab', { screen: 'Plan', params: places, pop: true, merge: true }),
     };
   }, [navigation]);
 }

@@ -10,6 +10,7 @@ import { StoreProvider } from '../../store/StoreProvider';
 import { ToastProvider } from '../common/ToastProvider';
 import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { TimetableProvider } from '../timetable/TimetableProvider';
+import { TripProvider } from '../trip/TripProvider';
 import { CrashBoundary } from './CrashBoundary';
 import { LanguageProvider } from './LanguageProvider';
 import { ServerDataProvider } from './ServerDataProvider';
@@ -30,7 +31,9 @@ export function AppProviders({ platform, children }) {
                     <CrashBoundary>
                       <TimetableProvider>
                         <RealtimeProvider>
-                          <LocationProvider>{areFontsLoaded || fontError ? children : null}</LocationProvider>
+                          <LocationProvider>
+                            <TripProvider>{areFontsLoaded || fontError ? children : null}</TripProvider>
+                          </LocationProvider>
                         </RealtimeProvider>
                       </TimetableProvider>
                     </CrashBoundary>

@@ -1,21 +1,21 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { usePlatform } from '../../hooks/usePlatform';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { Banner } from './Banner';
 
 /** @param {{rule: import('../../services/api').components['schemas']['BookingRule']}} props */
 export function BookingNotice({ rule, style }) {
   const { t } = useTranslation();
-  const { linking } = usePlatform();
+  const openUrl = useOpenUrl();
 
   function getAction() {
     if (rule.phoneNumber) {
       const url = `tel:${rule.phoneNumber.replace(/[^\d+]/g, '')}`;
-      return { label: t('booking.call', { phoneNumber: rule.phoneNumber }), onPress: () => linking.openUrl(url) };
+      return { label: t('booking.call', { phoneNumber: rule.phoneNumber }), onPress: () => openUrl(url) };
     }
     if (/^https?:\/\//i.test(rule.url)) {
-      return { label: t('booking.bookOnline'), onPress: () => linking.openUrl(rule.url) };
+      return { label: t('booking.bookOnline'), onPress: () => openUrl(rule.url) };
     }
     return undefined;
   }

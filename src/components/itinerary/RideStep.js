@@ -1,0 +1,84 @@
+import Link2 from 'lucide-react-native/icons/link-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { describeBoardingPoint, describeLeg, describeRideStatus } from '../../utils/itinerary/itineraryText';
+import { getLegDelayMinutes } from '../../utils/itinerary/legs';
+import { LegAlertLinks } from '../alerts/LegAlertLinks';
+import { AppText, BookingNotice, LineBadge, LiveMarker } from '../common';
+import { IntermediateStops } from './IntermediateStops';
+import { getLastOfDayTag } from './itineraryTags';
+import { StepRow } from './StepRow';
+
+export function RideStep({ step: { leg }, accessTag, onPress }) {
+  const { t } = useTranslation('itinerary');
+  const format = useFormat();
+  const delayMinutes = leg.cancellation ? null : getLegDelayMinutes(leg);
+  const boardingPoint = describeBoardingPoint(leg.from, t);
+
+  const summary = (
+    <>
+      <View style={styles.line}>
+        <LineBadge line={leg.line} mode={leg.mode} />
+        <AppText
+          variant="callout"
+          color="textSecondary"
+          style={[styles.direction, leg.cancellation && styles.cancelled]}
+        >
+          {t('direction', { network: leg.network.name, headsign: leg.headsign })}
+        </AppText>
+      </View>
+      <View style={styles.status}>
+        {delayMinutes !== null && <LiveMarker />}
+        {delayMinutes !== null && (
+          <AppText variant="caption" weight="medium" color={delayMinutes === 0 ? 'textSecondary' : 'error'}>
+            {format.formatDelay(delayMinutes)}
+          </AppText>
+        )}
+        {delayMinutes === null && (
+          <AppText
+            variant="caption"
+            weight={leg.cancellation ? 'semiBold' : undefined}
+            color={leg.cancellation ? 'error' : 'textSecondary'}
+          >
+            {describeRideStatus(leg, t, format)}
+          </AppText>
+        )}
+        {boardingPoint && (
+          <AppText variant="caption" color="textSecondary">
+            · {boardingPoint}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <StepRow
+      time={leg.start}
+      scheduledTime={delayMinutes ? leg.scheduledStart : undefined}
+      name={leg.from.name}
+      rail={{ kind: 'solid', color: leg.line.colour }}
+      summary={summary}
+      descriptions={[describeLeg(leg, t, format), describeRideStatus(leg, t, format), boardingPoint]}
+      tags={[
+        leg.isInSeatTransfer ? { label: t('stayOnBoard'), tone: 'primary', icon: Link2 } : accessTag,
+        leg.isLastOfDay && getLastOfDayTag(t),
+      ]}
+      onPress={onPress}
+    >
+      {leg.bookingRule && <BookingNotice rule={leg.bookingRule} />}
+      <LegAlertLinks alertIds={leg.alertIds} />
+      <IntermediateStops leg={leg} />
+    </StepRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  cancelled: { textDecorationLine: 'line-through' },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+});

@@ -1,0 +1,69 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../hooks/useTheme';
+import { describeLeg } from '../../utils/itinerary/itineraryText';
+import { AppText, Icon, MODE_ICONS } from '../common';
+import { StepRow } from './StepRow';
+
+/** Says where to take and leave the bike, with the counts at the time of the search. */
+function describeBikeStations({ from, to }, t) {
+  const emptySlots = to.bikeStation?.emptySlots;
+  return [
+    from.bikeStation && t('bike.take', { count: from.bikeStation.freeBikes }),
+    to.bikeStation &&
+      t(emptySlots === null ? 'bike.leaveInZone' : 'bike.leave', { name: to.name, count: emptySlots ?? undefined }),
+  ].filter(Boolean);
+}
+
+/** A step outside any vehicle: a walk, a bike leg, or a change at one stop. */
+export function StreetStep({ step, isStepFreeSearch, accessTag, onPress, children }) {
+  const { t } = useTranslation('itinerary');
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { kind, leg, transfer } = step;
+
+  const movement = kind === 'change' ? t('transfer.change') : describeLeg(leg, t, format);
+  const action =
+    transfer?.waitMin > 0
+      ? t('transfer.thenWait', { movement, duration: format.formatDuration(transfer.waitMin) })
+      : movement;
+  const notes = kind === 'bike' ? describeBikeStations(leg, t) : [];
+  const isUnverified = kind === 'walk' && isStepFreeSearch && !leg.followsStreets;
+
+  const summary = (
+    <View style={styles.summary}>
+      <Icon icon={MODE_ICONS[kind] ?? ArrowLeftRight} size={16} color="textSecondary" style={styles.icon} />
+      <View style={styles.texts}>
+        {[action, ...notes].map((text) => (
+          <AppText key={text} variant="callout" color="textSecondary">
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+
+  return (
+    <StepRow
+      time={step.time}
+      name={step.endpoint.name}
+      rail={kind === 'bike' ? { kind: 'solid', color: colors.live } : { kind: 'dotted' }}
+      summary={summary}
+      descriptions={[action, ...notes]}
+      tags={[accessTag, isUnverified && { label: t('unverifiedWalk'), tone: 'neutral' }]}
+      onPress={onPress}
+    >
+      {children}
+    </StepRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+  texts: { flex: 1, gap: SPACING.xs },
+});

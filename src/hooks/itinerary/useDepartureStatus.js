@@ -1,0 +1,9 @@
+import { getDepartureStatus } from '../../utils/itinerary/departureStatus';
+import { useClockValue } from '../useNow';
+
+/** Returns the current `getDepartureStatus` of an itinerary, and re-renders only when it changes. */
+export function useDepartureStatus(itinerary) {
+  const kind = useClockValue((now) => getDepartureStatus(itinerary, now).kind);
+  const minutes = useClockValue((now) => getDepartureStatus(itinerary, now).minutes);
+  return { kind, minutes };
+}

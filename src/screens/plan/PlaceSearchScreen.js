@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
+import { BackButton, Screen, ScreenScrollView, SearchField } from '../../components/common';
+import { PlaceMatches } from '../../components/plan/PlaceMatches';
+import { PlaceShortcuts } from '../../components/plan/PlaceShortcuts';
+import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { usePlaceSelection } from '../../hooks/plan/usePlaceSelection';
+
+/** Chooses the place for `route.params.target`: `origin`, `destination`, `home` or `work`. */
+export function PlaceSearchScreen({ route }) {
+  const { target } = route.params;
+  const { t } = useTranslation('plan');
+  const selectPlace = usePlaceSelection(target);
+  const [text, setText] = useState('');
+  const searchText = text.trim();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen>
+        <View style={styles.header}>
+          <BackButton />
+          <SearchField
+            autoFocus
+            value={text}
+            onChangeText={setText}
+            placeholder={t(`placeSearch.placeholders.${target}`)}
+            style={styles.fill}
+          />
+        </View>
+        <ScreenScrollView automaticallyAdjustKeyboardInsets={false}>
+          {searchText ? (
+            <PlaceMatches text={searchText} target={target} onSelect={selectPlace} />
+          ) : (
+            <PlaceShortcuts target={target} onSelect={selectPlace} />
+          )}
+        </ScreenScrollView>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: SPACING.sm,
+  },
+});
