@@ -17,8 +17,6 @@ import (
 const (
 	serverTimeHeader = "Server-Time"
 	serverTimeLayout = "2006-01-02T15:04:05.000Z07:00"
-	// minCompressedBytes is the response size below which compression saves no network packet.
-	minCompressedBytes = 1024
 )
 
 // pathsWithoutTimetable are served before the first timetable is loaded.
@@ -60,7 +58,8 @@ func NewRouter(handlers api.ServerInterface, options Options) (*gin.Engine, erro
 	}
 
 	router.Use(options.Middleware...)
-	router.Use(logRequests(options.Logger), recoverPanics(), setServerTime(options.Now))
+	// Recovery comes after compression, which would otherwise commit a 200 status during a panic.
+	router.Use(logRequests(options.Logger), compressResponses(), recoverPanics(), setServerTime(options.Now))
 	if options.RateLimitPerMinute > 0 {
 		router.Use(newRateLimiter(options.RateLimitPerMinute, time.Now).limitRequest)
 	}
@@ -71,7 +70,7 @@ func NewRouter(handlers api.ServerInterface, options Options) (*gin.Engine, erro
 		writeProblem(c, http.StatusMethodNotAllowed, api.ProblemCodeMethodNotAllowed, "this path does not accept "+c.Request.Method)
 	})
 
-	operations := router.Group("", limitRequestSize, validateRequest, requireTimetable(options.IsReady), compressResponses())
+	operations := router.Group("", limitRequestSize, validateRequest, requireTimetable(options.IsReady))
 	api.RegisterHandlersWithOptions(operations, handlers, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, status int) {
 			writeProblem(c, status, api.ProblemCodeInvalidRequest, err.Error())
@@ -96,10 +95,8 @@ func requireTimetable(isReady func() bool) gin.HandlerFunc {
 	}
 }
 
+// compressResponses leaves out the bundle, which is compressed once when it is built. It sets no
+// minimum length: with one, gin-contrib/gzip labels a short uncompressed body as gzip.
 func compressResponses() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes),
-		// The bundle is compressed once, when it is built.
-		gzip.WithExcludedPaths([]string{"/timetable/bundle", "/realtime"}),
-	)
+	return gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPaths([]string{"/timetable/bundle", "/realtime"}))
 }

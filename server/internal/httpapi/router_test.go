@@ -114,6 +114,7 @@ func TestRouterLogsPanicWithoutPersonalData(t *testing.T) {
 		options.Logger = slog.New(slog.NewJSONHandler(&log, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	})
 	request := httptest.NewRequest(http.MethodGet, "/geocode?q=croisette&lat=43.5512&lon=7.0171", nil)
+	request.Header.Set("Accept-Encoding", "gzip")
 
 	expectProblem(t, client.do(request), http.StatusInternalServerError, api.ProblemCodeInternalError)
 

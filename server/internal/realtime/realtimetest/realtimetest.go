@@ -13,6 +13,7 @@ import (
 
 	"mimosa/server/internal/realtime"
 	"mimosa/server/internal/timetable"
+	"mimosa/server/internal/timetable/timetabletest"
 )
 
 // EncodeFeed returns the body of a feed stamped at timestamp. Each entity is a FeedEntity in
@@ -33,6 +34,20 @@ func EncodeFeed(t testing.TB, timestamp time.Time, entities ...string) []byte {
 		t.Fatal(err)
 	}
 	return body
+}
+
+// EncodeMorningDelays returns a feed, stamped at 08:00 on the test date, that delays every trip of tt
+// that starts from 07:00 to 10:00.
+func EncodeMorningDelays(t testing.TB, tt *timetable.Timetable, delaySec int) []byte {
+	t.Helper()
+	var entities []string
+	for index, trip := range tt.Trips {
+		if trip.StartTime >= 7*3600 && trip.StartTime <= 10*3600 && tt.RunsOn(timetable.TripIndex(index), timetabletest.Date) {
+			_, gtfsID, _ := strings.Cut(trip.ID, ":")
+			entities = append(entities, fmt.Sprintf(`trip_update {trip {trip_id: %q} delay: %d}`, gtfsID, delaySec))
+		}
+	}
+	return EncodeFeed(t, timetabletest.ParseInstant("08:00"), entities...)
 }
 
 // Feeds is a store attached to a timetable, whose first network receives the published feeds.

@@ -1,0 +1,178 @@
+package cli
+
+import (
+	"bufio"
+	"bytes"
+	"context"
+	"encoding/json"
+	"fmt"
+	"io"
+	"net/http"
+	"os"
+	"os/exec"
+	"path/filepath"
+	"strings"
+	"syscall"
+	"testing"
+	"time"
+
+	"mimosa/server/internal/gtfs/gtfstest"
+	"mimosa/server/internal/postgres/postgrestest"
+)
+
+// startTimeVariable makes the test binary run as the mimosa command, from that time.
+const startTimeVariable = "MIMOSA_TEST_START_TIME"
+
+func TestMain(m *testing.M) {
+	startTime, err := time.Parse(time.RFC3339, os.Getenv(startTimeVariable))
+	if err != nil {
+		os.Exit(m.Run())
+	}
+	environment, offset := NewEnvironment(), time.Until(startTime)
+	environment.Hooks.Now = func() time.Time { return time.Now().Add(offset) }
+	os.Exit(Run(context.Background(), os.Args[1:], environment))
+}
+
+// deployment is a database and a region file, on which tests run commands as separate processes.
+type deployment struct {
+	t           testing.TB
+	databaseURL string
+	regionPath  string
+	startTime   string
+	variables   []string
+}
+
+// newDeployment returns a migrated deployment. Its network "bus" has the default test feed, with
+// networkOptions as further YAML keys. The clock starts 10 minutes before that feed's trip.
+func newDeployment(t testing.TB, networkOptions string) *deployment {
+	d := &deployment{
+		t:           t,
+		databaseURL: postgrestest.NewDatabaseURL(t),
+		regionPath:  filepath.Join(t.TempDir(), "region.yaml"),
+		startTime:   "2027-03-02T07:50:00+01:00",
+	}
+	d.writeRegion(gtfstest.NewFeed().WriteFile(t), networkOptions)
+	return d
+}
+
+func (d *deployment) writeRegion(feedPath, networkOptions string) {
+	d.writeRegionFile(fmt.Sprintf(`networks:
+  - {id: bus, name: Bus, area: Antibes, colour: "#0A6FC2", gtfsFeedUrl: "file://%s", %s}`, feedPath, networkOptions))
+}
+
+func (d *deployment) writeRegionFile(sources string) {
+	content := "timezone: Europe/Paris\nboundingBox: [6.6, 43.4, 7.45, 43.95]\n" + sources
+	if err := os.WriteFile(d.regionPath, []byte(content), 0o600); err != nil {
+		d.t.Fatal(err)
+	}
+}
+
+func (d *deployment) newCommand(arguments ...string) *exec.Cmd {
+	command := exec.Command(os.Args[0], arguments...)
+	command.Env = append(os.Environ(),
+		startTimeVariable+"="+d.startTime, "DATABASE_URL="+d.databaseURL, "REGION_CONFIG="+d.regionPath,
+		"HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0", "POLL_INTERVAL=1s", "RATE_LIMIT_PER_MINUTE=0", "REDIS_URL=", "SMTP_URL=")
+	command.Env = append(command.Env, d.variables...)
+	return command
+}
+
+// expectCommand runs a command to its end, and checks its exit code and output.
+func (d *deployment) expectCommand(name string, expectedCode int, expectedOutput string) {
+	d.t.Helper()
+	command := d.newCommand(name)
+	output, _ := command.CombinedOutput()
+	if code := command.ProcessState.ExitCode(); code != expectedCode || !bytes.Contains(output, []byte(expectedOutput)) {
+		d.t.Fatalf("%s: exit code = %d, expected %d with %q in the output:\n%s", name, code, expectedCode, expectedOutput, output)
+	}
+}
+
+func (d *deployment) importFeeds() {
+	d.t.Helper()
+	d.expectCommand("import", exitSuccess, "")
+}
+
+// replica is a running `mimosa serve`.
+type replica struct {
+	t          testing.TB
+	command    *exec.Cmd
+	url        string
+	metricsURL string
+}
+
+// startReplica returns once the replica listens, and stops it after the test.
+func (d *deployment) startReplica() *replica {
+	d.t.Helper()
+	r := &replica{t: d.t, command: d.newCommand("serve")}
+	stderr, err := r.command.StderrPipe()
+	if err == nil {
+		err = r.command.Start()
+	}
+	if err != nil {
+		d.t.Fatal(err)
+	}
+	d.t.Cleanup(func() {
+		_ = r.command.Process.Signal(syscall.SIGTERM)
+		_ = r.command.Wait()
+	})
+	for lines := bufio.NewScanner(stderr); r.url == "" || r.metricsURL == ""; {
+		var entry struct{ Msg, Address string }
+		if !lines.Scan() || json.Unmarshal(lines.Bytes(), &entry) != nil {
+			d.t.Fatalf("serve did not start: %s", lines.Text())
+		}
+		switch entry.Msg {
+		case "listening":
+			r.url = "http://" + entry.Address
+		case "serving metrics":
+			r.metricsURL = "http://" + entry.Address + "/metrics"
+		}
+	}
+	go func() { _, _ = io.Copy(io.Discard, stderr) }()
+	return r
+}
+
+func (d *deployment) startReadyReplica() *replica {
+	d.t.Helper()
+	r := d.startReplica()
+	waitUntil(d.t, "the replica is ready", func() bool { return r.get("/readyz").status == http.StatusOK })
+	return r
+}
+
+// reply has status 0, and the error as its body, when no response arrived.
+type reply struct {
+	status int
+	body   string
+}
+
+func (r *replica) get(target string) reply { return readReply(http.Get(r.url + target)) }
+
+func (r *replica) post(target, body string) reply {
+	return readReply(http.Post(r.url+target, "application/json", strings.NewReader(body)))
+}
+
+func readReply(response *http.Response, err error) reply {
+	if err != nil {
+		return reply{body: err.Error()}
+	}
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
+	if err != nil {
+		return reply{body: err.Error()}
+	}
+	return reply{response.StatusCode, string(body)}
+}
+
+func expectReply(t testing.TB, actual reply, expectedStatus int, expectedText string) {
+	t.Helper()
+	if actual.status != expectedStatus || !strings.Contains(actual.body, expectedText) {
+		t.Errorf("reply = %d %s, expected %d with %q", actual.status, actual.body, expectedStatus, expectedText)
+	}
+}
+
+func waitUntil(t testing.TB, description string, isDone func() bool) {
+	t.Helper()
+	for deadline := time.Now().Add(time.Minute); !isDone(); time.Sleep(5 * time.Millisecond) {
+		if time.Now().After(deadline) {
+			t.Fatalf("timed out waiting until %s", description)
+		}
+	}
+}
