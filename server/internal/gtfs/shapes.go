@@ -114,27 +114,36 @@ func splitShape(shape, stops []geo.Point) (sections [][]geo.Point, isMatched boo
 // Each stop's nearest segment would be wrong on a shape that uses one street twice.
 func matchSegments(shape, stops []geo.Point) []int {
 	segmentCount := len(shape) - 1
-	// After stop i, costs[j] is the least total distance with that stop on a segment up to j, and
-	// bestSegments[i][j] is that segment.
-	costs := make([]float64, segmentCount)
-	bestSegments := make([][]int32, len(stops))
+	// With the latest stop on segment j, costs[j] is the least total distance and fractions[j] the stop's
+	// position. With stop i on segment j, previousSegments[i][j] is the segment of stop i-1.
+	costs, fractions := make([]float64, segmentCount), make([]float64, segmentCount)
+	previousSegments := make([][]int32, len(stops))
 	for stopIndex, stop := range stops {
 		projection := geo.NewProjection(stop)
-		bestSegments[stopIndex] = make([]int32, segmentCount)
-		bestCost, bestSegment := math.Inf(1), 0
+		previousSegments[stopIndex] = make([]int32, segmentCount)
+		earlierCost, earlierSegment := math.Inf(1), 0
 		for segment := range segmentCount {
-			_, distanceM := projection.ProjectOnSegment(shape[segment], shape[segment+1])
-			if cost := costs[segment] + distanceM; cost < bestCost {
-				bestCost, bestSegment = cost, segment
+			fraction, distanceM := projection.ProjectOnSegment(shape[segment], shape[segment+1])
+			cost, previousSegment := costs[segment], segment
+			if fraction < fractions[segment] && cost < earlierCost {
+				// Moving backwards along a segment costs the distance moved.
+				cost += (fractions[segment] - fraction) * geo.DistanceM(shape[segment], shape[segment+1])
 			}
-			costs[segment], bestSegments[stopIndex][segment] = bestCost, int32(bestSegment)
+			if earlierCost <= cost {
+				cost, previousSegment = earlierCost, earlierSegment
+			}
+			if costs[segment] < earlierCost {
+				earlierCost, earlierSegment = costs[segment], segment
+			}
+			costs[segment], fractions[segment] = cost+distanceM, fraction
+			previousSegments[stopIndex][segment] = int32(previousSegment)
 		}
 	}
 	segments := make([]int, len(stops))
-	segment := segmentCount - 1
+	segment := slices.Index(costs, slices.Min(costs))
 	for stopIndex := len(stops) - 1; stopIndex >= 0; stopIndex-- {
-		segment = int(bestSegments[stopIndex][segment])
 		segments[stopIndex] = segment
+		segment = int(previousSegments[stopIndex][segment])
 	}
 	return segments
 }

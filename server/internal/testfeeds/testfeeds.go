@@ -1,5 +1,5 @@
-// Package testfeeds loads the real feeds under MIMOSA_TESTDATA_DIR for tests and benchmarks. Each
-// function skips the test when that variable is unset.
+// Package testfeeds reads GTFS feeds for tests and benchmarks. Each function that reads a real feed
+// skips the test when MIMOSA_TESTDATA_DIR is unset.
 package testfeeds
 
 import (
@@ -13,6 +13,7 @@ import (
 	"mimosa/server/config"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/gtfs"
+	"mimosa/server/internal/gtfs/gtfstest"
 	"mimosa/server/internal/region"
 	"mimosa/server/internal/timetable"
 )
@@ -72,38 +73,53 @@ func LoadRiviera(tb testing.TB, networkIDs ...string) *timetable.Timetable {
 	var feeds []timetable.Schedule
 	for _, network := range riviera.Networks {
 		options := gtfs.Options{Network: network, Location: riviera.Location, BoundingBox: riviera.BoundingBox}
-		feed := ReadFeed(tb, feedPaths[network.ID], options)
+		feed := readArchive(tb, readFile(tb, feedPaths[network.ID]), options)
 		networks = append(networks, feed.Schedule.Networks[0])
 		feeds = append(feeds, feed.Schedule)
 	}
 	return timetable.New(timetable.Merge(networks, feeds), riviera.Location)
 }
 
-// LoadFeed returns the timetable of one archive, with no bounding box and no filter.
+// LoadFeed returns the timetable of one real feed, with no bounding box and no filter.
 func LoadFeed(tb testing.TB, networkID, relativePath, timezone string) *timetable.Timetable {
+	tb.Helper()
+	options := newUnboundedOptions(tb, networkID, timezone)
+	return timetable.New(readArchive(tb, readFile(tb, relativePath), options).Schedule, options.Location)
+}
+
+// ReadFixture reads files as the feed of a network in Europe/Paris.
+func ReadFixture(tb testing.TB, networkID string, files gtfstest.Feed) *gtfs.Feed {
+	tb.Helper()
+	return readArchive(tb, files.Zip(tb), newUnboundedOptions(tb, networkID, "Europe/Paris"))
+}
+
+func newUnboundedOptions(tb testing.TB, networkID, timezone string) gtfs.Options {
 	tb.Helper()
 	location, err := time.LoadLocation(timezone)
 	if err != nil {
 		tb.Fatal(err)
 	}
-	feed := ReadFeed(tb, relativePath, gtfs.Options{
+	return gtfs.Options{
 		Network:     region.Network{ID: networkID, Name: networkID, Colour: defaultColour},
 		Location:    location,
 		BoundingBox: geo.BoundingBox{West: -180, South: -90, East: 180, North: 90},
-	})
-	return timetable.New(feed.Schedule, location)
+	}
 }
 
-// ReadFeed reads one archive with the given options.
-func ReadFeed(tb testing.TB, relativePath string, options gtfs.Options) *gtfs.Feed {
+func readFile(tb testing.TB, relativePath string) []byte {
 	tb.Helper()
-	archive, err := os.ReadFile(GetPath(tb, relativePath))
+	content, err := os.ReadFile(GetPath(tb, relativePath))
 	if err != nil {
 		tb.Fatal(err)
 	}
+	return content
+}
+
+func readArchive(tb testing.TB, archive []byte, options gtfs.Options) *gtfs.Feed {
+	tb.Helper()
 	feed, err := gtfs.Read(tb.Context(), bytes.NewReader(archive), int64(len(archive)), options)
 	if err != nil {
-		tb.Fatalf("%s: %v", relativePath, err)
+		tb.Fatalf("read the feed of %s: %v", options.Network.ID, err)
 	}
 	return feed
 }

@@ -26,10 +26,13 @@ type Message struct {
 
 // Server records the mail that it receives.
 type Server struct {
+	// Address has the form host:port.
+	Address string
 	// Sender sends to this server.
 	Sender *mail.Sender
 	// IsRefusing makes the server refuse each message with a temporary error.
-	IsRefusing atomic.Bool
+	IsRefusing   atomic.Bool
+	RefusedCount atomic.Int32
 
 	mutex    sync.Mutex
 	messages []Message
@@ -42,11 +45,11 @@ func NewServer(tb testing.TB) *Server {
 	if err != nil {
 		tb.Fatal(err)
 	}
-	server := &Server{}
+	server := &Server{Address: listener.Addr().String()}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
 	go func() { _ = smtpServer.Serve(listener) }()
 	tb.Cleanup(func() { _ = smtpServer.Close() })
-	if server.Sender, err = mail.NewSender("smtp://"+listener.Addr().String(), "mimosa@example.org"); err != nil {
+	if server.Sender, err = mail.NewSender("smtp://"+server.Address, "mimosa@example.org"); err != nil {
 		tb.Fatal(err)
 	}
 	return server
@@ -67,6 +70,7 @@ type session struct {
 
 func (s *session) Mail(string, *smtp.MailOptions) error {
 	if s.server.IsRefusing.Load() {
+		s.server.RefusedCount.Add(1)
 		return errors.New("temporary failure")
 	}
 	return nil
