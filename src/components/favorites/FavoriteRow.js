@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +16,13 @@ import { FavoriteSummary } from './FavoriteSummary';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** The favorite at `index` among the `count` of its kind. `onEdit` receives the props of `FavoriteEditor`. */
-export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, departures, onEdit }) {
+export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, onEdit }) {
   const { t } = useTranslation('favorites');
   const { deleteFavorite } = useFavoriteActions();
+  const navigation = useNavigation();
   const timetable = useTimetable();
   const description = describeFavorite(favorite, timetable, t);
+  const openFavorite = () => navigation.navigate(...description.screen);
   const openEditor = (initialStep) => onEdit({ favorite, index, count, initialStep });
   const commands = useFavoriteCommands({ favorite, index, count, onRename: () => openEditor('rename') });
 
@@ -27,7 +30,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, d
     <SwipeToDelete onDelete={() => deleteFavorite(favorite)}>
       {index > 0 && <Divider />}
       <View style={styles.header}>
-        <FavoriteSummary favorite={favorite} description={description} commands={commands} />
+        <FavoriteSummary favorite={favorite} description={description} commands={commands} onPress={openFavorite} />
         <IconButton
           icon={Ellipsis}
           variant="plain"
@@ -38,7 +41,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, d
         {count > 1 && <DragHandle />}
       </View>
       {favorite.kind === 'stop' && timetable && !description.isNoLongerServed && (
-        <FavoriteDepartures departures={departures} />
+        <FavoriteDepartures stopId={favorite.refId} onPress={openFavorite} />
       )}
     </SwipeToDelete>
   );

@@ -13,7 +13,7 @@ const DRAG_ACTIVATION_OFFSETS_DP = [-4, 4];
 const INITIAL_ROW_COUNT = 6;
 
 /** The reorderable `favorites` of one `kind`. It must be inside a `ScrollViewContainer`. */
-export function FavoriteSection({ kind, favorites, departuresByStopId, onEdit }) {
+export function FavoriteSection({ kind, favorites, onEdit }) {
   const { t } = useTranslation('favorites');
   const dispatch = useDispatch();
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(DRAG_ACTIVATION_OFFSETS_DP), []);
@@ -25,16 +25,9 @@ export function FavoriteSection({ kind, favorites, departuresByStopId, onEdit })
       <RowGroup>
         <NestedReorderableList
           data={favorites}
-          extraData={departuresByStopId}
           keyExtractor={(favorite) => favorite.id}
           renderItem={({ item: favorite, index }) => (
-            <FavoriteRow
-              favorite={favorite}
-              index={index}
-              count={favorites.length}
-              departures={kind === 'stop' ? departuresByStopId[favorite.refId] : undefined}
-              onEdit={onEdit}
-            />
+            <FavoriteRow favorite={favorite} index={index} count={favorites.length} onEdit={onEdit} />
           )}
           onReorder={({ from, to }) => dispatch(favoriteMoved({ id: favorites[from].id, toIndex: to }))}
           panGesture={panGesture}

@@ -1,27 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { useFavoriteAlertSeverity } from '../../hooks/favorites/useFavoriteAlertSeverity';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { SeverityIcon } from '../alerts/SeverityIcon';
 import { AppText, IconCircle, LineBadge, MODE_ICONS, Touchable } from '../common';
 
 /** The button that opens a favorite. `description` is the result of `describeFavorite`. */
-export function FavoriteSummary({ favorite, description, commands }) {
+export function FavoriteSummary({ favorite, description, commands, onPress }) {
   const { t } = useTranslation('favorites');
-  const navigation = useNavigation();
+  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const severity = useFavoriteAlertSeverity(favorite);
-  const { line, mode, details, isNoLongerServed, screen } = description;
+  const { line, mode, details, isNoLongerServed } = description;
 
-  const subtitle = isNoLongerServed ? t('noLongerServed') : details.filter(Boolean).join(' · ');
+  const subtitles = isNoLongerServed ? [t('noLongerServed')] : details.filter(Boolean);
   const spokenParts = [
     favorite.label,
     line && t('common:lineName', { name: line.shortName }),
-    subtitle,
+    ...subtitles,
     severity && t(`alerts:severityLabel.${severity}`),
   ];
 
@@ -30,8 +30,9 @@ export function FavoriteSummary({ favorite, description, commands }) {
       aria-label={spokenParts.filter(Boolean).join(', ')}
       accessibilityActions={commands.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) => commands.find(({ name }) => name === nativeEvent.actionName)?.run()}
-      onPress={() => navigation.navigate(...screen)}
+      onPress={onPress}
       style={styles.summary}
+      pressedStyle={styles.pressed}
     >
       <View style={[styles.identity, isLargeText && styles.stackedIdentity]}>
         {line && <LineBadge line={line} size="large" />}
@@ -40,11 +41,16 @@ export function FavoriteSummary({ favorite, description, commands }) {
         )}
         <View style={styles.texts}>
           <AppText variant="headline">{favorite.label}</AppText>
-          {subtitle !== '' && (
-            <AppText variant="caption" color={isNoLongerServed ? 'warning' : 'textSecondary'}>
+          {subtitles.map((subtitle) => (
+            <AppText
+              key={subtitle}
+              numberOfLines={isLargeText ? 2 : 1}
+              variant="caption"
+              color={isNoLongerServed ? 'warning' : 'textSecondary'}
+            >
               {subtitle}
             </AppText>
-          )}
+          ))}
         </View>
       </View>
       {severity && <SeverityIcon severity={severity} />}
@@ -52,7 +58,7 @@ export function FavoriteSummary({ favorite, description, commands }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   summary: {
     flex: 1,
     minHeight: 60,
@@ -65,4 +71,5 @@ const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedIdentity: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
   texts: { flexShrink: 1, maxWidth: '100%', gap: 1 },
-});
+  pressed: { backgroundColor: colors.pressed },
+}));

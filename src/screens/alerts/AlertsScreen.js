@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 
 import { AlertCard } from '../../components/alerts/AlertCard';
 import { AlertFilters } from '../../components/alerts/AlertFilters';
+import { MissingFeedNotice } from '../../components/alerts/MissingFeedNotice';
 import { NoAlertsState } from '../../components/alerts/NoAlertsState';
 import { StaleAlertsBanner } from '../../components/alerts/StaleAlertsBanner';
 import { UnloadedAlertsState } from '../../components/alerts/UnloadedAlertsState';
@@ -50,6 +51,7 @@ export function AlertsScreen() {
             )
           }
           ListHeaderComponent={<StaleAlertsBanner style={styles.banner} />}
+          ListFooterComponent={<MissingFeedNotice networkIds={filter.networkIds} style={styles.notice} />}
           refreshControl={refreshControl}
           contentContainerStyle={styles.list}
         />
@@ -65,6 +67,7 @@ export function AlertsScreen() {
           ) : (
             <UnloadedAlertsState />
           )}
+          <MissingFeedNotice networkIds={filter.networkIds} />
         </ScreenScrollView>
       )}
     </Screen>
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
   sectionTitle: { paddingBottom: SPACING.sm },
   filters: { marginBottom: SPACING.sm },
+  notice: { marginBottom: SPACING.md },
   banner: { marginVertical: SPACING.xs },
 });

@@ -5,26 +5,20 @@ import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSelector } from 'react-redux';
 
 import { OfflineBanner, Screen, TabHeader } from '../../components/common';
+import { FavoriteDeparturesProvider } from '../../components/favorites/FavoriteDeparturesProvider';
 import { FavoriteEditor } from '../../components/favorites/FavoriteEditor';
 import { FavoriteSection } from '../../components/favorites/FavoriteSection';
 import { NoFavoritesState } from '../../components/favorites/NoFavoritesState';
 import { StorageBanner } from '../../components/settings/StorageBanner';
 import { TimetableBanner } from '../../components/timetable/TimetableBanner';
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
-import { useDepartures } from '../../hooks/departures/useDepartures';
-import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { selectFavoritesByKind } from '../../store/favoritesSlice';
 import { FAVORITE_KINDS } from '../../utils/favorites/favorite';
-
-const DEPARTURE_COUNT = 2;
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
   const [editorProps, setEditorProps] = useState(null);
   const favoritesByKind = useSelector(selectFavoritesByKind);
-  const timetable = useTimetable();
-  const stopIds = favoritesByKind.stop.map(({ refId }) => refId).filter((stopId) => timetable?.getParentStop(stopId));
-  const { departuresByStopId } = useDepartures(stopIds, { limit: DEPARTURE_COUNT });
   const isEmpty = FAVORITE_KINDS.every((kind) => favoritesByKind[kind].length === 0);
 
   return (
@@ -35,15 +29,11 @@ export function FavoritesScreen() {
         {!isEmpty && <OfflineBanner />}
         {!isEmpty && <TimetableBanner />}
         {isEmpty && <NoFavoritesState />}
-        {FAVORITE_KINDS.map((kind) => (
-          <FavoriteSection
-            key={kind}
-            kind={kind}
-            favorites={favoritesByKind[kind]}
-            departuresByStopId={departuresByStopId}
-            onEdit={setEditorProps}
-          />
-        ))}
+        <FavoriteDeparturesProvider stopFavorites={favoritesByKind.stop}>
+          {FAVORITE_KINDS.map((kind) => (
+            <FavoriteSection key={kind} kind={kind} favorites={favoritesByKind[kind]} onEdit={setEditorProps} />
+          ))}
+        </FavoriteDeparturesProvider>
       </ScrollViewContainer>
       {editorProps && <FavoriteEditor {...editorProps} onClose={() => setEditorProps(null)} />}
     </Screen>

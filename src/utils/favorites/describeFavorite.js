@@ -4,6 +4,8 @@ export function getPlaceName(place, t) {
   return place.isMyLocation ? t('common:myLocation') : place.label;
 }
 
+const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
+
 /** Returns `name` once the rider has replaced the label that was generated from it, and null until then. */
 function getReplacedName(favorite, name) {
   return favorite.label === toLabel(name) ? null : name;
@@ -13,7 +15,7 @@ function describeStopFavorite(favorite, timetable) {
   const stop = timetable?.getParentStop(favorite.refId);
   return {
     mode: stop?.mode ?? 'bus',
-    details: [getReplacedName(favorite, (stop ?? favorite.snapshot).name), stop?.network.name],
+    details: [joinTexts(getReplacedName(favorite, (stop ?? favorite.snapshot).name), stop?.network.name)],
     isNoLongerServed: Boolean(timetable) && !stop?.lines.length,
     screen: ['StopDepartures', { stopId: favorite.refId }],
   };
@@ -23,7 +25,7 @@ function describeLineFavorite(favorite, timetable) {
   const line = timetable?.getLine(favorite.refId);
   return {
     line: line ?? favorite.snapshot,
-    details: [getReplacedName(favorite, getLineName(line ?? favorite.snapshot)), line?.network.name],
+    details: [joinTexts(line?.network.name, getReplacedName(favorite, getLineName(line ?? favorite.snapshot)))],
     isNoLongerServed: Boolean(timetable) && !line,
     screen: ['LineDetail', { lineId: favorite.refId }],
   };
@@ -44,8 +46,9 @@ function describeRouteFavorite({ label, origin, destination, modes }, t) {
 /**
  * Resolves a favorite against the current timetable, which is null until one is installed.
  *
- * @returns {{ details: (string | null | undefined)[], isNoLongerServed: boolean, screen: [string, object],
- *   mode?: string, line?: object }} `screen` holds the arguments of `navigate`.
+ * @returns {{ details: (string | null)[], isNoLongerServed: boolean, screen: [string, object],
+ *   mode?: string, line?: object }} `details` are the lines under the label, and `screen` holds the
+ *   arguments of `navigate`.
  */
 export function describeFavorite(favorite, timetable, t) {
   if (favorite.kind === 'stop') return describeStopFavorite(favorite, timetable);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import bundle from '../../../../dev/fake-api/responses/bundle.json';
 import { renderWithApp } from '../../../../dev/testing/render';
 import { createAlert, createLineFavorite } from '../../../../dev/testing/riderData';
 import { setUpRiderPlatform } from '../../../../dev/testing/riderPlatform';
@@ -66,6 +67,13 @@ describe('Alerts', () => {
     rider.setAlerts(ALERTS);
     fireEvent.press(retryButton);
     expect(await screen.findByText('Festival')).toBeVisible();
+  });
+
+  test('names a network that has no alert feed', async () => {
+    const networks = bundle.networks.map((network) => ({ ...network, hasAlerts: network.id !== 'sillages' }));
+    await renderWithAlerts(<AlertsScreen />, { bundle: { ...bundle, networks } });
+    await pressChip('Sillages');
+    expect(screen.getByText(/^Sillages does not share its alerts/)).toBeVisible();
   });
 
   test('mounts only the visible rows of 500 alerts', async () => {

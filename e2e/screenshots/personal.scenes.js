@@ -1,0 +1,167 @@
+import { createRouteFavorite, toStorageItems } from '../../dev/testing/riderData';
+import {
+  fillStorage,
+  getButton,
+  getFavorite,
+  GRASSE_TO_SOPHIA,
+  openSettings,
+  openTab,
+  planFavoriteRoute,
+  SAMPLE_FAVORITES,
+  startDrag,
+  swipeLeft,
+} from '../support/personalScreens';
+import { defineScene, expect } from '../support/scenes';
+
+const EDEN_ROC = { label: 'Eden Roc', lat: 43.5483, lon: 7.1213, stopId: 'envibus:eden-roc' };
+const WITH_FAVORITES = { storage: toStorageItems({ favorites: SAMPLE_FAVORITES }) };
+
+const expectText = (page, app, key) =>
+  expect(page.getByText(app.t(key)).filter({ visible: true }).first()).toBeVisible();
+const scrollToText = (page, app, key) =>
+  page.getByText(app.t(key), { exact: true }).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+function defineTabScene(tabName, name, options, arrangeScene) {
+  defineScene(name, options, async (fixtures) => {
+    await fixtures.app.open();
+    await openTab(fixtures.page, fixtures.app, tabName);
+    await arrangeScene(fixtures);
+  });
+}
+
+function defineSettingsScene(name, options, arrangeScene) {
+  defineTabScene('favorites', name, options, async (fixtures) => {
+    await openSettings(fixtures.page, fixtures.app);
+    await arrangeScene(fixtures);
+  });
+}
+
+defineTabScene('alerts', 'alerts', {}, ({ page }) => expect(page.getByText('Palm Bus').nth(1)).toBeVisible());
+
+defineTabScene('alerts', 'alerts-empty', { realtime: 'none' }, ({ page, app }) =>
+  expectText(page, app, 'alerts:empty.title'),
+);
+
+defineTabScene('alerts', 'alerts-no-favorites', {}, async ({ page, app }) => {
+  await page.getByRole('checkbox', { name: app.t('alerts:filters.favorites') }).click();
+  await expectText(page, app, 'alerts:noFavorites.message');
+});
+
+defineTabScene('alerts', 'alerts-offline', {}, async ({ page, app }) => {
+  await expect(page.getByText('Palm Bus').nth(1)).toBeVisible();
+  await app.setOffline(true);
+  await expectText(page, app, 'alerts:offline.title');
+});
+
+for (const [name, response, textKey] of [
+  ['alerts-loading', { hang: true }, 'alerts:filters.all'],
+  ['alerts-error', { status: 500 }, 'alerts:error.title'],
+]) {
+  defineScene(name, { backend: 'fake' }, async ({ page, app, fakeApi }) => {
+    fakeApi.setResponse('GET /alerts', response);
+    await app.open();
+    await openTab(page, app, 'alerts');
+    await expectText(page, app, textKey);
+  });
+}
+
+defineTabScene('alerts', 'alert-detail', {}, async ({ page, app }) => {
+  await page.getByRole('checkbox', { name: 'Envibus' }).click();
+  await page.getByRole('button', { name: /Super Antibes/ }).click();
+  await expectText(page, app, 'alerts:detail.start');
+});
+
+defineScene('alert-detail-unknown', {}, async ({ page, app }) => {
+  await app.open('/?link=mimosa://alert/unknown');
+  await expectText(page, app, 'alerts:ended.title');
+});
+
+defineTabScene('favorites', 'favorites-empty', {}, ({ page, app }) => expectText(page, app, 'favorites:empty.title'));
+
+function defineFavoritesScene(name, arrangeScene = () => {}) {
+  defineTabScene('favorites', name, WITH_FAVORITES, async (fixtures) => {
+    await expect(fixtures.page.getByText('Saint-Philippe · Envibus')).toBeVisible();
+    await arrangeScene(fixtures);
+  });
+}
+
+defineFavoritesScene('favorites');
+
+defineFavoritesScene('favorites-lines', ({ page, app }) => scrollToText(page, app, 'favorites:noLongerServed'));
+
+defineFavoritesScene('favorites-offline', ({ app }) => app.setOffline(true));
+
+defineFavoritesScene('favorites-undo', async ({ page, app }) => {
+  await swipeLeft(page, getFavorite(page, 'Campus'));
+  await expectText(page, app, 'common:actions.undo');
+});
+
+defineFavoritesScene('favorites-swipe', ({ page }) => startDrag(page, getFavorite(page, 'La Bocca'), { x: -90 }));
+
+defineFavoritesScene('favorites-menu', ({ page, app }) =>
+  getButton(page, app.t('favorites:edit', { label: 'Campus' })).click(),
+);
+
+defineFavoritesScene('favorites-rename', async ({ page, app }) => {
+  await getButton(page, app.t('favorites:edit', { label: 'Campus' })).click();
+  await getButton(page, app.t('favorites:commands.rename')).click();
+  await page.getByRole('textbox').fill('Campus SophiaTech, entrée route des Colles');
+});
+
+defineTabScene('favorites', 'favorites-unreadable', { storage: { 'mimosa/favorites': '{' } }, ({ page, app }) =>
+  expectText(page, app, 'settings:storage.damagedRecord.message'),
+);
+
+defineScene(
+  'tickets',
+  {
+    storage: toStorageItems({
+      favorites: [createRouteFavorite('Antibes', { ...GRASSE_TO_SOPHIA, destination: EDEN_ROC })],
+    }),
+  },
+  async ({ page, app }) => {
+    await app.open();
+    await (await planFavoriteRoute(page, app, 'Antibes')).click();
+    await getButton(page, app.t('tickets:buy')).click();
+    await expectText(page, app, 'tickets:choice.title');
+  },
+);
+
+defineSettingsScene('settings', {}, () => {});
+
+defineSettingsScene('settings-privacy', {}, ({ page, app }) => scrollToText(page, app, 'settings:deleteData.title'));
+
+defineSettingsScene('settings-about', {}, ({ page, app }) => scrollToText(page, app, 'settings:version'));
+
+defineSettingsScene('settings-modes', {}, ({ page, app }) =>
+  page.getByText(app.t('settings:defaultModes.title')).click(),
+);
+
+defineSettingsScene('settings-theme', {}, ({ page, app }) => page.getByText(app.t('settings:theme.title')).click());
+
+defineSettingsScene('settings-notifications-denied', {}, async ({ page, app }) => {
+  await page.evaluate(() => window.mimosaPreview.notifications.setPermissionAnswer('denied'));
+  await page.getByRole('switch', { name: app.t('settings:notifications.title') }).click();
+  await scrollToText(page, app, 'settings:notifications.deniedTitle');
+});
+
+defineSettingsScene('settings-delete', {}, ({ page, app }) =>
+  getButton(page, app.t('settings:deleteData.title')).click(),
+);
+
+defineSettingsScene('settings-deletion-pending', {}, async ({ page, app }) => {
+  await app.setOffline(true);
+  await page.getByText(app.t('settings:deletionRequest.title')).click();
+  await scrollToText(page, app, 'settings:deletionRequest.pendingTitle');
+});
+
+defineSettingsScene('settings-storage-full', {}, async ({ page, app }) => {
+  await fillStorage(page);
+  await page.getByRole('radio').first().click();
+  await expectText(page, app, 'settings:storage.writeFailure.message');
+});
+
+defineSettingsScene('settings-sources', {}, async ({ page, app }) => {
+  await getButton(page, app.t('settings:dataSources.title')).click();
+  await expectText(page, app, 'settings:dataSources.region');
+});
