@@ -10,7 +10,10 @@ import (
 	"strings"
 )
 
-var requiredFileNames = []string{"agency.txt", "stops.txt", "routes.txt", "trips.txt", "stop_times.txt"}
+var (
+	nonEmptyFileNames = []string{"stops.txt", "routes.txt", "trips.txt", "stop_times.txt"}
+	requiredFileNames = append([]string{"agency.txt"}, nonEmptyFileNames...)
+)
 
 // archive maps the lower-case name of each file of a feed to its zip entry.
 type archive map[string]*zip.File

@@ -108,12 +108,13 @@ func TestInvalidFileNamesTheCause(t *testing.T) {
 	const stopsHeader = "stop_id,stop_name,stop_lat,stop_lon"
 	for name, test := range map[string]struct{ fileName, content, expected string }{
 		"Windows-1252":   {"stops.txt", joinRows(stopsHeader, "B,Plage,43.6,7", "A,March\xe9,43.6,7"), "stops.txt row 3: invalid UTF-8"},
+		"CR line ends":   {"frequencies.txt", "trip_id,start_time,end_time,headway_secs,exact_times\rT1,07:00:00,08:00:00,600,1\r", "frequencies.txt: lines must end with LF or CRLF"},
 		"NUL":            {"stops.txt", joinRows(stopsHeader, "A,Mar\x00,43.6,7"), "stops.txt: NUL character"},
 		"semicolons":     {"stops.txt", "stop_id;stop_name;stop_lat;stop_lon\n", "stops.txt: required column stop_id is missing from the comma-separated header"},
 		"unquoted comma": {"stops.txt", joinRows(stopsHeader, "A,Gare, quai 1,43.6,7"), "stops.txt row 2 has 5 values for 4 columns"},
 		"unclosed quote": {"stops.txt", joinRows(stopsHeader, `A,"Gare,43.6,7`, "B,Plage,43.6,7"), "stops.txt: record on line 2"},
 		"localized date": {"calendar_dates.txt", joinRows(calendarDatesHeader, "DAILY,01/02/2027,2"), `calendar_dates.txt row 2: date "01/02/2027" is not a YYYYMMDD date`},
-		"no trip":        {"trips.txt", "route_id,service_id,trip_id\n", "no usable trip"},
+		"no trip":        {"trips.txt", "route_id,service_id,trip_id\n", "no usable trip: trips.txt has no rows"},
 		"decimal commas": {"stops.txt", joinRows(stopsHeader, `A,Gare,"43,6","7,0"`), `no usable trip: 1 invalid, 0 outside the bounding box, filtered out or without a date; first warning: stops.txt row 2: stop_lat "43,6"`},
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -202,4 +203,21 @@ func TestAgencyInAnotherTimeZoneIsReported(t *testing.T) {
 	expect.Equal(t, readFeed(t, files).Report.Warnings, []string{
 		`agency.txt row 3: agency_timezone "America/New_York" differs from Europe/Paris; times are read in the region's time zone`,
 	})
+}
+
+func TestIntegersWithADecimalPointEqualTheCleanFeed(t *testing.T) {
+	clean := gtfstest.NewCompleteFeed()
+	variant := clean.Replace(",2,2,1.2,", ",2.0,2.0,1.2,", "1,X,,2", "1.0,X,,2.0")
+	expect.Equal(t, readFeed(t, variant), readFeed(t, clean))
+}
+
+func TestInvalidOptionalValueIsReportedAndKeepsItsRow(t *testing.T) {
+	for _, test := range []struct{ original, replacement, expected string }{
+		{"X,SH,1", "X,SH,yes", `trips.txt row 2: wheelchair_accessible "yes" is not an integer from 0 to 2; the access is unknown`},
+		{"EVE,HOUR", "eve,HOUR", `stop_times.txt row 3: pickup_booking_rule_id "eve" is not in booking_rules.txt; the value is ignored`},
+		{"0749FF", "749FF", `routes.txt row 3: route_color "749FF" is not 6 hexadecimal digits; #123456 is used`},
+	} {
+		feed := readFeed(t, gtfstest.NewCompleteFeed().Replace(test.original, test.replacement))
+		expect.Equal(t, feed.Report, Report{WarningCount: 1, Warnings: []string{test.expected}})
+	}
 }

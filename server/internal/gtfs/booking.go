@@ -39,6 +39,15 @@ func (p *parser) parseBookingRule(t *table) error {
 	return nil
 }
 
+// checkBookingRuleIDs warns when the current row of stop_times.txt names an unknown rule.
+func (p *parser) checkBookingRuleIDs(t *table) {
+	for _, column := range []string{"pickup_booking_rule_id", "drop_off_booking_rule_id"} {
+		if _, isFound := p.bookingRules[t.get(column)]; !isFound && t.get(column) != "" {
+			p.report.addWarning("%v; the value is ignored", t.newError(column, "is not in booking_rules.txt"))
+		}
+	}
+}
+
 // filterWebAddress returns "" unless address is http or https, since the app opens it.
 func filterWebAddress(address string) string {
 	if strings.HasPrefix(address, "https://") || strings.HasPrefix(address, "http://") {

@@ -96,7 +96,7 @@ func (b *builder) addTrip(row *tripRow) error {
 	}
 	if row.err != nil {
 		b.report.InvalidTripCount++
-		b.report.AddWarning("%v; trip %.200q dropped", row.err, row.id)
+		b.report.addWarning("%v; trip %.200q dropped", row.err, row.id)
 		return nil
 	}
 	service, err := b.addService(row.service)

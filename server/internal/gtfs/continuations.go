@@ -7,7 +7,11 @@ import (
 	"mimosa/server/internal/timetable"
 )
 
-const maxLayoverSeconds = 10 * 60
+const (
+	maxLayoverSeconds = 10 * 60
+	// A block with more trips than maxBlockTripCount is a placeholder value, not one vehicle.
+	maxBlockTripCount = 5000
+)
 
 type tripPair struct {
 	from, to timetable.TripIndex
@@ -29,6 +33,10 @@ func (b *builder) addContinuations() {
 		isDeclared[pair] = true
 	}
 	for _, blockID := range getSortedKeys(b.blocks) {
+		if len(b.blocks[blockID]) > maxBlockTripCount {
+			b.report.addWarning("trips.txt: block_id %.200q has more than %d trips; the value is ignored", blockID, maxBlockTripCount)
+			continue
+		}
 		b.addBlockContinuations(b.blocks[blockID], isDeclared)
 	}
 }

@@ -31,20 +31,25 @@ func (p *fieldParser) setError(column, reason string) {
 
 // parseInteger parses a required integer from 0 to maximum.
 func (p *fieldParser) parseInteger(column string, maximum int) int {
-	value, err := strconv.Atoi(p.get(column))
+	if p.get(column) == "" {
+		p.setError(column, "is blank")
+	}
+	return p.parseOptionalInteger(column, maximum)
+}
+
+// parseOptionalInteger parses an integer from 0 to maximum, and returns 0 for a blank value.
+// It accepts "2.0", which data frame libraries write in a column that has blanks.
+func (p *fieldParser) parseOptionalInteger(column string, maximum int) int {
+	text := p.get(column)
+	if text == "" {
+		return 0
+	}
+	value, err := strconv.Atoi(strings.TrimSuffix(text, ".0"))
 	if err != nil || value < 0 || value > maximum {
 		p.setError(column, fmt.Sprintf("is not an integer from 0 to %d", maximum))
 		return 0
 	}
 	return value
-}
-
-// parseOptionalInteger parses an integer from 0 to maximum, and returns 0 for a blank value.
-func (p *fieldParser) parseOptionalInteger(column string, maximum int) int {
-	if p.get(column) == "" {
-		return 0
-	}
-	return p.parseInteger(column, maximum)
 }
 
 // parseOptionalTime parses H:MM:SS or H:MM to seconds, and returns noTime for a blank value.
@@ -53,20 +58,30 @@ func (p *fieldParser) parseOptionalTime(column string) int32 {
 	if text == "" {
 		return noTime
 	}
-	hourText, remainder, _ := strings.Cut(text, ":")
-	minuteText, secondText, hasSeconds := strings.Cut(remainder, ":")
-	if !hasSeconds {
-		secondText = "00"
-	}
-	hours, hourErr := strconv.ParseUint(hourText, 10, 8)
-	minutes, minuteErr := strconv.ParseUint(minuteText, 10, 8)
-	seconds, secondErr := strconv.ParseUint(secondText, 10, 8)
-	total := hours*3600 + minutes*60 + seconds
-	if hourErr != nil || minuteErr != nil || secondErr != nil || minutes > 59 || seconds > 59 || total > maxTimeSeconds {
+	seconds, isValid := parseClockTime(text)
+	if !isValid || seconds > maxTimeSeconds {
 		p.setError(column, "is not a time from 00:00:00 to "+formatTime(maxTimeSeconds))
 		return noTime
 	}
-	return int32(total)
+	return seconds
+}
+
+// parseClockTime is a single pass over text because it runs twice for each row of stop_times.txt.
+func parseClockTime(text string) (seconds int32, isValid bool) {
+	var parts [3]int32
+	partIndex, digitCount := 0, 0
+	for _, character := range []byte(text) {
+		switch {
+		case character >= '0' && character <= '9' && digitCount < 2:
+			parts[partIndex] = parts[partIndex]*10 + int32(character-'0')
+			digitCount++
+		case character == ':' && digitCount > 0 && partIndex < 2:
+			partIndex, digitCount = partIndex+1, 0
+		default:
+			return 0, false
+		}
+	}
+	return parts[0]*3600 + parts[1]*60 + parts[2], partIndex > 0 && digitCount > 0 && parts[1] < 60 && parts[2] < 60
 }
 
 func (p *fieldParser) parseTime(column string) int32 {
@@ -103,16 +118,4 @@ func (p *fieldParser) parseDegrees(column string, maximum float64) float64 {
 		p.setError(column, fmt.Sprintf("is not a decimal number from -%g to %g", maximum, maximum))
 	}
 	return degrees
-}
-
-// parseWheelchair treats every value other than 1 and 2 as unknown.
-func parseWheelchair(text string) timetable.Wheelchair {
-	switch text {
-	case "1":
-		return timetable.WheelchairYes
-	case "2":
-		return timetable.WheelchairNo
-	default:
-		return timetable.WheelchairUnknown
-	}
 }

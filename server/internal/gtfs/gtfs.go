@@ -57,8 +57,8 @@ type Report struct {
 	Warnings []string
 }
 
-// AddWarning counts a warning and lists it when it is among the first 20.
-func (r *Report) AddWarning(format string, arguments ...any) {
+// addWarning counts a warning and lists it when it is among the first 20.
+func (r *Report) addWarning(format string, arguments ...any) {
 	r.WarningCount++
 	if len(r.Warnings) < maxListedWarningCount {
 		r.Warnings = append(r.Warnings, fmt.Sprintf(format, arguments...))

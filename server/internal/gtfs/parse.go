@@ -73,7 +73,7 @@ func (p *parser) parseAgency(t *table) error {
 	p.agencies[t.get("agency_id")] = agencyRow{phoneNumber: t.get("agency_phone"), url: t.get("agency_url")}
 	location, err := time.LoadLocation(t.get("agency_timezone"))
 	if err != nil || !haveSameOffsets(location, p.options.Location) {
-		p.report.AddWarning("%v; times are read in the region's time zone",
+		p.report.addWarning("%v; times are read in the region's time zone",
 			t.newError("agency_timezone", "differs from "+p.options.Location.String()))
 	}
 	return nil
@@ -85,4 +85,13 @@ func haveSameOffsets(a, b *time.Location) bool {
 	return winterDate.Start(a).Equal(winterDate.Start(b)) && summerDate.Start(a).Equal(summerDate.Start(b))
 }
 
-func (p *parser) skipRow(cause error) { p.report.AddWarning("%v; row skipped", cause) }
+func (p *parser) parseWheelchair(t *table, column string) timetable.Wheelchair {
+	fields := fieldParser{table: t}
+	value := fields.parseOptionalInteger(column, int(timetable.WheelchairNo))
+	if fields.err != nil {
+		p.report.addWarning("%v; the access is unknown", fields.err)
+	}
+	return timetable.Wheelchair(value)
+}
+
+func (p *parser) skipRow(cause error) { p.report.addWarning("%v; row skipped", cause) }

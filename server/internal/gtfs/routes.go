@@ -68,7 +68,7 @@ func (p *parser) parseColour(t *table, column, defaultColour string) string {
 		return "#" + strings.ToUpper(strings.TrimPrefix(text, "#"))
 	}
 	if text != "" {
-		p.report.AddWarning("%v; %s is used", t.newError(column, "is not 6 hexadecimal digits"), defaultColour)
+		p.report.addWarning("%v; %s is used", t.newError(column, "is not 6 hexadecimal digits"), defaultColour)
 	}
 	return defaultColour
 }

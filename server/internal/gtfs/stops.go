@@ -40,7 +40,7 @@ func (p *parser) parseStop(t *table) error {
 		code:         t.get("stop_code"),
 		platformCode: t.get("platform_code"),
 		point:        fields.parsePoint("stop_lat", "stop_lon"),
-		wheelchair:   parseWheelchair(t.get("wheelchair_boarding")),
+		wheelchair:   p.parseWheelchair(t, "wheelchair_boarding"),
 		isStation:    locationType == locationTypeStation,
 		ordinal:      len(p.stops),
 	}

@@ -16,6 +16,8 @@ const (
 	maxServiceType         = 3
 )
 
+const maxPreallocatedCallCount = 64
+
 // callRow is one row of stop_times.txt. It is small because a feed has up to 10 million.
 type callRow struct {
 	stop               *stopRow
@@ -50,7 +52,7 @@ func (p *parser) parseStopTime(t *table) error {
 		arrival:       fields.parseOptionalTime("arrival_time"),
 		departure:     fields.parseOptionalTime("departure_time"),
 		shapeDistance: parseShapeDistance(t.get("shape_dist_traveled")),
-		details: p.internCallDetails(trip, callDetails{
+		details: p.internCallDetails(t, trip, callDetails{
 			headsign:      t.get("stop_headsign"),
 			pickupRuleID:  t.get("pickup_booking_rule_id"),
 			dropOffRuleID: t.get("drop_off_booking_rule_id"),
@@ -71,12 +73,17 @@ func (p *parser) parseStopTime(t *table) error {
 // findStopTimeTrip avoids a map lookup for consecutive rows of one trip.
 func (p *parser) findStopTimeTrip(id string) *tripRow {
 	if p.previousTrip == nil || p.previousTrip.id != id {
-		p.previousTrip = p.trips[id]
+		trip := p.trips[id]
+		if trip != nil && trip.calls == nil && p.previousTrip != nil {
+			// Consecutive trips tend to have as many calls, which saves regrowing the slice.
+			trip.calls = make([]callRow, 0, min(len(p.previousTrip.calls), maxPreallocatedCallCount))
+		}
+		p.previousTrip = trip
 	}
 	return p.previousTrip
 }
 
-func (p *parser) internCallDetails(trip *tripRow, details callDetails) *callDetails {
+func (p *parser) internCallDetails(t *table, trip *tripRow, details callDetails) *callDetails {
 	if callCount := len(trip.calls); callCount > 0 && *trip.calls[callCount-1].details == details {
 		return trip.calls[callCount-1].details
 	}
@@ -84,6 +91,7 @@ func (p *parser) internCallDetails(trip *tripRow, details callDetails) *callDeta
 	if interned == nil {
 		interned = new(details)
 		p.callDetails[details] = interned
+		p.checkBookingRuleIDs(t)
 	}
 	return interned
 }

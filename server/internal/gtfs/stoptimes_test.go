@@ -95,3 +95,11 @@ func TestZeroHeadwayInvalidatesTheTrip(t *testing.T) {
 	_, err := readArchive(t, files.Zip(t), newOptions(t))
 	expect.ErrorText(t, err, `frequencies.txt row 2: headway_secs "0" is not positive`)
 }
+
+func TestMalformedClockTimeIsRefused(t *testing.T) {
+	for _, text := range []string{"8", "8:", ":10", "8::10", "8:60", "8:10:60", "8:10:00:00", "-8:10", "100:00:00", "8h10"} {
+		if seconds, isValid := parseClockTime(text); isValid {
+			t.Errorf("parseClockTime(%q) = %d", text, seconds)
+		}
+	}
+}

@@ -28,6 +28,7 @@ type table struct {
 	row        []string
 	// rowNumber is the line on which row starts. The header is on line 1.
 	rowNumber int
+	rowCount  int
 }
 
 // readTable calls readRow for each row of file. A nil or empty file has no rows.
@@ -42,22 +43,34 @@ func readTable(ctx context.Context, file *zip.File, requiredColumns []string, re
 	}
 	defer content.Close()
 	t := newTable(fileName, content)
-	err = t.readHeader(requiredColumns)
-	for rowCount := 0; err == nil; rowCount++ {
-		if rowCount%rowsPerCancellationCheck == 0 && ctx.Err() != nil {
+	if err := t.readAll(ctx, requiredColumns, readRow); !errors.Is(err, io.EOF) {
+		return err
+	}
+	if t.rowCount == 0 && slices.Contains(nonEmptyFileNames, fileName) {
+		return fmt.Errorf("no usable trip: %s has no rows", fileName)
+	}
+	return nil
+}
+
+// readAll returns io.EOF when it succeeds.
+func (t *table) readAll(ctx context.Context, requiredColumns []string, readRow func(*table) error) error {
+	if err := t.readHeader(requiredColumns); err != nil {
+		return err
+	}
+	for {
+		if t.rowCount%rowsPerCancellationCheck == 0 && ctx.Err() != nil {
 			return context.Cause(ctx)
 		}
-		if rowCount > maxRowCount {
-			return fmt.Errorf("%s exceeds the limit of %d rows", fileName, maxRowCount)
+		if err := t.advance(); err != nil {
+			return err
 		}
-		if err = t.advance(); err == nil {
-			err = readRow(t)
+		if t.rowCount++; t.rowCount > maxRowCount {
+			return fmt.Errorf("%s exceeds the limit of %d rows", t.fileName, maxRowCount)
+		}
+		if err := readRow(t); err != nil {
+			return err
 		}
 	}
-	if errors.Is(err, io.EOF) {
-		return nil
-	}
-	return err
 }
 
 func newTable(fileName string, content io.Reader) *table {
@@ -88,6 +101,9 @@ func (t *table) readHeader(requiredColumns []string) error {
 		return err
 	}
 	for _, name := range t.row {
+		if strings.Contains(name, "\r") {
+			return fmt.Errorf("%s: lines must end with LF or CRLF, not with CR alone", t.fileName)
+		}
 		t.header = append(t.header, strings.ToLower(strings.TrimSpace(name)))
 	}
 	for _, name := range requiredColumns {

@@ -2,6 +2,7 @@ package gtfs
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 
 	"mimosa/server/internal/expect"
@@ -96,4 +97,18 @@ func TestTransferRules(t *testing.T) {
 			expect.Equal(t, descriptions, test.expected)
 		})
 	}
+}
+
+func TestBlockOfEveryTripIsIgnored(t *testing.T) {
+	files := newBlockFeed("A 08:00, C 08:20")
+	var trips, stopTimes strings.Builder
+	for index := range maxBlockTripCount {
+		fmt.Fprintf(&trips, "N%d,R2,DAILY,0,X\n", index)
+		stopTimes.WriteString(formatStopTimes(fmt.Sprint("N", index), "C 08:25, D 08:40"))
+	}
+	files["trips.txt"] += trips.String()
+	files["stop_times.txt"] += stopTimes.String()
+	feed := readFeed(t, files)
+	expect.Equal(t, len(feed.Schedule.Continuations), 0)
+	expect.Equal(t, feed.Report.Warnings, []string{`trips.txt: block_id "X" has more than 5000 trips; the value is ignored`})
 }

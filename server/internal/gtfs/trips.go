@@ -53,7 +53,7 @@ func (p *parser) parseTrip(t *table) error {
 		blockID:    t.get("block_id"),
 		shapeID:    t.get("shape_id"),
 		direction:  uint8(fields.parseOptionalInteger("direction_id", 1)),
-		wheelchair: parseWheelchair(t.get("wheelchair_accessible")),
+		wheelchair: p.parseWheelchair(t, "wheelchair_accessible"),
 	}
 	if trip.route == nil {
 		fields.setError("route_id", "is not in routes.txt")

@@ -9,6 +9,7 @@ import (
 	"log"
 	"os"
 	"runtime"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -47,16 +48,16 @@ func (i *Importer) Run(ctx context.Context) (*Report, error) {
 		return nil, err
 	}
 	defer session.Close()
-	return i.runInSession(ctx, session)
+	return i.runInSession(ctx, session, runtime.GOMAXPROCS(0))
 }
 
-func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSession) (*Report, error) {
+func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSession, coreCount int) (*Report, error) {
 	sources, err := listSources(ctx, i.Region, session)
 	if err != nil {
 		return nil, err
 	}
 	progress := log.New(cmp.Or(i.Progress, io.Discard), "", 0)
-	results, errs := i.compileSources(ctx, sources, progress)
+	results, errs := i.compileSources(ctx, sources, coreCount, progress)
 	if ctx.Err() != nil {
 		return nil, context.Cause(ctx)
 	}
@@ -87,10 +88,10 @@ func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSes
 	return report, nil
 }
 
-// compileSources downloads all sources at once, and leaves one core free for requests while it compiles.
-func (i *Importer) compileSources(ctx context.Context, sources []source, progress *log.Logger) ([]compiledSource, []error) {
+// compileSources downloads all sources at once, and compiles up to coreCount at a time.
+func (i *Importer) compileSources(ctx context.Context, sources []source, coreCount int, progress *log.Logger) ([]compiledSource, []error) {
 	results, errs := make([]compiledSource, len(sources)), make([]error, len(sources))
-	cores := semaphore.NewWeighted(int64(max(runtime.GOMAXPROCS(0)-1, 1)))
+	cores := semaphore.NewWeighted(int64(coreCount))
 	var group sync.WaitGroup
 	for index, source := range sources {
 		source.request.Timeout = cmp.Or(i.DownloadTimeout, source.request.Timeout)
@@ -100,12 +101,21 @@ func (i *Importer) compileSources(ctx context.Context, sources []source, progres
 	return results, errs
 }
 
-func (s source) downloadAndCompile(ctx context.Context, cores *semaphore.Weighted, progress *log.Logger) (compiledSource, error) {
+func (s source) downloadAndCompile(ctx context.Context, cores *semaphore.Weighted, progress *log.Logger) (_ compiledSource, err error) {
+	// A decoder that panics on one source must not end the process that serves requests.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("internal error: %v\n%s", cause, debug.Stack())
+		}
+	}()
 	file, err := os.CreateTemp("", "mimosa-import-*")
 	if err != nil {
 		return compiledSource{}, fmt.Errorf("create a temporary file: %w", err)
 	}
-	defer os.Remove(file.Name())
+	// Where an open file can be removed, doing so now leaves nothing behind if the process is killed.
+	if os.Remove(file.Name()) != nil {
+		defer os.Remove(file.Name())
+	}
 	defer file.Close()
 
 	progress.Printf("%s: downloading %s", s.name, download.Redact(s.request.URL))

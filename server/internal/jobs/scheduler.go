@@ -67,7 +67,8 @@ func (s *Scheduler) importIfDue(ctx context.Context, schedule cron.Schedule, sta
 	if schedule.Next(lastRunAt.In(s.Importer.Region.Location)).After(startedAt) {
 		return nil, nil
 	}
-	report, err := s.Importer.runInSession(ctx, session)
+	// The other cores stay free for requests.
+	report, err := s.Importer.runInSession(ctx, session, 1)
 	if err != nil {
 		return nil, err
 	}
