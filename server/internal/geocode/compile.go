@@ -103,8 +103,9 @@ type streetBuilder struct {
 }
 
 type localityBuilder struct {
-	name   string
-	points []geo.Point
+	name      string
+	points    []geo.Point
+	postcodes []string
 }
 
 type bookBuilder struct {
@@ -144,9 +145,9 @@ func (b *bookBuilder) addRow(row addressRow) {
 
 	postcodeKey := nameKey{row.commune, row.postcode}
 	b.officesByPostcode[postcodeKey] = appendDistinct(b.officesByPostcode[postcodeKey], row.office)
-	b.addLocalityPoint(nameKey{commune: row.commune}, row.commune, row.point)
+	b.addToLocality(nameKey{commune: row.commune}, row.commune, row)
 	if name := b.normalizeName(row.district); name != "" {
-		b.addLocalityPoint(nameKey{row.commune, name}, row.district, row.point)
+		b.addToLocality(nameKey{row.commune, name}, row.district, row)
 	}
 }
 
@@ -159,11 +160,14 @@ func (b *bookBuilder) normalizeName(name string) string {
 	return normalized
 }
 
-func (b *bookBuilder) addLocalityPoint(key nameKey, name string, point geo.Point) {
-	if b.localities[key] == nil {
-		b.localities[key] = &localityBuilder{name: capitalize(strings.ReplaceAll(name, " - ", "-"))}
+func (b *bookBuilder) addToLocality(key nameKey, name string, row addressRow) {
+	locality := b.localities[key]
+	if locality == nil {
+		locality = &localityBuilder{name: capitalize(strings.ReplaceAll(name, " - ", "-"))}
+		b.localities[key] = locality
 	}
-	b.localities[key].points = append(b.localities[key].points, point)
+	locality.points = append(locality.points, row.point)
+	locality.postcodes = appendDistinct(locality.postcodes, row.postcode)
 }
 
 func (b *bookBuilder) build() *addressBook {
@@ -185,7 +189,7 @@ func (b *bookBuilder) build() *addressBook {
 		locality := b.localities[key]
 		place := osm.Place{Name: locality.name, City: key.commune, Category: osm.CategoryDistrict}
 		if key.name == "" {
-			place.Category = osm.CategoryTown
+			place.Category, place.Aliases = osm.CategoryTown, strings.Join(locality.postcodes, " ")
 		} else if len(locality.points) < minDistrictAddressCount {
 			continue
 		}

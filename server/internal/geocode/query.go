@@ -40,6 +40,8 @@ type term struct {
 	number int32
 	// isSuffix is true for a word such as "bis" that follows a number.
 	isSuffix bool
+	// isCommuneWord is true for a postcode or a word of some commune's name.
+	isCommuneWord bool
 	// matches is indexed like Index.vocabulary.
 	matches []matchType
 }
@@ -84,7 +86,7 @@ func (ix *Index) respace(words []string) []string {
 func (ix *Index) parseTerms(words []string) []term {
 	terms := make([]term, len(words))
 	for index, word := range words {
-		t := term{text: word, class: classifyWord(expandAddressAbbreviation(word))}
+		t := term{text: word, class: classifyWord(expandAddressAbbreviation(word)), isCommuneWord: ix.communeWords[word]}
 		if number, err := strconv.ParseInt(word, 10, 32); err == nil && word[0] != '0' {
 			t.number = int32(number)
 		}

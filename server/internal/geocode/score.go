@@ -19,6 +19,11 @@ const (
 	interruptionCost = 0.7
 	missingHouseCost = 1.5
 	otherSuffixCost  = 0.6
+	// otherCommuneCost applies once, for a commune and its postcode together: a postal address
+	// often names the neighbouring commune.
+	otherCommuneCost = 3.4
+	// maxOmissionCost keeps a long official name findable by one of its words.
+	maxOmissionCost = 1
 )
 
 const noHouse = -1
@@ -38,7 +43,7 @@ func (ix *Index) matchDocument(d *document, terms []term) (m match, isMatch bool
 	m = match{document: d, house: noHouse}
 	var matchedWords uint64
 	var namedCount, distinctiveCount, extraCount int
-	var isInterrupted bool
+	var isInterrupted, namesOtherCommune bool
 	for index := 0; index < len(terms); index++ {
 		t := &terms[index]
 		position, cost := findBestWord(d.words, t, matchedWords)
@@ -58,13 +63,13 @@ func (ix *Index) matchDocument(d *document, terms []term) (m match, isMatch bool
 			}
 		case t.number != 0 && m.house == noHouse && d.kind == KindStreet:
 			suffix := ""
-			// The next word can also begin the street's name: "4 b" for "4 boulevard".
-			if next := index + 1; next < len(terms) && terms[next].isSuffix {
-				if wordPosition, _ := findBestWord(d.words, &terms[next], matchedWords); wordPosition < 0 || next < len(terms)-1 {
-					suffix, index = terms[next].text, next
-				}
+			if ix.isHouseSuffix(d, terms[index:], matchedWords) {
+				index++
+				suffix = terms[index].text
 			}
 			m.house, m.isHouseExact, cost = ix.findHouse(d, t.number, suffix)
+		case t.isCommuneWord && t.class == classDistinctive && distinctiveCount > 0:
+			namesOtherCommune = true
 		default:
 			cost = extraTermCosts[t.class]
 			if t.class != classArticle {
@@ -73,16 +78,27 @@ func (ix *Index) matchDocument(d *document, terms []term) (m match, isMatch bool
 		}
 		m.textCost += cost
 	}
-	// Extra words are tolerated, such as a building's name, but only beside a recognised name.
+	// Extra words, such as a building's name, are tolerated in proportion to what was recognised.
+	if distinctiveCount > 0 && m.isHouseExact {
+		distinctiveCount++
+	}
 	if namedCount == 0 || extraCount > 2*distinctiveCount {
 		return m, false
 	}
-	for position, word := range d.words {
+	if namesOtherCommune {
+		m.textCost += otherCommuneCost
+	}
+	m.textCost += computeOmissionCost(d.words, matchedWords)
+	return m, true
+}
+
+func computeOmissionCost(words []documentWord, matchedWords uint64) (cost float32) {
+	for position, word := range words {
 		if word.role == roleName && matchedWords&(1<<position) == 0 {
-			m.textCost += omittedWordCosts[word.class]
+			cost += omittedWordCosts[word.class]
 		}
 	}
-	return m, true
+	return min(cost, maxOmissionCost)
 }
 
 // findBestWord returns the position in words of the cheapest match for t, or -1.
@@ -98,6 +114,20 @@ func findBestWord(words []documentWord, t *term, matchedWords uint64) (bestPosit
 		}
 	}
 	return bestPosition, bestCost
+}
+
+// isHouseSuffix reports whether terms, which start with a house number, continue with its suffix.
+// The second term could also be a word of the street's name: "4 b" begins "4 boulevard".
+func (ix *Index) isHouseSuffix(street *document, terms []term, matchedWords uint64) bool {
+	if len(terms) < 2 || !terms[1].isSuffix && terms[1].number == 0 {
+		return false
+	}
+	position, _ := findBestWord(street.words, &terms[1], matchedWords)
+	if position < 0 {
+		return true
+	}
+	_, _, cost := ix.findHouse(street, terms[0].number, terms[1].text)
+	return terms[1].isSuffix && cost == 0
 }
 
 // findHouse returns the house of street with number and suffix, else one with that number, else

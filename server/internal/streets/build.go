@@ -1,43 +1,18 @@
 package streets
 
 import (
-	"bytes"
-	"encoding/gob"
-	"fmt"
-
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/osm"
 )
 
-// FormatVersion identifies the encoding that Compile writes and Load reads.
-const FormatVersion = 1
-
 // maxEdgeLengthM is where a way without junctions is split, so that edges stay cheap to snap to.
 const maxEdgeLengthM = 250
-
-// Compile builds the graph of extract and encodes it for Load.
-func Compile(extract *osm.Extract) ([]byte, error) {
-	var data bytes.Buffer
-	if err := gob.NewEncoder(&data).Encode(Build(extract).network); err != nil {
-		return nil, fmt.Errorf("encode street graph: %w", err)
-	}
-	return data.Bytes(), nil
-}
-
-// Load decodes the output of Compile.
-func Load(data []byte) (*Graph, error) {
-	var stored network
-	if err := gob.NewDecoder(bytes.NewReader(data)).Decode(&stored); err != nil {
-		return nil, fmt.Errorf("decode street graph: %w", err)
-	}
-	return newGraph(stored), nil
-}
 
 // Build returns the graph of extract.
 func Build(extract *osm.Extract) *Graph {
 	b := builder{
 		extract:    extract,
-		network:    network{Bounds: extract.Bounds},
+		network:    network{bounds: extract.Bounds},
 		isJunction: findJunctions(extract),
 		nodeByOSM:  map[int32]int32{},
 	}
@@ -73,7 +48,7 @@ type builder struct {
 }
 
 func (b *builder) addWay(way osm.Way) {
-	vertices := &b.network.Vertices
+	vertices := &b.network.vertices
 	start, firstVertex, lengthM := way.NodeIndexes[0], vertices.Len(), 0.0
 	vertices.Append(b.extract.Nodes[start].Point)
 	for position := 1; position < len(way.NodeIndexes); position++ {
@@ -86,15 +61,15 @@ func (b *builder) addWay(way osm.Way) {
 			continue
 		}
 		e := edge{
-			From: b.addEdgeEnd(start, firstVertex), To: b.addEdgeEnd(end, vertex),
-			FirstVertex: firstVertex, LastVertex: vertex, Length: toDecimetres(lengthM),
+			from: b.addEdgeEnd(start, firstVertex), to: b.addEdgeEnd(end, vertex),
+			firstVertex: firstVertex, lastVertex: vertex, length: toDecimetres(lengthM),
 		}
-		e.Forward, e.Backward = toProfileSets(way.Access)
+		e.forward, e.backward = toProfileSets(way.Access)
 		// A point above a tunnel cannot enter it.
 		if !way.IsTunnel {
-			e.Snappable = e.Forward | e.Backward
+			e.snappable = e.forward | e.backward
 		}
-		b.network.Edges = append(b.network.Edges, e)
+		b.network.edges = append(b.network.edges, e)
 		start, firstVertex, lengthM = end, vertex, 0
 	}
 }
@@ -115,13 +90,13 @@ func (b *builder) addEdgeEnd(osmIndex, vertex int32) int32 {
 	if osmNode.Blocked == 0 {
 		return node
 	}
-	passage := edge{From: b.addNode(), To: node, FirstVertex: vertex, LastVertex: vertex}
-	passage.Forward, passage.Backward = toProfileSets(^osmNode.Blocked)
-	b.network.Edges = append(b.network.Edges, passage)
-	return passage.From
+	passage := edge{from: b.addNode(), to: node, firstVertex: vertex, lastVertex: vertex}
+	passage.forward, passage.backward = toProfileSets(^osmNode.Blocked)
+	b.network.edges = append(b.network.edges, passage)
+	return passage.from
 }
 
 func (b *builder) addNode() int32 {
-	b.network.NodeCount++
-	return int32(b.network.NodeCount - 1)
+	b.network.nodeCount++
+	return int32(b.network.nodeCount - 1)
 }

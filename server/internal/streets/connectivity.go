@@ -6,7 +6,7 @@ import "slices"
 // an island's. A smaller group is an isolated path, unless the extract has no larger one.
 const minMainLength decimetres = 10_000 * 10
 
-// markConnectivity sets BoundaryDistances, Main and Snappable for profile.
+// markConnectivity sets boundaryDistances, main and snappable for profile.
 //
 // An edge stays snappable if it is strongly connected to a main network or to the boundary: a
 // street that the extract's edge cuts off is connected in reality.
@@ -14,13 +14,13 @@ func (g *Graph) markConnectivity(profile Profile, boundaryNodes []int32) {
 	mainNodes := g.findMainNodes(profile)
 	isMain := g.findStronglyConnected(profile, mainNodes)
 	isConnected := g.findStronglyConnected(profile, slices.Concat(mainNodes, boundaryNodes))
-	for index := range g.Edges {
-		e := &g.Edges[index]
-		if isMain[e.From] && isMain[e.To] {
-			e.Main |= profile.toSet()
+	for index := range g.edges {
+		e := &g.edges[index]
+		if isMain[e.from] && isMain[e.to] {
+			e.main |= profile.toSet()
 		}
-		if !isConnected[e.From] || !isConnected[e.To] {
-			e.Snappable &^= profile.toSet()
+		if !isConnected[e.from] || !isConnected[e.to] {
+			e.snappable &^= profile.toSet()
 		}
 	}
 
@@ -28,15 +28,15 @@ func (g *Graph) markConnectivity(profile Profile, boundaryNodes []int32) {
 	for node, distance := range g.measureFromNodes(profile, Inbound, boundaryNodes) {
 		distances[node] = min(distances[node], distance)
 	}
-	g.BoundaryDistances[profile] = distances
+	g.boundaryDistances[profile] = distances
 }
 
 // findMainNodes returns one node of each large group of two-way streets.
 func (g *Graph) findMainNodes(profile Profile) []int32 {
 	var groupNodes []int32
 	var groupLengths []int64
-	isVisited := make([]bool, g.NodeCount)
-	for node := range int32(g.NodeCount) {
+	isVisited := make([]bool, g.nodeCount)
+	for node := range int32(g.nodeCount) {
 		if !isVisited[node] {
 			groupNodes = append(groupNodes, node)
 			groupLengths = append(groupLengths, g.visitTwoWayGroup(profile, node, isVisited))
@@ -77,7 +77,7 @@ func (g *Graph) visitTwoWayGroup(profile Profile, start int32, isVisited []bool)
 func (g *Graph) findStronglyConnected(profile Profile, seeds []int32) []bool {
 	outbound := g.measureFromNodes(profile, Outbound, seeds)
 	inbound := g.measureFromNodes(profile, Inbound, seeds)
-	isConnected := make([]bool, g.NodeCount)
+	isConnected := make([]bool, g.nodeCount)
 	for node := range isConnected {
 		isConnected[node] = outbound[node] < unreachable && inbound[node] < unreachable
 	}

@@ -6,6 +6,9 @@ const (
 	// maxBoundaryDetour is how many times longer than the estimate a path near the boundary can be
 	// before the detour is attributed to streets that the extract lacks.
 	maxBoundaryDetour = 2
+	// Two points up to maxCrossing apart are joined directly rather than by a path longer than maxCrossingDetour.
+	maxCrossing       decimetres = 15 * 10
+	maxCrossingDetour decimetres = 100 * 10
 )
 
 // distanceRule says how the distance between two locations is found: along streets if a path of
@@ -16,7 +19,8 @@ type distanceRule struct {
 	mayCrossStairs      bool
 }
 
-func newDistanceRule(from, to *location, greatCircleM float64) distanceRule {
+func newDistanceRule(from, to *location, greatCircleM float64, profile Profile) distanceRule {
+	greatCircle := toDecimetres(greatCircleM)
 	rule := distanceRule{
 		estimate:       toDecimetres(detourFactor * greatCircleM),
 		mayCrossStairs: from.mayCrossStairs || to.mayCrossStairs,
@@ -24,9 +28,13 @@ func newDistanceRule(from, to *location, greatCircleM float64) distanceRule {
 	switch {
 	case !from.isCovered || !to.isCovered:
 		rule.maxStreet = -1
-	case 2*toDecimetres(greatCircleM) < min(from.connector, to.connector):
+	case 2*greatCircle < min(from.connector, to.connector):
 		// Both are much nearer to each other than to a street, as in one campus.
 		rule.maxStreet = -1
+	case profile == Walk && greatCircle <= maxCrossing:
+		// The two points adjoin, even if their nearest ways, such as a road and its separately
+		// mapped pavement, meet only far away.
+		rule.maxStreet = maxCrossingDetour
 	case from.isNearBoundary || to.isNearBoundary:
 		// A path through the outside must at least reach the boundary and come back.
 		rule.estimate = min(max(rule.estimate, from.boundaryDistance+to.boundaryDistance), unreachable)

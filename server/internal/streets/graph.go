@@ -54,38 +54,38 @@ func toDecimetres(metres float64) decimetres {
 
 func toMetres(distance decimetres) int { return int(distance+5) / 10 }
 
-// edge is a stretch of one way between two nodes. Its fields are exported for encoding/gob.
+// edge is a stretch of one way between two nodes.
 type edge struct {
-	From, To int32
-	// FirstVertex and LastVertex delimit the geometry, both ends included.
-	FirstVertex, LastVertex int32
-	Length                  decimetres
-	// Forward and Backward are the profiles that can move towards To and towards From.
-	Forward, Backward profileSet
-	// Main are the profiles for which the edge is part of a large, strongly connected network.
-	Main profileSet
-	// Snappable are the profiles that can start or end on the edge.
-	Snappable profileSet
+	from, to int32
+	// firstVertex and lastVertex delimit the geometry, both ends included.
+	firstVertex, lastVertex int32
+	length                  decimetres
+	// forward and backward are the profiles that can move towards the node `to` and towards `from`.
+	forward, backward profileSet
+	// main are the profiles for which the edge is part of a large, strongly connected network.
+	main profileSet
+	// snappable are the profiles that can start or end on the edge.
+	snappable profileSet
 }
 
 // getProfiles returns the profiles for which a search in direction can follow the edge towards
-// To, and towards From.
+// its node `to`, and towards `from`.
 func (e *edge) getProfiles(direction Direction) (towardsTo, towardsFrom profileSet) {
 	if direction == Inbound {
-		return e.Backward, e.Forward
+		return e.backward, e.forward
 	}
-	return e.Forward, e.Backward
+	return e.forward, e.backward
 }
 
-// network is the stored part of a graph. Its fields are exported for encoding/gob.
+// network is the stored part of a graph.
 type network struct {
-	Bounds    geo.BoundingBox
-	NodeCount int
-	Edges     []edge
-	Vertices  geo.PackedPoints
-	// BoundaryDistances has, for each profile and node, the distance to the nearest street that
+	bounds    geo.BoundingBox
+	nodeCount int
+	edges     []edge
+	vertices  geo.PackedPoints
+	// boundaryDistances has, for each profile and node, the distance to the nearest street that
 	// leaves the extract.
-	BoundaryDistances [profileCount][]decimetres
+	boundaryDistances [profileCount][]decimetres
 }
 
 // arc is one end of an edge, as seen from its node.
@@ -111,33 +111,33 @@ type Graph struct {
 func newGraph(stored network) *Graph {
 	g := &Graph{
 		network:      stored,
-		arcStarts:    make([]int32, stored.NodeCount+1),
-		arcs:         make([]arc, 2*len(stored.Edges)),
-		nodeVertices: make([]int32, stored.NodeCount),
+		arcStarts:    make([]int32, stored.nodeCount+1),
+		arcs:         make([]arc, 2*len(stored.edges)),
+		nodeVertices: make([]int32, stored.nodeCount),
 	}
 	g.searches.New = func() any { return newSearch(g) }
 
 	// Counting sort: arcStarts[n] first becomes the end of node n's arcs, then moves back to their start.
-	for _, e := range g.Edges {
-		g.arcStarts[e.From]++
-		g.arcStarts[e.To]++
+	for _, e := range g.edges {
+		g.arcStarts[e.from]++
+		g.arcStarts[e.to]++
 	}
-	for node := range g.NodeCount {
+	for node := range g.nodeCount {
 		g.arcStarts[node+1] += g.arcStarts[node]
 	}
-	boxes := make([]geo.BoundingBox, len(g.Edges))
+	boxes := make([]geo.BoundingBox, len(g.edges))
 	var geometry []geo.Point
-	for index, e := range g.Edges {
-		g.arcStarts[e.From]--
-		g.arcs[g.arcStarts[e.From]] = arc{e.To, int32(index), e.Length, [2]profileSet{e.Forward, e.Backward}}
-		g.arcStarts[e.To]--
-		g.arcs[g.arcStarts[e.To]] = arc{e.From, int32(index), e.Length, [2]profileSet{e.Backward, e.Forward}}
-		g.nodeVertices[e.From], g.nodeVertices[e.To] = e.FirstVertex, e.LastVertex
+	for index, e := range g.edges {
+		g.arcStarts[e.from]--
+		g.arcs[g.arcStarts[e.from]] = arc{e.to, int32(index), e.length, [2]profileSet{e.forward, e.backward}}
+		g.arcStarts[e.to]--
+		g.arcs[g.arcStarts[e.to]] = arc{e.from, int32(index), e.length, [2]profileSet{e.backward, e.forward}}
+		g.nodeVertices[e.from], g.nodeVertices[e.to] = e.firstVertex, e.lastVertex
 
-		geometry = g.appendVertices(geometry[:0], e.FirstVertex, e.LastVertex)
+		geometry = g.appendVertices(geometry[:0], e.firstVertex, e.lastVertex)
 		boxes[index] = geo.BoundPoints(geometry)
 	}
-	const cellSizeM = 100
+	const cellSizeM = 64
 	g.edgeGrid = geo.NewGrid(boxes, cellSizeM)
 	return g
 }
@@ -149,7 +149,7 @@ func (g *Graph) appendVertices(points []geo.Point, first, last int32) []geo.Poin
 		step = -1
 	}
 	for vertex := first; vertex != last+step; vertex += step {
-		points = append(points, g.Vertices.Get(vertex))
+		points = append(points, g.vertices.Get(vertex))
 	}
 	return points
 }

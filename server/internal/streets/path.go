@@ -18,7 +18,7 @@ type Path struct {
 // FindPath returns the shortest path of at most limitM. Its distance equals that of AppendReachable.
 func (g *Graph) FindPath(from, to geo.Point, profile Profile, limitM int) (path Path, isFound bool) {
 	origin, goal, limit := g.snap(from, profile), g.snap(to, profile), toLimit(limitM)
-	rule := newDistanceRule(&origin, &goal, geo.DistanceM(from, to))
+	rule := newDistanceRule(&origin, &goal, geo.DistanceM(from, to), profile)
 	if searchLimit := rule.getSearchLimit(limit); searchLimit >= 0 {
 		s := g.acquireSearch(profile, Outbound, searchLimit)
 		defer s.release()
@@ -50,11 +50,11 @@ func (s *search) tracePath(lastNode int32) []geo.Point {
 		points = g.appendVertices(points, first, last)
 		node := lastNode
 		for s.parentEdges[node] != noEdge {
-			e := &g.Edges[s.parentEdges[node]]
-			if node == e.To {
-				points, node = g.appendVertices(points, e.LastVertex, e.FirstVertex), e.From
+			e := &g.edges[s.parentEdges[node]]
+			if node == e.to {
+				points, node = g.appendVertices(points, e.lastVertex, e.firstVertex), e.from
 			} else {
-				points, node = g.appendVertices(points, e.FirstVertex, e.LastVertex), e.To
+				points, node = g.appendVertices(points, e.firstVertex, e.lastVertex), e.to
 			}
 		}
 		first, last = g.findVerticesToNode(&s.origin, node)
@@ -72,9 +72,9 @@ func (s *search) tracePath(lastNode int32) []geo.Point {
 
 // findVerticesToNode returns the first and last vertex from a location to one end of its edge.
 func (g *Graph) findVerticesToNode(l *location, node int32) (first, last int32) {
-	e := &g.Edges[l.edgeIndex]
-	if node == e.From {
-		return l.segmentVertex, e.FirstVertex
+	e := &g.edges[l.edgeIndex]
+	if node == e.from {
+		return l.segmentVertex, e.firstVertex
 	}
-	return l.segmentVertex + 1, e.LastVertex
+	return l.segmentVertex + 1, e.lastVertex
 }

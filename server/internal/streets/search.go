@@ -29,7 +29,7 @@ type search struct {
 }
 
 func newSearch(graph *Graph) *search {
-	s := &search{graph: graph, distances: make([]decimetres, graph.NodeCount), parentEdges: make([]int32, graph.NodeCount)}
+	s := &search{graph: graph, distances: make([]decimetres, graph.nodeCount), parentEdges: make([]int32, graph.nodeCount)}
 	for node := range s.distances {
 		s.distances[node] = unreachable
 	}
@@ -58,17 +58,17 @@ func (s *search) setGoal(goal location) {
 
 func (s *search) setOrigin(origin location) {
 	s.origin = origin
-	e := &s.graph.Edges[origin.edgeIndex]
+	e := &s.graph.edges[origin.edgeIndex]
 	towardsTo, towardsFrom := e.getProfiles(s.direction)
-	s.relax(e.From, origin.connector+measurePartialEdge(origin.offset, towardsFrom, s.profile), noEdge)
-	s.relax(e.To, origin.connector+measurePartialEdge(e.Length-origin.offset, towardsTo, s.profile), noEdge)
+	s.relax(e.from, origin.connector+measurePartialEdge(origin.offset, towardsFrom, s.profile), noEdge)
+	s.relax(e.to, origin.connector+measurePartialEdge(e.length-origin.offset, towardsTo, s.profile), noEdge)
 }
 
 func (s *search) run() {
 	g := s.graph
 	goalFrom, goalTo := int32(noNode), int32(noNode)
 	if s.goal.isCovered {
-		goalFrom, goalTo = g.Edges[s.goal.edgeIndex].From, g.Edges[s.goal.edgeIndex].To
+		goalFrom, goalTo = g.edges[s.goal.edgeIndex].from, g.edges[s.goal.edgeIndex].to
 	}
 	for len(s.queue) > 0 {
 		entry := s.queue.pop()
@@ -109,14 +109,14 @@ func (s *search) relax(node int32, distance decimetres, parentEdge int32) {
 // margin absorb the errors of the projection and of rounding.
 func (s *search) estimateToGoal(node int32) decimetres {
 	const factor, margin = 0.99, 2
-	x, y := s.goalProjection.Project(s.graph.Vertices.Get(s.graph.nodeVertices[node]))
+	x, y := s.goalProjection.Project(s.graph.vertices.Get(s.graph.nodeVertices[node]))
 	return max(toDecimetres(factor*math.Sqrt(x*x+y*y))-margin, 0)
 }
 
 // measureTo returns the shortest known distance to target, and the last node of that path: noNode
 // when the path stays on the origin's edge.
 func (s *search) measureTo(target *location) (distance decimetres, lastNode int32) {
-	e := &s.graph.Edges[target.edgeIndex]
+	e := &s.graph.edges[target.edgeIndex]
 	towardsTo, towardsFrom := e.getProfiles(s.direction)
 	distance, lastNode = unreachable, noNode
 	if target.edgeIndex == s.origin.edgeIndex {
@@ -126,11 +126,11 @@ func (s *search) measureTo(target *location) (distance decimetres, lastNode int3
 			distance = s.origin.connector + measurePartialEdge(-difference, towardsFrom, s.profile)
 		}
 	}
-	if viaFrom := s.distances[e.From] + measurePartialEdge(target.offset, towardsTo, s.profile); viaFrom < distance {
-		distance, lastNode = viaFrom, e.From
+	if viaFrom := s.distances[e.from] + measurePartialEdge(target.offset, towardsTo, s.profile); viaFrom < distance {
+		distance, lastNode = viaFrom, e.from
 	}
-	if viaTo := s.distances[e.To] + measurePartialEdge(e.Length-target.offset, towardsFrom, s.profile); viaTo < distance {
-		distance, lastNode = viaTo, e.To
+	if viaTo := s.distances[e.to] + measurePartialEdge(e.length-target.offset, towardsFrom, s.profile); viaTo < distance {
+		distance, lastNode = viaTo, e.to
 	}
 	return distance + target.connector, lastNode
 }

@@ -3,10 +3,6 @@ package streets
 import "mimosa/server/internal/geo"
 
 const (
-	// maxSnapDistanceM is how far from a street a point can be and still be covered.
-	maxSnapDistanceM = 200
-	// usualSnapDistanceM is tried first: most points have a street this near.
-	usualSnapDistanceM = 40
 	// stairsToleranceM is how much farther than the nearest path a step-free one can be before the
 	// straight line to it is assumed to cross stairs.
 	stairsToleranceM = 20
@@ -17,13 +13,17 @@ const (
 	boundaryMargin decimetres = 300 * 10
 )
 
+// snapRadiiM are tried in turn, because most points have a street very near. A point with none
+// within the last radius is not covered.
+var snapRadiiM = [...]float64{16, 50, 200}
+
 // location is a point and, if the graph covers it, its nearest position on a street.
 type location struct {
 	point     geo.Point
 	isCovered bool
 
 	edgeIndex int32
-	// streetPoint is on the segment that starts at segmentVertex, at offset from the edge's From node.
+	// streetPoint is on the segment that starts at segmentVertex, at offset from the edge's first node.
 	streetPoint   geo.Point
 	segmentVertex int32
 	offset        decimetres
@@ -37,33 +37,34 @@ type location struct {
 
 // snap locates point on the nearest edge that is connected for profile.
 func (g *Graph) snap(point geo.Point, profile Profile) location {
-	if g == nil || !g.Bounds.Contains(point) {
+	if g == nil || !g.bounds.Contains(point) {
 		return location{point: point}
 	}
-	nearest, isFound := g.findNearestSegment(point, profile, usualSnapDistanceM)
-	if !isFound {
-		nearest, isFound = g.findNearestSegment(point, profile, maxSnapDistanceM)
+	for _, radiusM := range snapRadiiM {
+		if nearest, isFound := g.findNearestSegment(point, profile, radiusM); isFound {
+			return g.newLocation(point, profile, nearest)
+		}
 	}
-	if !isFound {
-		return location{point: point}
-	}
+	return location{point: point}
+}
 
-	e := &g.Edges[nearest.edgeIndex]
-	segmentStart := g.Vertices.Get(nearest.vertex)
+func (g *Graph) newLocation(point geo.Point, profile Profile, nearest segmentPosition) location {
+	e := &g.edges[nearest.edgeIndex]
+	segmentStart := g.vertices.Get(nearest.vertex)
 	l := location{
 		point: point, isCovered: true, edgeIndex: nearest.edgeIndex, segmentVertex: nearest.vertex,
-		streetPoint: geo.Interpolate(segmentStart, g.Vertices.Get(nearest.vertex+1), nearest.fraction),
+		streetPoint: geo.Interpolate(segmentStart, g.vertices.Get(nearest.vertex+1), nearest.fraction),
 		connector:   toDecimetres(nearest.distanceM),
 	}
 	offsetM := geo.DistanceM(segmentStart, l.streetPoint)
-	for vertex := e.FirstVertex; vertex < nearest.vertex; vertex++ {
-		offsetM += geo.DistanceM(g.Vertices.Get(vertex), g.Vertices.Get(vertex+1))
+	for vertex := e.firstVertex; vertex < nearest.vertex; vertex++ {
+		offsetM += geo.DistanceM(g.vertices.Get(vertex), g.vertices.Get(vertex+1))
 	}
-	l.offset = min(toDecimetres(offsetM), e.Length)
+	l.offset = min(toDecimetres(offsetM), e.length)
 
-	boundaryDistances := g.BoundaryDistances[profile]
-	l.boundaryDistance = l.connector + min(boundaryDistances[e.From]+l.offset, boundaryDistances[e.To]+e.Length-l.offset)
-	l.isNearBoundary = l.boundaryDistance <= boundaryMargin || !e.Main.has(profile)
+	boundaryDistances := g.boundaryDistances[profile]
+	l.boundaryDistance = l.connector + min(boundaryDistances[e.from]+l.offset, boundaryDistances[e.to]+e.length-l.offset)
+	l.isNearBoundary = l.boundaryDistance <= boundaryMargin || !e.main.has(profile)
 	if profile == StepFreeWalk && nearest.distanceM > stairsToleranceM {
 		_, l.mayCrossStairs = g.findNearestSegment(point, Walk, nearest.distanceM-stairsToleranceM)
 	}
@@ -80,13 +81,13 @@ func (g *Graph) findNearestSegment(point geo.Point, profile Profile, radiusM flo
 	projection := geo.NewProjection(point)
 	nearest.distanceM = radiusM
 	for edgeIndex := range g.edgeGrid.FindCandidates(geo.BoundCircle(point, radiusM)) {
-		e := &g.Edges[edgeIndex]
-		if !e.Snappable.has(profile) {
+		e := &g.edges[edgeIndex]
+		if !e.snappable.has(profile) {
 			continue
 		}
-		start := g.Vertices.Get(e.FirstVertex)
-		for vertex := e.FirstVertex; vertex < e.LastVertex; vertex++ {
-			end := g.Vertices.Get(vertex + 1)
+		start := g.vertices.Get(e.firstVertex)
+		for vertex := e.firstVertex; vertex < e.lastVertex; vertex++ {
+			end := g.vertices.Get(vertex + 1)
 			if fraction, distanceM := projection.ProjectOnSegment(start, end); distanceM < nearest.distanceM {
 				nearest, isFound = segmentPosition{int32(edgeIndex), vertex, fraction, distanceM}, true
 			}

@@ -40,7 +40,7 @@ func (t *TargetSet) AppendReachable(reached []Reach, point geo.Point, direction 
 	candidates := make([]candidate, 0, usualCandidateCount)
 	searchLimit := decimetres(-1)
 	for index, greatCircleM := range t.index.FindWithin(point, float64(limitM+1)) {
-		rule := newDistanceRule(&origin, &t.locations[index], greatCircleM)
+		rule := newDistanceRule(&origin, &t.locations[index], greatCircleM, t.profile)
 		if candidateLimit := rule.getSearchLimit(limit); candidateLimit >= 0 {
 			candidates = append(candidates, candidate{index, rule})
 			searchLimit = max(searchLimit, candidateLimit)

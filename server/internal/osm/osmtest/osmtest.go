@@ -19,6 +19,11 @@ import (
 // World is a region that clips nothing.
 var World = geo.BoundingBox{West: -180, South: -90, East: 180, North: 90}
 
+// NewPoint returns the point eastM and northM from a fixed origin on the Riviera.
+func NewPoint(eastM, northM float64) geo.Point {
+	return geo.NewProjection(geo.Point{Lat: 43.6, Lon: 7}).Unproject(eastM, northM)
+}
+
 // File describes an extract. Equal points are the same node. Tags are written "key=value,key=value".
 type File struct {
 	// Bounds is the bounding box of the header; nil writes none.
