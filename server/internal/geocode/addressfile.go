@@ -102,6 +102,9 @@ func (r *addressReader) readHeader() error {
 		return err
 	}
 	for index, name := range header {
+		if strings.Contains(name, "\r") {
+			return errors.New("the file's lines end with CR alone; save it with LF or CRLF line endings")
+		}
 		if name != "" {
 			r.columnIndexes[strings.ToLower(name)], r.columnCount = index, index+1
 		}
@@ -207,11 +210,12 @@ func (r *addressReader) parseRow(record []string) (row addressRow, err error) {
 	return row, err
 }
 
+// parseHouseNumber accepts "12.0", which a data frame writes for a column with blanks.
 func parseHouseNumber(value string) (int32, error) {
 	if value == "" {
 		return 0, nil
 	}
-	number, err := strconv.ParseInt(value, 10, 32)
+	number, err := strconv.ParseInt(strings.TrimSuffix(value, ".0"), 10, 32)
 	if err != nil || number < 0 || number > unnumberedHouse {
 		return 0, fmt.Errorf("numero %.40q is not a whole number from 0 to %d", value, unnumberedHouse)
 	}

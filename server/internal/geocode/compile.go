@@ -132,7 +132,7 @@ func (b *bookBuilder) addRow(row addressRow) {
 	key := nameKey{row.commune, b.normalizeName(row.street)}
 	s := b.streets[key]
 	if s == nil {
-		s = &streetBuilder{name: capitalize(row.street)}
+		s = &streetBuilder{name: tidyName(row.street)}
 		b.streets[key] = s
 	}
 	if _, exists := b.suffixIndexes[row.suffix]; !exists {
@@ -163,7 +163,7 @@ func (b *bookBuilder) normalizeName(name string) string {
 func (b *bookBuilder) addToLocality(key nameKey, name string, row addressRow) {
 	locality := b.localities[key]
 	if locality == nil {
-		locality = &localityBuilder{name: capitalize(strings.ReplaceAll(name, " - ", "-"))}
+		locality = &localityBuilder{name: tidyName(strings.ReplaceAll(name, " - ", "-"))}
 		b.localities[key] = locality
 	}
 	locality.points = append(locality.points, row.point)
@@ -236,8 +236,9 @@ func appendDistinct(values []string, value string) []string {
 	return append(values, value)
 }
 
-// capitalize corrects the communes that publish "chemin du Lauzet".
-func capitalize(name string) string {
+// tidyName puts name on one line and capitalises it: some communes publish "chemin du Lauzet".
+func tidyName(name string) string {
+	name = strings.Join(strings.Fields(name), " ")
 	first, size := utf8.DecodeRuneInString(name)
 	return string(unicode.ToUpper(first)) + name[size:]
 }

@@ -47,6 +47,8 @@ func TestResavedFileCompilesLikeTheCleanOne(t *testing.T) {
 		"upper-case header":        strings.ToUpper(addressHeader) + addressRows,
 		"decimal commas":           strings.ReplaceAll(clean, ".", ","),
 		"postcodes without a zero": strings.ReplaceAll(clean, ";06", ";6"),
+		"numbers as decimals":      strings.Replace(clean, "90;", "90.0;", 1),
+		"line break in a name":     strings.Replace(clean, "Route de Grasse", "\"Route\nde\u00a0Grasse\"", 1),
 		"repeated rows":            clean + "1;;Boulevard de la Croisette;06400;Cannes;7.0180;43.5510\n",
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -62,6 +64,7 @@ func TestCompileAddressesNamesTheCauseOfABadFile(t *testing.T) {
 	for _, testCase := range []struct{ file, expected string }{
 		{"", "the file is empty"},
 		{addressHeader, "no address"},
+		{strings.ReplaceAll(addressHeader+addressRows, "\n", "\r"), "lines end with CR alone"},
 		{"<!DOCTYPE html>\n<title>Not found</title>", `no column "numero": it starts with "<!DOCTYPE html>"`},
 		{strings.Replace(addressHeader, "lat", "y", 1) + addressRows, `no column "lat"`},
 		{compressed[:len(compressed)/2], "truncated"},

@@ -5,6 +5,7 @@ import (
 	"maps"
 	"math"
 	"slices"
+	"strings"
 
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/osm"
@@ -47,6 +48,7 @@ func Load(addressData, placeData []byte) (*Index, error) {
 	if len(book.Streets) == 0 && len(places) > 0 {
 		b.index.center = places[0].Point
 	}
+	b.indexDistricts(places)
 	for _, s := range book.Streets {
 		b.addStreet(s)
 	}
@@ -65,6 +67,33 @@ type indexBuilder struct {
 	index *Index
 	// wordIDs numbers words in order of appearance, until buildVocabulary sorts them.
 	wordIDs map[string]int32
+	// districtNames is parallel to the points of districtIndex.
+	districtNames []string
+	districtIndex *geo.PointIndex
+}
+
+func (b *indexBuilder) indexDistricts(places []osm.Place) {
+	var points []geo.Point
+	for _, place := range places {
+		if place.Category == osm.CategoryDistrict {
+			b.districtNames, points = append(b.districtNames, place.Name), append(points, place.Point)
+		}
+	}
+	b.districtIndex = geo.NewPointIndex(points)
+}
+
+// listNearDistricts returns the names of the districts that a rider could give for point, such as
+// Golfe-Juan for a street of Vallauris. The extract has their centres, not their outlines.
+func (b *indexBuilder) listNearDistricts(point geo.Point) (names []string) {
+	const radiusM, maxCount = 2000, 3
+	distancesM := maps.Collect(b.districtIndex.FindWithin(point, radiusM))
+	indexes := slices.SortedFunc(maps.Keys(distancesM), func(x, y int) int {
+		return cmp.Or(cmp.Compare(distancesM[x], distancesM[y]), cmp.Compare(x, y))
+	})
+	for _, index := range indexes[:min(len(indexes), maxCount)] {
+		names = append(names, b.districtNames[index])
+	}
+	return names
 }
 
 func (b *indexBuilder) addStreet(s street) {
@@ -125,6 +154,9 @@ func (b *indexBuilder) addPlace(place osm.Place) {
 }
 
 func (b *indexBuilder) addDocument(d document, aliases, context string) {
+	if d.kind != KindLocality {
+		context += " " + strings.Join(b.listNearDistricts(d.point), " ")
+	}
 	var words []documentWord
 	for wordRole, text := range []string{roleName: d.name, roleAlias: aliases, roleContext: d.locality + " " + context} {
 		for _, word := range searchtext.Tokenize(text) {

@@ -34,6 +34,7 @@ const addressRows = `1;;Boulevard de la Croisette;06400;Cannes;7.0180;43.5510
 `
 
 var places = []osm.Place{
+	{Name: "Saint-Jacques", Category: osm.CategoryDistrict, Point: geo.Point{Lat: 43.6480, Lon: 6.9150}},
 	{Name: "La Salis", Aliases: "plage", Category: osm.CategoryBeach, Point: geo.Point{Lat: 43.5700, Lon: 7.1270}},
 	{Name: "Lycée Carnot", Category: osm.CategorySchool, Point: geo.Point{Lat: 43.5620, Lon: 7.0170}},
 	{Name: "Lycée Carnot", Category: osm.CategoryBusiness, Point: geo.Point{Lat: 43.5621, Lon: 7.0171}},
@@ -105,6 +106,7 @@ func TestSearchRanksTheIntendedResultFirst(t *testing.T) {
 		{"its converse", "route de grasse cannes", "Route de Grasse, Cannes"},
 		{"commune before its streets", "antib", "Antibes"},
 		{"commune by postcode", "06130", "Grasse"},
+		{"district instead of the commune", "20 bd carnot saint jacques", "20 Boulevard Carnot, Grasse"},
 		{"place by its type", "plage antibes", "La Salis, Antibes"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

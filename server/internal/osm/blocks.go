@@ -124,9 +124,11 @@ func readMessageFields(reader io.Reader, messageBytes, maxBytes uint64) (map[pro
 		if fieldBytes < 0 {
 			return nil, errors.New("it is not a protobuf message")
 		}
-		fields[number] = 0
 		if wireType == protowire.VarintType {
-			fields[number], _ = protowire.ConsumeVarint(message[protowire.SizeTag(number):])
+			_, _, tagBytes := protowire.ConsumeTag(message)
+			fields[number], _ = protowire.ConsumeVarint(message[tagBytes:])
+		} else if _, exists := fields[number]; !exists {
+			fields[number] = 0
 		}
 		message = message[fieldBytes:]
 	}

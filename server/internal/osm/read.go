@@ -65,6 +65,7 @@ func Read(ctx context.Context, source io.ReadSeeker, region geo.BoundingBox) (*E
 		return nil, fmt.Errorf("none of the file's %d streets is in the region's boundingBox", len(r.streets))
 	}
 	r.locateAreas()
+	// The copy lets the rest of the reader be collected.
 	extract := r.extract
 	return &extract, nil
 }
@@ -106,6 +107,11 @@ func (r *reader) readRelations(scanner *osmpbf.Scanner) {
 
 func (r *reader) readWays(scanner *osmpbf.Scanner) {
 	scanner.SkipNodes, scanner.SkipRelations = true, true
+	// Filters run in the decoders' goroutines, which then reuse the memory of what they reject.
+	scanner.FilterWay = func(way *osm.Way) bool {
+		_, isMember := r.areaIndexByWay[way.ID]
+		return isMember || way.Tags.HasTag("name") || parseWayAccess(way.Tags) != 0
+	}
 	for scanner.Scan() {
 		way, isWay := scanner.Object().(*osm.Way)
 		if !isWay {
@@ -127,7 +133,6 @@ func (r *reader) readWays(scanner *osmpbf.Scanner) {
 func (r *reader) readNodes(scanner *osmpbf.Scanner) {
 	r.listReferencedNodes()
 	scanner.SkipWays, scanner.SkipRelations = true, true
-	// The filter runs in the decoders' goroutines, which then allocate nothing for other nodes.
 	scanner.FilterNode = func(node *osm.Node) bool {
 		_, isReferenced := slices.BinarySearch(r.nodeIDs, node.ID)
 		return isReferenced || node.Tags.HasTag("name")
