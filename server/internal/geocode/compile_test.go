@@ -47,7 +47,7 @@ func TestResavedFileCompilesLikeTheCleanOne(t *testing.T) {
 		"upper-case header":        strings.ToUpper(addressHeader) + addressRows,
 		"decimal commas":           strings.ReplaceAll(clean, ".", ","),
 		"postcodes without a zero": strings.ReplaceAll(clean, ";06", ";6"),
-		"numbers as decimals":      strings.Replace(clean, "90;", "90.0;", 1),
+		"numbers as decimals":      strings.Replace(clean, "\n90;", "\n90.0;", 1),
 		"line break in a name":     strings.Replace(clean, "Route de Grasse", "\"Route\nde\u00a0Grasse\"", 1),
 		"repeated rows":            clean + "1;;Boulevard de la Croisette;06400;Cannes;7.0180;43.5510\n",
 	} {
