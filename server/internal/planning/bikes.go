@@ -107,11 +107,11 @@ func (q *query) reachStations(layout *bikeLayout, nearStations []streets.Reach, 
 		if !canUseNear(&stations[near.Index], q.live.Now) {
 			continue
 		}
-		walkSeconds := q.getWalkSeconds(near.DistanceM)
+		walkSeconds, system := q.getWalkSeconds(near.DistanceM), stations[near.Index].SystemIndex
 		for _, far := range layout.getRides[direction][near.Index]() {
 			seconds, best := walkSeconds+routing.GetTravelSeconds(int(far.distanceM), bikeSpeedKmh), &reaches[far.index]
 			isBetter := best.seconds == 0 || seconds < best.seconds || seconds == best.seconds && int32(near.DistanceM) < best.walkM
-			if isBetter && far.distanceM > 0 {
+			if isBetter && far.distanceM > 0 && stations[far.index].SystemIndex == system {
 				*best = stationReach{seconds, int32(near.Index), int32(near.DistanceM), far.distanceM}
 			}
 		}
