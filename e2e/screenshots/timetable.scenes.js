@@ -1,12 +1,10 @@
 import { defineScene, expect } from '../support/scenes';
-import { getDepartures, openLine, openLines, openStop, pushScreen } from '../support/timetableScreens';
+import { getDepartures, openLine, openLines, openStop, pushScreen, waitForMap } from '../support/timetableScreens';
 
 const STOP_ID = 'palmbus:hotel-de-ville';
 const DAY_MS = 24 * 3600 * 1000;
 
 const expectText = (page, app, key) => expect(page.getByText(app.t(key)).last()).toBeVisible();
-const waitForMap = (page) =>
-  expect(page.locator('[data-map-idle="true"]:visible').last()).toBeVisible({ timeout: 30_000 });
 const openLinesTab = (page, app) => page.getByRole('tab', { name: app.t('common:tabs.lines') }).click();
 
 defineScene('timetable-downloading', {}, async ({ page, app }) => {
@@ -53,7 +51,6 @@ defineScene('line-stops', {}, async ({ page, app }) => {
 
 defineScene('line-map', {}, async ({ page, app }) => {
   await openLine(page, app, 'palmbus:A', 'map');
-  await waitForMap(page);
 });
 
 defineScene('line-timetable', {}, async ({ page, app }) => {

@@ -18,7 +18,7 @@ function listBookingRules(departures) {
   return [...new Map(rules.map((rule) => [JSON.stringify(rule), rule]))];
 }
 
-/** The departures of the next 90 minutes or, when there is none, the first ones after that. `departures` is not empty. */
+/** The departures of the next 90 minutes and, when none of them runs, the first ones after that. */
 export function DepartureBoard({ departures, updatedAt }) {
   const { t } = useTranslation('departures');
   const { formatDate, formatTime } = useFormat();
@@ -32,18 +32,27 @@ export function DepartureBoard({ departures, updatedAt }) {
     [navigation],
   );
 
-  function describeNextService() {
-    const { expectedAt } = departures[0];
+  function describeNextService({ expectedAt }) {
     const date = getRegionDate(expectedAt);
     const key = date === today ? 'noneSoon.message' : 'noneSoon.messageOtherDay';
     return t(key, { date: formatDate(date), time: formatTime(expectedAt) });
   }
 
-  const visibleDepartures = departures.slice(0, soonCount || LATER_DEPARTURE_COUNT);
+  const firstRunningIndex = departures.findIndex((departure) => departure.status !== 'cancelled');
+  const isNextServiceLater = firstRunningIndex >= soonCount;
+  const visibleDepartures = departures.slice(
+    0,
+    isNextServiceLater ? firstRunningIndex + LATER_DEPARTURE_COUNT : soonCount,
+  );
   return (
     <>
-      {soonCount === 0 && (
-        <Banner tone="primary" icon={Clock} title={t('noneSoon.title')} message={describeNextService()} />
+      {isNextServiceLater && (
+        <Banner
+          tone="primary"
+          icon={Clock}
+          title={t('noneSoon.title')}
+          message={describeNextService(departures[firstRunningIndex])}
+        />
       )}
       <SectionTitle title={t(soonCount > 0 ? 'next' : 'later')} trailing={<UpdatedAgo time={updatedAt} />} />
       <RowGroup>

@@ -2,15 +2,16 @@ import { measureDistanceM } from '../geo/distance';
 import { createPrefixMatcher, createTypoMatcher, parseQuery, toSearchableText } from './searchQuery';
 
 // Railway stations are named after their town alone, and riders type "gare d'Antibes".
-const STATION_KEYWORDS = 'gare sncf station';
+const STATION_KEYWORDS = toSearchableText('gare SNCF station');
 
 const indexesByTimetable = new WeakMap();
 
 function createEntry(stop) {
   const name = toSearchableText(stop.name);
   const codes = stop.platforms.map((platform) => platform.code);
-  const context = [stop.locality, stop.network.name, stop.mode === 'train' ? STATION_KEYWORDS : '', ...codes];
-  return { stop, name, nameWithContext: name + toSearchableText(context.join(' ')) };
+  const nameWithKeywords = stop.mode === 'train' ? name + STATION_KEYWORDS : name;
+  const context = toSearchableText([stop.locality, stop.network.name, ...codes].join(' '));
+  return { stop, name, nameWithKeywords, nameWithContext: nameWithKeywords + context };
 }
 
 export function getStopSearchIndex(timetable) {
@@ -27,18 +28,17 @@ export function searchStops(index, text, { limit, near }) {
   const words = parseQuery(text);
   if (words.length === 0) return [];
 
-  let isMatch = createPrefixMatcher(words);
-  let entries = index.filter((entry) => isMatch(entry.nameWithContext));
-  if (entries.length === 0) {
-    isMatch = createTypoMatcher(words);
-    entries = index.filter((entry) => isMatch(entry.nameWithContext));
-  }
+  const findEntries = (isMatch) => index.filter((entry) => isMatch(entry.nameWithContext));
+  const prefixEntries = findEntries(createPrefixMatcher(words));
+  const createMatcher = prefixEntries.length > 0 ? createPrefixMatcher : createTypoMatcher;
+  const entries = prefixEntries.length > 0 ? prefixEntries : findEntries(createTypoMatcher(words));
 
   const phrase = toSearchableText(text);
-  function getRank({ name }) {
+  const wordMatchers = words.map((word) => createMatcher([word]));
+  function getRank({ name, nameWithKeywords }) {
     if (name === phrase) return 0;
     if (name.startsWith(phrase)) return 1;
-    return isMatch(name) ? 2 : 3;
+    return 2 + wordMatchers.filter((isMatch) => !isMatch(nameWithKeywords)).length;
   }
   return entries
     .map((entry) => ({

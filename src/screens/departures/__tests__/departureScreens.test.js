@@ -101,6 +101,12 @@ describe('Stop departures', () => {
     expect(await screen.findByText('Service resumes on Wednesday 2 December at 06:10.')).toBeOnTheScreen();
   });
 
+  test('gives the next service when the only departure within 90 minutes is cancelled', async () => {
+    const { pushDepartures } = await openStop({ times: ['08:11', '11:00'] });
+    await pushDepartures(createApiDeparture('08:11', { status: 'cancelled' }));
+    expect(await screen.findByText('Service resumes at 11:00.')).toBeOnTheScreen();
+  });
+
   test.each([
     ['has ended', ['2026-11-20']],
     ['has not started', ['2026-12-10']],

@@ -14,13 +14,13 @@ const createLine = (networkId, name, stops, mode) => ({
 
 const timetable = createTimetable(
   buildBundle({
-    stops: { 'St-Philippe': { locality: 'Biot', code: '1043' } },
+    stops: { 'St-Philippe': { locality: 'Biot', code: '1043' }, Biot: { locality: 'Antibes' } },
     lines: [
       createLine('envibus', '10', ['Chemin des Combes', 'Château', 'Antibes les Pins']),
       createLine('envibus', '02', ['Hôtel de Ville', 'Pôle d’Échanges Antibes', 'St-Philippe']),
       createLine('envibus', 'A', ['Antibes les Pins', 'Pôle d’Échanges Antibes', 'St-Philippe']),
       createLine('palmbus', 'PAD13', ['Hôtel de Ville', 'Gare SNCF de Cannes']),
-      createLine('ter', 'C4', ['Grasse', 'Antibes'], 'train'),
+      createLine('ter', 'C4', ['Grasse', 'Biot', 'Antibes'], 'train'),
     ],
   }),
 );
@@ -54,7 +54,12 @@ describe('searchStops', () => {
       'Antibes',
       'Antibes les Pins',
       'Pôle d’Échanges Antibes',
+      'Biot',
     ]);
+  });
+
+  test('ranks a match on the name before a match on the town', () => {
+    expect(findStops('gare antibes').map((stop) => stop.name)).toEqual(['Antibes', 'Biot']);
   });
 
   test('returns the namesakes of both networks, nearest first', () => {
