@@ -55,12 +55,3 @@ func SimplifyLine(line []Point, toleranceM float64) []Point {
 	}
 	return simplified
 }
-
-// MeasureLineM returns the length of line in metres.
-func MeasureLineM(line []Point) float64 {
-	lengthM := 0.0
-	for index := 1; index < len(line); index++ {
-		lengthM += DistanceM(line[index-1], line[index])
-	}
-	return lengthM
-}

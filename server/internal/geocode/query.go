@@ -62,7 +62,7 @@ func splitQuery(text string) []string {
 // respace returns words with one space removed or added, if that gives words of the vocabulary:
 // "mont fleury" for "montfleury", or the reverse. Otherwise it returns nil.
 func (ix *Index) respace(words []string) []string {
-	const minPartLength, minJoinedLength = 2, 6
+	const minHeadLength, minTailLength, minJoinedLength = 2, 4, 6
 	isKnown := func(word string) bool {
 		_, isFound := slices.BinarySearch(ix.vocabulary, word)
 		return isFound
@@ -74,7 +74,7 @@ func (ix *Index) respace(words []string) []string {
 		if isKnown(word) {
 			continue
 		}
-		for cut := minPartLength; cut <= len(word)-minPartLength; cut++ {
+		for cut := minHeadLength; cut <= len(word)-minTailLength; cut++ {
 			if isKnown(expandAddressAbbreviation(word[:cut])) && isKnown(word[cut:]) {
 				return slices.Replace(slices.Clone(words), index, index+1, word[:cut], word[cut:])
 			}

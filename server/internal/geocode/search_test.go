@@ -152,6 +152,15 @@ func TestSearchFindsNothingForUnrelatedText(t *testing.T) {
 	}
 }
 
+func TestMisspeltWordIsNotSplitIntoFragments(t *testing.T) {
+	index := loadIndex(t, addressHeader+`1;;Route des Colles;06410;Biot;7.07;43.61
+1;;Route des Courmettes;06410;Biot;7.07;43.62
+1;;Les Jardins du Co;06410;Biot;7.07;43.63`)
+	if actual, expected := listLabels(index.Search("route des coles", nil)), []string{"Route des Colles, Biot"}; !slices.Equal(actual, expected) {
+		t.Errorf("actual %q, expected %q", actual, expected)
+	}
+}
+
 func TestFindLocality(t *testing.T) {
 	index := loadIndex(t, addressHeader+addressRows)
 	for point, expected := range map[geo.Point]string{

@@ -103,11 +103,18 @@ func TestOneToManySearchesAgreeWithFindPath(t *testing.T) {
 	})
 }
 
+func measureLineM(line []geo.Point) (lengthM float64) {
+	for index := 1; index < len(line); index++ {
+		lengthM += geo.DistanceM(line[index-1], line[index])
+	}
+	return lengthM
+}
+
 func TestGeometryIsAsLongAsTheDistance(t *testing.T) {
 	forEachRandomTown(t, func(graph *streets.Graph, points []geo.Point, profile streets.Profile) {
 		for _, to := range points {
 			path, _ := graph.FindPath(points[0], to, profile, 2000)
-			if lengthM := geo.MeasureLineM(path.Points); path.IsVerified && math.Abs(lengthM-float64(path.DistanceM)) > 3 {
+			if lengthM := measureLineM(path.Points); path.IsVerified && math.Abs(lengthM-float64(path.DistanceM)) > 3 {
 				t.Fatalf("profile %d: the geometry has %.0f m and the path %d m", profile, lengthM, path.DistanceM)
 			}
 		}
