@@ -23,10 +23,11 @@ export class AppDriver {
   /** Simulates airplane mode. The preview's own files still load, as an installed app's do. */
   async setOffline(isOffline) {
     const context = this.#page.context();
-    const previewFiles = `${this.#previewUrl}/**`;
-    if (isOffline) await context.route(previewFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+    // The route stays once online: removing it would race with the requests that it is answering.
+    if (isOffline) {
+      await context.route(`${this.#previewUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+    }
     await context.setOffline(isOffline);
-    if (!isOffline) await context.unroute(previewFiles);
   }
 
   /** @param {{lat: number, lon: number} | null} position */

@@ -1,6 +1,7 @@
 /** Data and actions shared by the tests and scenes of Alerts, Favorites and Settings. */
 import { createLineFavorite, createRouteFavorite, createStopFavorite } from '../../dev/testing/riderData';
 import { expect } from './fixtures';
+import { getButton, getItineraryCards } from './planScreens';
 
 export const GRASSE_TO_SOPHIA = {
   origin: { label: 'Grasse Centre Ville', lat: 43.6598, lon: 6.9236, stopId: 'sillages:grasse-centre-ville' },
@@ -19,10 +20,6 @@ export const SAMPLE_FAVORITES = [
   createLineFavorite('envibus:99', 'Lycée Jacques Dolle'),
   createRouteFavorite('Grasse → Sophia', GRASSE_TO_SOPHIA),
 ];
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getFavorite(page, label) {
   return page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
@@ -54,7 +51,7 @@ export async function swipeLeft(page, locator) {
 export async function planFavoriteRoute(page, app, label) {
   await openTab(page, app, 'favorites');
   await getFavorite(page, label).click();
-  return page.getByRole('button', { name: /\d\d:\d\d.*\d\d:\d\d/ }).first();
+  return getItineraryCards(page).first();
 }
 
 /** Makes storage throw as it does on a full phone. */
