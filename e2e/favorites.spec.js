@@ -1,7 +1,6 @@
 import { createLineFavorite, createRouteFavorite, toStorageItems } from '../dev/testing/riderData';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   getFavorite,
   MANDELIEU_TO_CANNES,
   openTab,
@@ -9,6 +8,7 @@ import {
   startDrag,
   swipeLeft,
 } from './support/personalScreens';
+import { getButton } from './support/planScreens';
 
 test('acceptance check 7: a starred stop is listed with 2 departures, and cannot be added twice', async ({
   page,

@@ -1,7 +1,6 @@
 import { createRouteFavorite, toStorageItems } from '../../dev/testing/riderData';
 import {
   fillStorage,
-  getButton,
   getFavorite,
   GRASSE_TO_SOPHIA,
   openSettings,
@@ -11,6 +10,7 @@ import {
   startDrag,
   swipeLeft,
 } from '../support/personalScreens';
+import { getButton } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
 
 const EDEN_ROC = { label: 'Eden Roc', lat: 43.5483, lon: 7.1213, stopId: 'envibus:eden-roc' };
