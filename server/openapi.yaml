@@ -642,7 +642,7 @@ components:
         url: { type: string }
     Network:
       type: object
-      required: [id, name, area, colour, validFrom, validUntil, hasRealtime, ticketing]
+      required: [id, name, area, colour, validFrom, validUntil, hasRealtime, hasAlerts, ticketing]
       properties:
         id: { type: string }
         name: { type: string }
@@ -650,7 +650,8 @@ components:
         colour: { $ref: "#/components/schemas/Colour" }
         validFrom: { type: [string, "null"], description: First covered date; null without a timetable. }
         validUntil: { type: [string, "null"], description: "Last covered date, inclusive." }
-        hasRealtime: { type: boolean }
+        hasRealtime: { type: boolean, description: The network publishes trip updates. }
+        hasAlerts: { type: boolean, description: The network publishes alerts. }
         ticketing: { $ref: "#/components/schemas/Ticketing" }
     Ticketing:
       type: object

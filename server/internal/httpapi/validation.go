@@ -10,6 +10,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"mimosa/server/internal/api"
 )
@@ -38,10 +39,14 @@ func newRequestValidator() (gin.HandlerFunc, error) {
 	// For a 3.1 document, kin-openapi compiles each schema again on every request and reports no
 	// field path. Its 3.0 validator has neither fault and knows every keyword that requests use.
 	document.OpenAPI = "3.0.3"
+	options := &openapi3filter.Options{SchemaValidationOptions: []openapi3.SchemaValidationOption{
+		openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+	}}
 	return func(c *gin.Context) {
 		input := &openapi3filter.RequestValidationInput{
 			Request: c.Request,
 			Route:   findRoute(document, c.Request.Method, c.FullPath()),
+			Options: options,
 		}
 		if err := openapi3filter.ValidateRequest(c.Request.Context(), input); err != nil {
 			writeValidationProblem(c, err)
