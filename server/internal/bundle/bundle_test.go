@@ -24,7 +24,8 @@ func newSource(t *testing.T, files gtfstest.Feed) Source {
 	schedule := timetable.Merge([]timetable.Network{{ID: "a"}, {ID: "b"}}, []timetable.Schedule{testfeeds.ReadFixture(t, "a", files).Schedule})
 	return Source{
 		Region: &region.Region{Location: location, Networks: []region.Network{
-			{ID: "a", RTFeedURL: "https://feeds.example/rt?key=secret", Ticketing: region.Ticketing{AppName: "Tickets"}}, {ID: "b"},
+			{ID: "a", RTFeedURL: "https://feeds.example/rt?key=secret", Ticketing: region.Ticketing{AppName: "Tickets"}},
+			{ID: "b", AlertsFeedURL: "https://feeds.example/alerts"},
 		}},
 		Timetable: timetable.New(schedule, location),
 	}
@@ -65,7 +66,7 @@ func TestVersionChangesWithOneStopTime(t *testing.T) {
 func TestNetworksHaveTheirOwnValidityAndNoFeedAddress(t *testing.T) {
 	expect.Equal(t, BuildDocument(newSource(t, gtfstest.NewFeed())).Networks, []api.Network{
 		{ID: "a", ValidFrom: new("2027-01-01"), ValidUntil: new("2027-12-31"), HasRealtime: true, Ticketing: api.Ticketing{AppName: new("Tickets")}},
-		{ID: "b"},
+		{ID: "b", HasAlerts: true},
 	})
 }
 

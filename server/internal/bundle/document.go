@@ -82,6 +82,7 @@ func toNetwork(configuration region.Network, validity timetable.Network) api.Net
 		Area:        configuration.Area,
 		Colour:      configuration.Colour,
 		HasRealtime: configuration.RTFeedURL != "",
+		HasAlerts:   configuration.AlertsFeedURL != "",
 		Ticketing: api.Ticketing{
 			AppName:        toOptional(ticketing.AppName),
 			AppURL:         toOptional(ticketing.AppURL),

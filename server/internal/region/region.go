@@ -101,10 +101,23 @@ func Parse(content []byte) (*Region, error) {
 		return nil, err
 	}
 	parsed := document{Region: Region{ImportSchedule: defaultImportSchedule}}
-	err = yaml.NewDecoder(bytes.NewReader(text), yaml.Strict()).Decode(&parsed)
-	if err != nil && !errors.Is(err, io.EOF) {
-		// The source excerpt is omitted because it can hold an API key.
-		return nil, errors.New(yaml.FormatError(err, false, false))
+	if err := decodeYAML(text, &parsed); err != nil {
+		return nil, err
 	}
 	return parsed.toRegion()
+}
+
+func decodeYAML(text []byte, target *document) (err error) {
+	// go-yaml 1.19 panics on a tagged scalar, such as "!x 1", where it expects a list.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf(`invalid YAML; a value that starts with "!" needs quotes: %v`, cause)
+		}
+	}()
+	err = yaml.NewDecoder(bytes.NewReader(text), yaml.Strict()).Decode(target)
+	if err == nil || errors.Is(err, io.EOF) {
+		return nil
+	}
+	// The source excerpt is omitted because it can hold an API key.
+	return errors.New(yaml.FormatError(err, false, false))
 }

@@ -70,6 +70,8 @@ func TestInvalidRegionNamesTheKey(t *testing.T) {
 		{"gtfs.zip", "gtfs.zip\n    ticketing: {webUrl: tickets}", `networks[0].ticketing.webUrl: "tickets" must be an http`},
 		{"networks:", "importSchedule: daily\nnetworks:", `importSchedule: "daily" is not a cron expression`},
 		{"networks:", "dataSources: [{name: BAN}]\nnetworks:", "dataSources[0].licence: a value is required"},
+		{"networks:", "importSchedule: TZ=UTC\nnetworks:", `importSchedule: "TZ=UTC" must not name a time zone`},
+		{"[6.6, 43.4, 7.45, 44]", "!tag 1", `a value that starts with "!" needs quotes`},
 		{"Côte", "C\xf4te", "invalid UTF-8"},
 		{minimalRegion, "", "networks: at least one network is required"},
 	} {

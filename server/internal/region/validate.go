@@ -35,9 +35,7 @@ func (d *document) toRegion() (*Region, error) {
 	region := d.Region
 	region.Location = v.parseTimezone(d.Timezone)
 	region.BoundingBox = v.parseBoundingBox(d.Edges)
-	if _, err := cron.ParseStandard(region.ImportSchedule); err != nil {
-		v.addError("importSchedule", "%q is not a cron expression: %v", region.ImportSchedule, err)
-	}
+	v.checkSchedule(region.ImportSchedule)
 	v.checkNetworks(region.Networks)
 	for index := range region.BikeFeedURLs {
 		key := fmt.Sprintf("bikeFeedUrls[%d]", index)
@@ -79,6 +77,14 @@ func (v *validator) parseBoundingBox(edges []float64) geo.BoundingBox {
 		v.addError("boundingBox", "%v must satisfy -180 <= west < east <= 180 and -90 <= south < north <= 90", edges)
 	}
 	return box
+}
+
+func (v *validator) checkSchedule(expression string) {
+	if strings.Contains(expression, "TZ=") {
+		v.addError("importSchedule", "%q must not name a time zone: it uses the region's", expression)
+	} else if _, err := cron.ParseStandard(expression); err != nil {
+		v.addError("importSchedule", "%q is not a cron expression: %v", expression, err)
+	}
 }
 
 func (v *validator) checkNetworks(networks []Network) {

@@ -5,29 +5,16 @@ import (
 	"slices"
 )
 
+const noCutoffDate Date = math.MaxInt32
+
 // Merge combines the feeds of several networks into one Schedule with exactly the given networks.
 // A feed is a Schedule of one network. The feeds of a network are ordered from newest to oldest, and
 // each serves only the dates before the ValidFrom of the newer ones. Where they have the same stop or
 // line, the newest definition is used.
 func Merge(networks []Network, feeds []Schedule) Schedule {
 	m := &merger{stopIndexes: map[string]StopIndex{}, lineIndexes: map[string]LineIndex{}}
-	for index, network := range networks {
-		cutoffDate := Date(math.MaxInt32)
-		for _, feed := range feeds {
-			validity := feed.Networks[0]
-			if validity.ID != network.ID || validity.ValidFrom >= cutoffDate {
-				continue
-			}
-			copier := newFeedCopier(m, feed, NetworkIndex(index), cutoffDate)
-			if cutoffDate == math.MaxInt32 {
-				network.ValidUntil = validity.ValidUntil
-			} else {
-				copier.idSuffix = "@" + validity.ValidFrom.String()
-			}
-			copier.copyFeed()
-			network.ValidFrom, cutoffDate = validity.ValidFrom, validity.ValidFrom
-		}
-		m.schedule.Networks = append(m.schedule.Networks, network)
+	for _, network := range networks {
+		m.addNetwork(Network{ID: network.ID, Name: network.Name}, feeds)
 	}
 	m.schedule.Services = m.services.Services
 	return m.schedule
@@ -39,6 +26,29 @@ type merger struct {
 	services    ServiceSet
 	stopIndexes map[string]StopIndex
 	lineIndexes map[string]LineIndex
+}
+
+func (m *merger) addNetwork(network Network, feeds []Schedule) {
+	cutoffDate := noCutoffDate
+	for _, feed := range feeds {
+		validity := feed.Networks[0]
+		if validity.ID != network.ID || validity.ValidFrom >= cutoffDate {
+			continue
+		}
+		copier := newFeedCopier(m, feed, NetworkIndex(len(m.schedule.Networks)), cutoffDate)
+		if cutoffDate == noCutoffDate {
+			network.ValidUntil = validity.ValidUntil
+		} else {
+			copier.idSuffix = "@" + validity.ValidFrom.String()
+			for date := validity.ValidUntil + 1; date < cutoffDate; date++ {
+				network.UncoveredDates = append(network.UncoveredDates, date)
+			}
+		}
+		copier.copyFeed()
+		network.ValidFrom, cutoffDate = validity.ValidFrom, validity.ValidFrom
+	}
+	slices.Sort(network.UncoveredDates)
+	m.schedule.Networks = append(m.schedule.Networks, network)
 }
 
 // feedCopier copies the trips of one feed that run before cutoffDate, and what they refer to.

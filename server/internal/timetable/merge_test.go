@@ -93,6 +93,17 @@ func TestOlderFeedServesOnlyTheDatesBeforeANewerOne(t *testing.T) {
 	expect.Equal(t, actual, map[string]string{"2027-05-31": "covered=true 8h", "2027-06-01": "covered=true 7h", "2027-09-01": "covered=false"})
 }
 
+func TestDatesBetweenTwoFeedsAreNotCovered(t *testing.T) {
+	older := readSchedule(t, "a", gtfstest.NewFeed().Replace("20271231", "20270529"))
+	newer := readSchedule(t, "a", gtfstest.NewFeed().Replace("20270101", "20270601"))
+	network := merge([]string{"a"}, newer, older).Networks[0]
+	var isCovered []bool
+	for date := timetable.NewDate(2027, time.May, 29); date <= timetable.NewDate(2027, time.June, 1); date++ {
+		isCovered = append(isCovered, network.Covers(date))
+	}
+	expect.Equal(t, isCovered, []bool{true, false, false, true})
+}
+
 func TestFeedsOfOneNetworkShareTheNewestStopsAndLines(t *testing.T) {
 	merged := mergeWithJuneFeed(t, gtfstest.NewFeed(), "Lycée", "Campus")
 	stop, _ := merged.FindStop("a:B")

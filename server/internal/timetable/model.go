@@ -45,10 +45,14 @@ type Network struct {
 	// ValidFrom and ValidUntil are inclusive. Both are zero when the network has no timetable.
 	ValidFrom  Date
 	ValidUntil Date
+	// UncoveredDates are the dates between the end of one feed and the start of the next.
+	UncoveredDates Service
 }
 
 // Covers reports whether the network's timetable is valid on date.
-func (n Network) Covers(date Date) bool { return n.ValidFrom <= date && date <= n.ValidUntil }
+func (n Network) Covers(date Date) bool {
+	return n.ValidFrom <= date && date <= n.ValidUntil && !n.UncoveredDates.RunsOn(date)
+}
 
 // Wheelchair is the step-free access of a stop or trip. The values are those of GTFS.
 type Wheelchair uint8
