@@ -90,7 +90,7 @@ func TestReadNamesTheCauseOfABadFile(t *testing.T) {
 
 func TestReadRejectsAFileTruncatedAtAnyByte(t *testing.T) {
 	valid := osmtest.File{Ways: []osmtest.Way{street}}.Encode()
-	for length := range len(valid) {
+	for length := range valid {
 		if _, err := osm.Read(t.Context(), bytes.NewReader(valid[:length]), osmtest.World); err == nil {
 			t.Errorf("accepted the first %d of %d bytes", length, len(valid))
 		}

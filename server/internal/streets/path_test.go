@@ -204,7 +204,7 @@ func TestLoadReadsStoredFormatVersion1(t *testing.T) {
 
 func TestLoadRejectsTruncatedData(t *testing.T) {
 	data := compileDetour(t)
-	for length := range len(data) {
+	for length := range data {
 		if _, err := streets.Load(data[:length]); err == nil {
 			t.Errorf("accepted the first %d of %d bytes", length, len(data))
 		}

@@ -4,6 +4,7 @@ import (
 	"math"
 	"math/rand/v2"
 	"slices"
+	"sync"
 	"testing"
 
 	"mimosa/server/internal/geo"
@@ -119,4 +120,18 @@ func TestGeometryIsAsLongAsTheDistance(t *testing.T) {
 			}
 		}
 	})
+}
+
+func TestConcurrentSearchesDoNotShareState(t *testing.T) {
+	graph := buildGraph(t, detour)
+	var group sync.WaitGroup
+	for range 8 {
+		group.Go(func() {
+			for range 100 {
+				expectDistance(t, graph, west, east, streets.Walk, 800)
+				expectDistance(t, graph, east, newPoint(100, 300), streets.Bike, 400)
+			}
+		})
+	}
+	group.Wait()
 }
