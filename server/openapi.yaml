@@ -650,6 +650,10 @@ components:
         colour: { $ref: "#/components/schemas/Colour" }
         validFrom: { type: [string, "null"], description: First covered date; null without a timetable. }
         validUntil: { type: [string, "null"], description: "Last covered date, inclusive." }
+        uncoveredDates:
+          type: array
+          description: Dates from `validFrom` to `validUntil` that lie between two feeds and have no timetable.
+          items: { $ref: "#/components/schemas/Date" }
         hasRealtime: { type: boolean, description: The network publishes trip updates. }
         hasAlerts: { type: boolean, description: The network publishes alerts. }
         ticketing: { $ref: "#/components/schemas/Ticketing" }
