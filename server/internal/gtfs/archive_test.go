@@ -221,3 +221,20 @@ func TestInvalidOptionalValueIsReportedAndKeepsItsRow(t *testing.T) {
 		expect.Equal(t, feed.Report, Report{WarningCount: 1, Warnings: []string{test.expected}})
 	}
 }
+
+func TestInvalidRowIsSkippedAndReported(t *testing.T) {
+	for _, test := range []struct{ fileName, row, expected string }{
+		{"stops.txt", "A,Other,43.7,7.1", `stops.txt row 5: stop_id "A" is blank or a duplicate`},
+		{"stops.txt", "Z,Depot,0,0", `stops.txt row 5: stop_lat "0" and stop_lon are both 0`},
+		{"routes.txt", "R2,AG,2,,bus", `routes.txt row 3: route_type "bus" is not an integer from 0 to 32767`},
+		{"trips.txt", "R1,DAILY,T1,Other", `trips.txt row 3: trip_id "T1" is blank or a duplicate`},
+		{"stop_times.txt", "T9,08:00:00,,A,1", `stop_times.txt row 5: trip_id "T9" is not in trips.txt`},
+		{"calendar.txt", "DAILY,1,1,1,1,1,1,1,20290101,20280101", `calendar.txt row 3: end_date "20280101" is before start_date`},
+	} {
+		files := gtfstest.NewFeed()
+		files[test.fileName] += joinRows(test.row)
+		feed := readFeed(t, files)
+		expect.Equal(t, feed.Report.Warnings, []string{test.expected + "; row skipped"})
+		expect.Equal(t, feed.Schedule, readFeed(t, gtfstest.NewFeed()).Schedule)
+	}
+}

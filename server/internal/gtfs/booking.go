@@ -32,8 +32,7 @@ func (p *parser) parseBookingRule(t *table) error {
 		}
 	}
 	if fields.err != nil {
-		p.skipRow(fields.err)
-		return nil
+		return skippedRowError{fields.err}
 	}
 	p.bookingRules[t.get("booking_rule_id")] = rule
 	return nil

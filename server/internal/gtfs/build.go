@@ -82,14 +82,15 @@ func newNoUsableTripError(report *Report) error {
 	return errors.New(message)
 }
 
-// addTrip adds, excludes or drops one trip. It returns an error only when the feed exceeds a limit.
-func (b *builder) addTrip(row *tripRow) error {
+// selectTrip reports whether a trip is valid and included, and counts it in the report otherwise.
+// It completes the calls of a selected trip.
+func (b *builder) selectTrip(row *tripRow) bool {
 	if row.err == nil {
 		row.err = row.sortCalls()
 	}
 	if row.err == nil && !b.isIncluded(row) {
 		b.report.ExcludedTripCount++
-		return nil
+		return false
 	}
 	if row.err == nil {
 		row.err = row.resolveTimes()
@@ -97,6 +98,13 @@ func (b *builder) addTrip(row *tripRow) error {
 	if row.err != nil {
 		b.report.InvalidTripCount++
 		b.report.addWarning("%v; trip %.200q dropped", row.err, row.id)
+	}
+	return row.err == nil
+}
+
+// addTrip returns an error only when the feed exceeds a limit.
+func (b *builder) addTrip(row *tripRow) error {
+	if !b.selectTrip(row) {
 		return nil
 	}
 	service, err := b.addService(row.service)

@@ -43,8 +43,9 @@ func (p *parser) parseCalendar(t *table) error {
 	}
 	service := p.getOrAddService(t.get("service_id"))
 	if weekly.endDate < weekly.startDate {
-		p.skipRow(t.newError("end_date", "is before start_date"))
-	} else if slices.Contains(weekly.runsOnWeekday[:], true) {
+		return skippedRowError{t.newError("end_date", "is before start_date")}
+	}
+	if slices.Contains(weekly.runsOnWeekday[:], true) {
 		service.weeklyRanges = append(service.weeklyRanges, weekly)
 	}
 	return nil

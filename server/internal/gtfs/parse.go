@@ -2,6 +2,7 @@ package gtfs
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"mimosa/server/internal/timetable"
@@ -57,11 +58,28 @@ func parseFeed(ctx context.Context, files archive, options Options, report *Repo
 		{"stop_times.txt", []string{"trip_id", "arrival_time", "departure_time", "stop_id", "stop_sequence"}, p.parseStopTime},
 		{"transfers.txt", []string{"transfer_type"}, p.parseTransfer},
 	} {
-		if err := readTable(ctx, files[file.name], file.requiredColumns, file.parseRow); err != nil {
+		if err := readTable(ctx, files[file.name], file.requiredColumns, p.reportSkippedRows(file.parseRow)); err != nil {
 			return nil, err
 		}
 	}
 	return p.feedRows, nil
+}
+
+// skippedRowError invalidates one row. Any other error of a row invalidates the feed.
+type skippedRowError struct {
+	error
+}
+
+// reportSkippedRows returns parseRow with each skippedRowError turned into a warning.
+func (p *parser) reportSkippedRows(parseRow func(*table) error) func(*table) error {
+	return func(t *table) error {
+		err := parseRow(t)
+		if _, isSkipped := errors.AsType[skippedRowError](err); !isSkipped {
+			return err
+		}
+		p.report.addWarning("%v; row skipped", err)
+		return nil
+	}
 }
 
 type agencyRow struct {
@@ -93,5 +111,3 @@ func (p *parser) parseWheelchair(t *table, column string) timetable.Wheelchair {
 	}
 	return timetable.Wheelchair(value)
 }
-
-func (p *parser) skipRow(cause error) { p.report.addWarning("%v; row skipped", cause) }

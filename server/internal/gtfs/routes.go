@@ -36,8 +36,7 @@ func (p *parser) parseRoute(t *table) error {
 		fields.setError("route_id", "is blank or a duplicate")
 	}
 	if fields.err != nil {
-		p.skipRow(fields.err)
-		return nil
+		return skippedRowError{fields.err}
 	}
 	longName := formatName(t.get("route_long_name"))
 	p.routes[id] = &routeRow{

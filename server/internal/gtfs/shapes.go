@@ -36,8 +36,7 @@ func (p *parser) parseShapePoint(t *table) error {
 		point:    fields.parsePoint("shape_pt_lat", "shape_pt_lon"),
 	}
 	if fields.err != nil {
-		p.skipRow(fields.err)
-		return nil
+		return skippedRowError{fields.err}
 	}
 	id := t.get("shape_id")
 	p.shapes[id] = append(p.shapes[id], row)

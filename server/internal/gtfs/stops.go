@@ -48,8 +48,7 @@ func (p *parser) parseStop(t *table) error {
 		fields.setError("stop_id", "is blank or a duplicate")
 	}
 	if fields.err != nil {
-		p.skipRow(fields.err)
-		return nil
+		return skippedRowError{fields.err}
 	}
 	p.stops[stop.id] = stop
 	return nil

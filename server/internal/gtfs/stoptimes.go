@@ -41,8 +41,7 @@ type callDetails struct {
 func (p *parser) parseStopTime(t *table) error {
 	trip := p.findStopTimeTrip(t.get("trip_id"))
 	if trip == nil {
-		p.skipRow(t.newError("trip_id", "is not in trips.txt"))
-		return nil
+		return skippedRowError{t.newError("trip_id", "is not in trips.txt")}
 	}
 	fields := fieldParser{table: t}
 	call := callRow{

@@ -38,8 +38,7 @@ func (p *parser) parseTransfer(t *table) error {
 		row.minSeconds = int32(fields.parseOptionalInteger("min_transfer_time", maxTimeSeconds))
 	}
 	if fields.err != nil {
-		p.skipRow(fields.err)
-		return nil
+		return skippedRowError{fields.err}
 	}
 	p.transfers = append(p.transfers, row)
 	return nil

@@ -37,8 +37,7 @@ func (r *tripRow) setError(err error) {
 func (p *parser) parseTrip(t *table) error {
 	id := t.get("trip_id")
 	if id == "" || p.trips[id] != nil {
-		p.skipRow(t.newError("trip_id", "is blank or a duplicate"))
-		return nil
+		return skippedRowError{t.newError("trip_id", "is blank or a duplicate")}
 	}
 	if len(p.trips) >= maxTripCount {
 		return fmt.Errorf("trips.txt exceeds the limit of %d trips", maxTripCount)
@@ -69,8 +68,7 @@ func (p *parser) parseTrip(t *table) error {
 func (p *parser) parseFrequency(t *table) error {
 	trip := p.trips[t.get("trip_id")]
 	if trip == nil {
-		p.skipRow(t.newError("trip_id", "is not in trips.txt"))
-		return nil
+		return skippedRowError{t.newError("trip_id", "is not in trips.txt")}
 	}
 	fields := fieldParser{table: t}
 	frequency := frequencyRow{

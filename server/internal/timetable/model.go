@@ -12,15 +12,22 @@ import (
 // NoIndex is the value of an index field that refers to nothing.
 const NoIndex = -1
 
-// Indexes into the slices of Schedule.
 type (
-	NetworkIndex     int32
-	StopIndex        int32
-	LineIndex        int32
-	PatternIndex     int32
-	TripIndex        int32
-	ServiceIndex     int32
-	ShapeIndex       int32
+	// NetworkIndex is an index into Schedule.Networks.
+	NetworkIndex int32
+	// StopIndex is an index into Schedule.Stops.
+	StopIndex int32
+	// LineIndex is an index into Schedule.Lines.
+	LineIndex int32
+	// PatternIndex is an index into Schedule.Patterns.
+	PatternIndex int32
+	// TripIndex is an index into Schedule.Trips.
+	TripIndex int32
+	// ServiceIndex is an index into Schedule.Services.
+	ServiceIndex int32
+	// ShapeIndex is an index into Schedule.Shapes.
+	ShapeIndex int32
+	// BookingRuleIndex is an index into Schedule.BookingRules.
 	BookingRuleIndex int32
 )
 
