@@ -78,8 +78,11 @@ test.describe(() => {
     expect(new Set(usedStops.map((stop) => stop.wheelchair))).toEqual(new Set(['yes']));
   });
 
-  test('offers unconfirmed routes when a network publishes no access data', async ({ page, app, feeds }) => {
-    await openResults(page, app, getCommute(feeds));
+  test('offers unconfirmed routes when the access of a stop is unknown', async ({ page, app, feeds }) => {
+    await openResults(page, app, {
+      ...getCommute(feeds),
+      destination: toStopPlace(feeds.getStop('envibus', 'Font de Cine')),
+    });
     await expect(page.getByText('No step-free route')).toBeVisible();
 
     await getButton(page, 'Show unconfirmed routes').click();

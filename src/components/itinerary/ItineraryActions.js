@@ -1,23 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { isRide } from '../../utils/itinerary/legs';
-import { ButtonRow } from '../common';
+import { findBrokenRide, isRide } from '../../utils/itinerary/legs';
+import { Button, ButtonRow } from '../common';
 import { BuyTicketButton } from '../tickets/BuyTicketButton';
 import { StartTripButton } from '../trip/StartTripButton';
 
-/** The bar at the bottom of Itinerary detail. */
+/** The bar at the bottom of Itinerary detail. An itinerary that no longer works cannot be started. */
 export function ItineraryActions({ itinerary, request }) {
+  const { t } = useTranslation('itinerary');
+  const navigation = useNavigation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
-      <ButtonRow>
-        {itinerary.legs.some(isRide) && <BuyTicketButton itinerary={itinerary} />}
-        <StartTripButton itinerary={itinerary} request={request} />
-      </ButtonRow>
+      {findBrokenRide(itinerary.legs) ? (
+        <Button label={t('disruption.seeOtherOptions')} onPress={() => navigation.goBack()} />
+      ) : (
+        <ButtonRow>
+          {itinerary.legs.some(isRide) && <BuyTicketButton itinerary={itinerary} />}
+          <StartTripButton itinerary={itinerary} request={request} />
+        </ButtonRow>
+      )}
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function ItinerarySteps({ itinerary, request, onLegPress }) {
         time={lastLeg.end}
         name={lastLeg.to.name}
         rail={{ kind: 'arrival' }}
-        tags={[getAccessTag(lastLeg.to, { isStepFreeSearch }, t)]}
+        accessTag={getAccessTag(lastLeg.to, { isStepFreeSearch }, t)}
         descriptions={[t('arrival')]}
       />
     </View>

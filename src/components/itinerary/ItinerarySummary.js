@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +15,6 @@ import { ItineraryTimes } from './ItineraryTimes';
 /** The top of Itinerary detail: the times, the countdown, and a banner when the itinerary no longer works. */
 export function ItinerarySummary({ itinerary }) {
   const { t } = useTranslation('itinerary');
-  const navigation = useNavigation();
   const { formatDay } = useFormat();
   const status = useDepartureStatus(itinerary);
   const today = useClockValue(getRegionDate);
@@ -46,7 +44,6 @@ export function ItinerarySummary({ itinerary }) {
             stop: disruption.leg.from.name,
             alightingStop: disruption.leg.to.name,
           })}
-          action={{ label: t('disruption.seeOtherOptions'), onPress: () => navigation.goBack() }}
         />
       )}
     </>

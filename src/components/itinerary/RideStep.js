@@ -34,7 +34,7 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
         {delayMinutes !== null && <LiveMarker />}
         {delayMinutes !== null && (
           <AppText variant="caption" weight="medium" color={delayMinutes === 0 ? 'textSecondary' : 'error'}>
-            {format.formatDelay(delayMinutes)}
+            · {format.formatDelay(delayMinutes)}
           </AppText>
         )}
         {delayMinutes === null && (
@@ -60,18 +60,19 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
       time={leg.start}
       scheduledTime={delayMinutes ? leg.scheduledStart : undefined}
       name={leg.from.name}
+      accessTag={leg.isInSeatTransfer ? null : accessTag}
       rail={{ kind: 'solid', color: leg.line.colour }}
       summary={summary}
       descriptions={[describeLeg(leg, t, format), describeRideStatus(leg, t, format), boardingPoint]}
       tags={[
-        leg.isInSeatTransfer ? { label: t('stayOnBoard'), tone: 'primary', icon: Link2 } : accessTag,
+        leg.isInSeatTransfer && { label: t('stayOnBoard'), tone: 'primary', icon: Link2 },
         leg.isLastOfDay && getLastOfDayTag(t),
       ]}
       onPress={onPress}
     >
       {leg.bookingRule && <BookingNotice rule={leg.bookingRule} />}
       <LegAlertLinks alertIds={leg.alertIds} />
-      <IntermediateStops leg={leg} />
+      {leg.cancellation !== 'cancelled' && <IntermediateStops leg={leg} />}
     </StepRow>
   );
 }

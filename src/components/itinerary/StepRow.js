@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { AppText, Touchable } from '../common';
+import { AppText, Icon, Tag, Touchable } from '../common';
 import { StepRail } from './StepRail';
 import { TagRow } from './TagRow';
 
@@ -12,15 +12,26 @@ import { TagRow } from './TagRow';
 const WIDEST_TIME = '2026-01-01T10:00:00+01:00';
 
 /**
- * One row of the timeline. The time, `name`, `summary` and `tags` are read out as one sentence, in which
- * `descriptions` stand for `summary`. `children` are the controls and notices below them.
+ * One row of the timeline. Everything but `children`, its controls and notices, is read out as one sentence, in which
+ * `descriptions` stand for `summary`.
  * `scheduledTime` is shown struck through when a delay has replaced it.
  */
-export function StepRow({ time, scheduledTime, name, rail, summary, tags, descriptions, onPress, children }) {
+export function StepRow({
+  time,
+  scheduledTime,
+  name,
+  accessTag,
+  rail,
+  summary,
+  tags = [],
+  descriptions,
+  onPress,
+  children,
+}) {
   const { t } = useTranslation('itinerary');
   const { formatTime } = useFormat();
   const isLargeText = useIsLargeText();
-  const sentence = [formatTime(time), name, ...descriptions, ...tags.map((tag) => tag?.label)]
+  const sentence = [formatTime(time), name, accessTag?.label, ...descriptions, ...tags.map((tag) => tag?.label)]
     .filter(Boolean)
     .join(', ');
   const Heading = onPress ? Touchable : View;
@@ -54,7 +65,16 @@ export function StepRow({ time, scheduledTime, name, rail, summary, tags, descri
       <View style={[styles.content, rail.kind !== 'arrival' && styles.spacedContent]}>
         <Heading aria-label={sentence} {...headingProps}>
           {isLargeText && times}
-          <AppText variant="headline">{name}</AppText>
+          <View style={styles.place}>
+            <AppText variant="headline" style={styles.name}>
+              {name}
+            </AppText>
+            {accessTag?.isIconOnly ? (
+              <Icon icon={accessTag.icon} size={16} color={accessTag.tone} />
+            ) : (
+              accessTag && <Tag {...accessTag} />
+            )}
+          </View>
           {summary}
           <TagRow tags={tags} />
         </Heading>
@@ -73,6 +93,8 @@ const styles = StyleSheet.create({
   widthSample: { height: 0, opacity: 0 },
   content: { flex: 1, gap: SPACING.sm },
   spacedContent: { paddingBottom: SPACING.md },
+  place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  name: { flexShrink: 1 },
   heading: { gap: SPACING.xs },
   target: { minHeight: TOUCH_TARGET },
 });

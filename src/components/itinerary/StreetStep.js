@@ -51,10 +51,11 @@ export function StreetStep({ step, isStepFreeSearch, accessTag, onPress, childre
     <StepRow
       time={step.time}
       name={step.endpoint.name}
-      rail={kind === 'bike' ? { kind: 'solid', color: colors.live } : { kind: 'dotted' }}
+      rail={kind === 'bike' ? { kind: 'solid', color: colors.primary } : { kind: 'dotted' }}
       summary={summary}
       descriptions={[action, ...notes]}
-      tags={[accessTag, isUnverified && { label: t('unverifiedWalk'), tone: 'neutral' }]}
+      accessTag={accessTag}
+      tags={[isUnverified && { label: t('unverifiedWalk'), tone: 'neutral' }]}
       onPress={onPress}
     >
       {children}

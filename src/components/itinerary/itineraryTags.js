@@ -16,10 +16,15 @@ export function getDepartureTag(status, t) {
   return label && { label, tone: DEPARTURE_TONES[status.kind] };
 }
 
-/** Returns the tag for a stop's access, or null. Unknown access, the usual case, matters only when step-free. */
+/** Returns the tag for a stop's access, or null. Unknown access, the usual case, matters only in a step-free search. */
 export function getAccessTag({ wheelchair }, { isStepFreeSearch }, t) {
   if (!wheelchair || (wheelchair === 'unknown' && !isStepFreeSearch)) return null;
-  return { label: t(`common:access.${wheelchair}`), tone: ACCESS_TONES[wheelchair], icon: Accessibility };
+  return {
+    label: t(`common:access.${wheelchair}`),
+    tone: ACCESS_TONES[wheelchair],
+    icon: Accessibility,
+    isIconOnly: wheelchair === 'yes',
+  };
 }
 
 export function getLastOfDayTag(t) {

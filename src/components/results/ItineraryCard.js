@@ -15,11 +15,11 @@ import { ItineraryTimes } from '../itinerary/ItineraryTimes';
 import { LegChain } from '../itinerary/LegChain';
 import { TagRow } from '../itinerary/TagRow';
 
-/** A card that is not highlighted shows its countdown only when it is this short. */
+/** A card that is neither highlighted nor the first to arrive shows its countdown only when it is this short. */
 const URGENT_COUNTDOWN_MIN = 10;
 const BORDER_WIDTH = 2;
 
-export function ItineraryCard({ itinerary, searchDate, isHighlighted, isStepFreeSearch, onPress }) {
+export function ItineraryCard({ itinerary, searchDate, isHighlighted, arrivesFirst, isStepFreeSearch, onPress }) {
   const { t } = useTranslation('itinerary');
   const styles = useStyles();
   const format = useFormat();
@@ -27,10 +27,12 @@ export function ItineraryCard({ itinerary, searchDate, isHighlighted, isStepFree
   const status = useDepartureStatus(itinerary);
 
   const date = getRegionDate(itinerary.departAt);
-  const isCountdownHidden = status.kind === 'upcoming' && !isHighlighted && status.minutes > URGENT_COUNTDOWN_MIN;
+  const isCountdownHidden =
+    status.kind === 'upcoming' && !isHighlighted && !arrivesFirst && status.minutes > URGENT_COUNTDOWN_MIN;
   const topTags = [
     !isCountdownHidden && getDepartureTag(status, t),
     date !== searchDate && { label: format.formatDay(date), tone: 'primary' },
+    arrivesFirst && { label: t('arrivesFirst'), tone: 'primary' },
   ].filter(Boolean);
   const conditionTags = listConditionTags(itinerary, { isStepFreeSearch }, t);
   const sentence = [...topTags, { label: describeItinerary(itinerary, t, format) }, ...conditionTags]

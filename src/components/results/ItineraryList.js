@@ -7,19 +7,20 @@ import { useFreshItineraries } from '../../hooks/itinerary/useFreshItineraries';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useClockValue } from '../../hooks/useNow';
-import { isCatchable } from '../../utils/itinerary/departureStatus';
+import { findFirstArrival, isCatchable } from '../../utils/itinerary/departureStatus';
 import { sortItineraries } from '../../utils/plan/sortItineraries';
 import { addDays, getRegionDate, toEpochMs } from '../../utils/regionTime';
 import { Banner, Button, ButtonRow } from '../common';
 import { ItineraryCard } from './ItineraryCard';
 
-/** One page of itineraries. The first that can still be caught is highlighted. */
+/** One page of itineraries. The first that can still be caught is highlighted, and another is tagged if it arrives sooner. */
 export function ItineraryList({ plan, request, sortOrder, isFirstPage, onOpenPage, onSelect }) {
   const { t } = useTranslation('plan');
   const { formatDate, formatTime } = useFormat();
   const isOnline = useIsOnline();
   const itineraries = sortItineraries(useFreshItineraries(plan.itineraries), sortOrder, request.timeMode);
   const highlightedId = useClockValue((now) => itineraries.find((itinerary) => isCatchable(itinerary, now))?.id);
+  const firstArrivalId = useClockValue((now) => findFirstArrival(itineraries, now)?.id);
   const today = useClockValue(getRegionDate);
 
   const searchDate = request.time ? getRegionDate(request.time) : today;
@@ -55,6 +56,9 @@ export function ItineraryList({ plan, request, sortOrder, isFirstPage, onOpenPag
           itinerary={itinerary}
           searchDate={searchDate}
           isHighlighted={itinerary.id === highlightedId}
+          arrivesFirst={
+            request.timeMode !== 'arriveBy' && itinerary.id === firstArrivalId && itinerary.id !== highlightedId
+          }
           isStepFreeSearch={request.stepFree}
           onPress={() => onSelect(itinerary)}
         />

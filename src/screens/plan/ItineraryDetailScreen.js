@@ -19,7 +19,7 @@ import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { usePlatform } from '../../hooks/usePlatform';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { buildShareText } from '../../utils/itinerary/itineraryText';
-import { isRide } from '../../utils/itinerary/legs';
+import { findBrokenRide, isRide } from '../../utils/itinerary/legs';
 
 /** The sheet's heights, as fractions of the area below the header. */
 const SHEET_FRACTIONS = [0.25, 0.62, 1];
@@ -83,7 +83,7 @@ export function ItineraryDetailScreen({ route }) {
           <BottomSheetScrollView contentContainerStyle={styles.sheetContent}>
             <ItinerarySummary itinerary={itinerary} />
             <ItinerarySteps itinerary={itinerary} request={request} onLegPress={toggleLegFocus} />
-            <LeaveReminderButton itinerary={itinerary} request={request} />
+            {!findBrokenRide(itinerary.legs) && <LeaveReminderButton itinerary={itinerary} request={request} />}
           </BottomSheetScrollView>
         </MapSheet>
       </View>

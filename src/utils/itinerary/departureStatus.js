@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../config/constants';
+import { sortByArrival } from '../plan/sortItineraries';
 import { toEpochMs } from '../regionTime';
 import { isRide } from './legs';
 
@@ -31,4 +32,9 @@ export function getDepartureStatus(itinerary, now) {
 export function isCatchable(itinerary, now) {
   const { kind } = getDepartureStatus(itinerary, now);
   return kind !== 'late' && kind !== 'departed';
+}
+
+/** Returns the catchable itinerary with the earliest arrival, the first of them in a tie, or undefined. */
+export function findFirstArrival(itineraries, now) {
+  return sortByArrival(itineraries.filter((itinerary) => isCatchable(itinerary, now)))[0];
 }

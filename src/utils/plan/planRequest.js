@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../config/constants';
 import { isRide } from '../itinerary/legs';
 import { toEpochMs } from '../regionTime';
+import { sortByArrival } from './sortItineraries';
 
 /**
  * What the rider asked for. The preferences are added when the request is built.
@@ -61,7 +62,5 @@ export function buildMissedRideRequest(request, missedLeg, missedAt) {
 export function findFallbackItinerary(itineraries, missedLeg) {
   const isUnusable = (leg) =>
     isRide(leg) && (leg.bookingRule || (leg.tripId === missedLeg.tripId && leg.serviceDate === missedLeg.serviceDate));
-  return itineraries
-    .filter((itinerary) => !itinerary.legs.some(isUnusable))
-    .sort((first, second) => toEpochMs(first.arriveAt) - toEpochMs(second.arriveAt))[0];
+  return sortByArrival(itineraries.filter((itinerary) => !itinerary.legs.some(isUnusable)))[0];
 }

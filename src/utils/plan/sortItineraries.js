@@ -25,3 +25,7 @@ export function sortItineraries(itineraries, sortOrder, timeMode) {
     (first, second) => keys.map((getKey) => getKey(first) - getKey(second)).find((difference) => difference !== 0) ?? 0,
   );
 }
+
+export function sortByArrival(itineraries) {
+  return [...itineraries].sort((first, second) => getArrival(first) - getArrival(second));
+}
