@@ -16,7 +16,7 @@ const RANGE_COUNT = 256;
 // A fixed modification time makes the zip file, and so its asset hash, reproducible.
 const ZIP_OPTIONS = { level: 9, mtime: new Date(2000, 0, 1) };
 
-const MARKER_SCALE = 3;
+const MARKER_SUFFIX_BY_SCALE = { 1: '', 2: '@2x', 3: '@3x' };
 const BLUE = '#0A6FC2';
 
 async function buildGlyphPack() {
@@ -58,8 +58,10 @@ function buildMarkers() {
   const markerDirectory = path.join(OUTPUT_DIRECTORY, 'markers');
   mkdirSync(markerDirectory, { recursive: true });
   for (const [name, svg] of Object.entries(svgByName)) {
-    const image = new Resvg(svg, { fitTo: { mode: 'zoom', value: MARKER_SCALE } }).render();
-    writeFileSync(path.join(markerDirectory, `${name}@${MARKER_SCALE}x.png`), image.asPng());
+    for (const [scale, suffix] of Object.entries(MARKER_SUFFIX_BY_SCALE)) {
+      const image = new Resvg(svg, { fitTo: { mode: 'zoom', value: Number(scale) } }).render();
+      writeFileSync(path.join(markerDirectory, `${name}${suffix}.png`), image.asPng());
+    }
   }
 }
 

@@ -6,6 +6,9 @@ import { Linking, Platform } from 'react-native';
 const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 const WATCH_OPTIONS = { ...POSITION_OPTIONS, timeInterval: 3000, distanceInterval: 0 };
 
+// iOS ignores `timeInterval` and reports every second.
+const MIN_FIX_INTERVAL_MS = 2500;
+
 // Android reports an expired "Only this time" grant as denied with `canAskAgain`, like a first
 // refusal. Both count as not asked, except for a refusal since the app started.
 let wasRefusedSinceLaunch = false;
@@ -51,7 +54,12 @@ export const location = {
 
   /** Resolves with a subscription that has a `remove` method. */
   watchPosition(onPosition) {
-    return Location.watchPositionAsync(WATCH_OPTIONS, (fix) => onPosition(toPosition(fix)));
+    let lastTimestamp = -Infinity;
+    return Location.watchPositionAsync(WATCH_OPTIONS, (fix) => {
+      if (Math.abs(fix.timestamp - lastTimestamp) < MIN_FIX_INTERVAL_MS) return;
+      lastTimestamp = fix.timestamp;
+      onPosition(toPosition(fix));
+    });
   },
 
   /** Opens the system page that changes `status`. iOS can open only the app's own page. */

@@ -6,28 +6,17 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MARKER_IMAGES } from '../../../src/config/map/assets';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../src/config/map/camera';
+import { composeStyle } from './composeStyle';
 
 const MARKER_PIXEL_RATIO = 3;
 const HIT_RADIUS = 22;
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
-/** Merges `overlays` into `mapStyle`, so that maplibre-gl applies each change as a style diff. */
-function composeStyle(mapStyle, overlays) {
-  const sources = { ...mapStyle.sources };
-  const layers = [...mapStyle.layers];
-  for (const overlay of overlays) {
-    sources[overlay.id] = { type: 'geojson', data: overlay.data, ...overlay.clusterOptions };
-    for (const { beforeId, ...layer } of overlay.layers) {
-      const index = beforeId ? layers.findIndex(({ id }) => id === beforeId) : layers.length;
-      layers.splice(index, 0, { ...layer, source: overlay.id });
-    }
-  }
-  return { ...mapStyle, sources, layers };
-}
-
 async function addMarkerImage(map, name) {
-  const image = await map.loadImage(Asset.fromModule(MARKER_IMAGES[name]).uri);
+  // On the web, Metro gives the address of the 1x file whichever scales exist.
+  const url = Asset.fromModule(MARKER_IMAGES[name]).uri.replace('.png', `@${MARKER_PIXEL_RATIO}x.png`);
+  const image = await map.loadImage(url);
   if (!map.hasImage(name)) map.addImage(name, image.data, { pixelRatio: MARKER_PIXEL_RATIO });
 }
 
@@ -64,6 +53,9 @@ export function MapView({ mapStyle, overlays, camera, cameraDurationMs, onGestur
     onMoveEnd?.({ center: target.getCenter().toArray(), zoom: target.getZoom() }),
   );
 
+  // A screen that is not on top has no size in the browser, so its camera could not be fitted.
+  const handleResize = useEffectEvent(({ target }) => camera && moveCamera(target, camera, 0));
+
   const createMap = useEffectEvent(() => {
     const newMap = new Map({
       container: containerRef.current,
@@ -85,6 +77,7 @@ export function MapView({ mapStyle, overlays, camera, cameraDurationMs, onGestur
     newMap.on('click', (event) => handleClick(event));
     newMap.on('movestart', (event) => handleMoveStart(event));
     newMap.on('moveend', (event) => handleMoveEnd(event));
+    newMap.on('resize', (event) => handleResize(event));
     newMap.on('render', () => setIsIdle(false));
     newMap.on('idle', () => setIsIdle(true));
     newMap.once('style.load', () => setMap(newMap));

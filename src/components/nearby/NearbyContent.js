@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLocation } from '../../hooks/location/useLocation';
+import { useTimetableStatus } from '../../hooks/timetable/useTimetable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button, SkeletonRows } from '../common';
 import { NearbyList } from './NearbyList';
@@ -17,8 +18,11 @@ export function NearbyContent({ surroundings, onPlacePress, onSearchPress }) {
   const { t } = useTranslation('nearby');
   const { requestPosition, openSettings } = useLocation();
   const { openTab } = useAppNavigation();
+  const { phase: timetablePhase } = useTimetableStatus();
 
   if (status === 'ready') return <NearbyList places={places} distantStop={distantStop} onPlacePress={onPlacePress} />;
+  // The timetable banner above explains a failed download.
+  if (status === 'noTimetable' && timetablePhase === 'idle') return null;
   if (status === 'loading' || status === 'noTimetable') return <SkeletonRows count={4} style={styles.skeleton} />;
 
   const { icon, actionLabel, onAction } = {

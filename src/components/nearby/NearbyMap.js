@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
+import { useCallback, useImperativeHandle, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OVERVIEW_BOUNDS, STREET_ZOOM } from '../../config/map/camera';
@@ -15,8 +15,6 @@ import { useToast } from '../common';
 import { BaseMap } from '../map/BaseMap';
 import { RecenterButton } from '../map/RecenterButton';
 
-const CLUSTER_ZOOM_STEP = 2;
-
 /** Slightly less than the radius, so that the circle overflows the view and stops are no longer clustered. */
 const VIEW_RADIUS_M = 380;
 
@@ -31,20 +29,12 @@ export function NearbyMap({ ref, surroundings: { status, position, stations, dis
   const center = status === 'ready' ? position : null;
   const bounds = center ? computeBounds([center, distantStop?.stop ?? center], VIEW_RADIUS_M) : OVERVIEW_BOUNDS;
   const fittedCamera = useFittedCamera(bounds, padding, center && !distantStop ? 0 : undefined);
-  const { camera, moveCamera, releaseCamera, resetCamera } = useMapCamera(fittedCamera);
-  useImperativeHandle(ref, () => ({
-    showPoint: (point) => moveCamera({ center: toLonLat(point), zoom: STREET_ZOOM + 1, padding: fittedCamera.padding }),
-  }));
+  const { cameraProps, zoomTo, resetCamera } = useMapCamera(fittedCamera);
+  useImperativeHandle(ref, () => ({ showPoint: (point) => zoomTo(toLonLat(point), STREET_ZOOM + 1) }));
 
-  // A ref, because a new handler would send every stop to the map again.
-  const clusterViewRef = useRef({ zoom: STREET_ZOOM, padding: fittedCamera.padding });
   const handleStopPress = useCallback(
-    ({ properties, geometry }) => {
-      const view = clusterViewRef.current;
-      if (properties.stopId) onStopPress(properties.stopId);
-      else moveCamera({ center: geometry.coordinates, zoom: view.zoom + CLUSTER_ZOOM_STEP, padding: view.padding });
-    },
-    [moveCamera, onStopPress],
+    ({ properties, geometry }) => (properties.cluster ? zoomTo(geometry.coordinates) : onStopPress(properties.stopId)),
+    [zoomTo, onStopPress],
   );
 
   const radiusOverlay = useMemo(() => createRadiusOverlay(center, NEARBY_RADIUS_M, palette), [center, palette]);
@@ -67,14 +57,7 @@ export function NearbyMap({ ref, surroundings: { status, position, stations, dis
 
   return (
     <>
-      <BaseMap
-        label={t('labels.nearby')}
-        overlays={overlays}
-        camera={camera}
-        padding={padding}
-        onGestureStart={releaseCamera}
-        onMoveEnd={({ zoom }) => (clusterViewRef.current = { zoom, padding: fittedCamera.padding })}
-      />
+      <BaseMap label={t('labels.nearby')} overlays={overlays} padding={padding} {...cameraProps} />
       {center && <RecenterButton bottom={padding.bottom} onPress={resetCamera} />}
     </>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
-import { useIsNotificationDenied } from '../../hooks/trip/useIsNotificationDenied';
+import { useNotificationPermission } from '../../hooks/settings/useNotificationPermission';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlatform } from '../../hooks/usePlatform';
 import { AppText, Banner, Icon } from '../common';
@@ -15,7 +15,7 @@ export function TripCaveats({ progress: { phase, isLocated } }) {
   const { t } = useTranslation('trip');
   const { notifications } = usePlatform();
   const isOnline = useIsOnline();
-  const isNotificationDenied = useIsNotificationDenied();
+  const { permission } = useNotificationPermission();
 
   const caveats = [
     !isLocated && (phase === 'moving' || phase === 'riding') && { icon: LocateOff, text: t('caveat.notLocated') },
@@ -32,7 +32,7 @@ export function TripCaveats({ progress: { phase, isLocated } }) {
           </AppText>
         </View>
       ))}
-      {isNotificationDenied && (
+      {permission === 'denied' && (
         <Banner
           icon={BellOff}
           title={t('caveat.notificationsOff')}

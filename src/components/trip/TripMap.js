@@ -39,17 +39,11 @@ export function TripMap({ guidance: { trip, route, progress }, padding }) {
   const toM = Math.min(endM, fromM + (phase === 'waiting' ? 0 : LOOK_AHEAD_M[mode]));
   const pathAhead = path.filter(({ distanceM }) => distanceM >= fromM && distanceM <= toM);
   const bounds = computeBounds([point, ...pathAhead, getPointAtDistance(path, toM)]);
-  const { camera, isFollowing, releaseCamera, resetCamera } = useMapCamera(useFittedCamera(bounds, padding));
+  const { cameraProps, isFollowing, resetCamera } = useMapCamera(useFittedCamera(bounds, padding));
 
   return (
     <>
-      <BaseMap
-        label={t('labels.itinerary')}
-        overlays={overlays}
-        camera={camera}
-        padding={padding}
-        onGestureStart={releaseCamera}
-      />
+      <BaseMap label={t('labels.itinerary')} overlays={overlays} padding={padding} {...cameraProps} />
       {!isFollowing && <RecenterButton bottom={padding.bottom} onPress={resetCamera} />}
     </>
   );

@@ -6,7 +6,7 @@ import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeStep } from '../../utils/trip/describeStep';
 import { AppText, BookingNotice, ListRow, MODE_ICONS } from '../common';
-import { LegProgressBar } from './LegProgressBar';
+import { ProgressBar } from '../common/ProgressBar';
 import { RideStatus } from './RideStatus';
 
 const DETAIL_ICONS = { ...MODE_ICONS, stop: MapPin };
@@ -51,7 +51,7 @@ export function TripStep({ guidance, isCompact }) {
       >
         {title}
       </AppText>
-      {fraction !== undefined && <LegProgressBar fraction={fraction} />}
+      {fraction !== undefined && <ProgressBar percent={Math.round(fraction * 100)} label={translator.t('progress')} />}
       <View>{(isCompact ? details.slice(0, 1) : details).map(renderDetail)}</View>
       {ride?.bookingRule && !isOnBoard && <BookingNotice rule={ride.bookingRule} />}
     </View>

@@ -1,7 +1,10 @@
 const SOURCE_ID = 'basemap';
 
-/** The only font stack in the glyph pack. A text layer without it would request a missing one. */
-export const MAP_FONT = ['Outfit'];
+/**
+ * The only font stack in the glyph pack: a text layer without it would request a missing one.
+ * It is a `literal` because the native Layer reads any array that starts with a string as an expression.
+ */
+export const MAP_FONT = ['literal', ['Outfit']];
 
 /** Overlay layers with this `beforeId` are drawn above the ground and below every name. */
 export const FIRST_LABEL_LAYER_ID = 'street-labels';
@@ -14,7 +17,7 @@ export function interpolateByZoom(...stops) {
 }
 
 export function createLabelPaint(color, palette) {
-  return { 'text-color': color, 'text-halo-color': palette.labelHalo, 'text-halo-width': 1.4 };
+  return { 'text-color': color, 'text-halo-color': palette.labelHalo, 'text-halo-width': 2 };
 }
 
 function matchStreetClass(major, secondary, minor, service) {
@@ -81,6 +84,12 @@ function createLabelLayers(palette) {
     paint: createLabelPaint(palette.label, palette),
   });
   const isTown = ['get', 'isTown'];
+  // A town's name steps aside when a marker covers its centre.
+  const townLayout = {
+    'text-size': 14,
+    'text-variable-anchor': ['center', 'bottom', 'top'],
+    'text-radial-offset': 1.9,
+  };
 
   return [
     { ...createLabel(FIRST_LABEL_LAYER_ID, 'streets', { 'symbol-placement': 'line' }), minzoom: 14 },
@@ -91,7 +100,7 @@ function createLabelLayers(palette) {
       minzoom: 10.5,
       maxzoom: 16,
     },
-    { ...createLabel('town-labels', 'localities', { 'text-size': 14 }), filter: isTown, maxzoom: 15 },
+    { ...createLabel('town-labels', 'localities', townLayout), filter: isTown, maxzoom: 15 },
   ];
 }
 

@@ -6,5 +6,5 @@ export const CAMERA_DURATION_MS = 500;
 
 /** Grasse, Cannes and Antibes, as [west, south, east, north]. */
 export const OVERVIEW_BOUNDS = [6.9, 43.53, 7.15, 43.68];
-export const OVERVIEW_CENTER = { lat: 43.6, lon: 7.03 };
-export const OVERVIEW_ZOOM = 10.2;
+export const OVERVIEW_CENTER = { lat: 43.595, lon: 7.025 };
+export const OVERVIEW_ZOOM = 9.9;

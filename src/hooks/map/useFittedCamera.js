@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 /** Keeps markers and their labels clear of the map's edges, in dp. */
-const CONTENT_MARGIN = 36;
+const CONTENT_MARGIN = 44;
 
 /** Returns a camera that fits `bounds` in the uncovered part of the map. It changes only with their values. */
 export function useFittedCamera([west, south, east, north], { top = 0, bottom = 0 } = {}, margin = CONTENT_MARGIN) {

@@ -1,13 +1,40 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
-/** Follows `defaultCamera` until the rider moves the map or `moveCamera` is called, and again after `resetCamera`. */
+import { STREET_ZOOM } from '../../config/map/camera';
+
+const ZOOM_STEP = 2;
+
+/**
+ * Follows `defaultCamera` until the rider moves the map or `zoomTo` is called, and again after `resetCamera`.
+ * `cameraProps` go to the map. `zoomTo(center, zoom)` zooms in by one step when `zoom` is omitted.
+ */
 export function useMapCamera(defaultCamera) {
-  const [override, setOverride] = useState(null);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [target, setTarget] = useState(null);
+  const zoomRef = useRef(STREET_ZOOM);
+
+  const { top, right, bottom, left } = defaultCamera.padding;
+  const targetCamera = useMemo(
+    () => target && { ...target, padding: { top, right, bottom, left } },
+    [target, top, right, bottom, left],
+  );
+
+  const stopFollowing = useCallback((newTarget) => {
+    setIsFollowing(false);
+    setTarget(newTarget);
+  }, []);
+
   return {
-    camera: override ? override.camera : defaultCamera,
-    isFollowing: !override,
-    moveCamera: useCallback((camera) => setOverride({ camera }), []),
-    releaseCamera: useCallback(() => setOverride({ camera: null }), []),
-    resetCamera: useCallback(() => setOverride(null), []),
+    cameraProps: {
+      camera: isFollowing ? defaultCamera : targetCamera,
+      onGestureStart: () => stopFollowing(null),
+      onMoveEnd: ({ zoom }) => (zoomRef.current = zoom),
+    },
+    isFollowing,
+    zoomTo: useCallback(
+      (center, zoom = zoomRef.current + ZOOM_STEP) => stopFollowing({ center, zoom }),
+      [stopFollowing],
+    ),
+    resetCamera: () => setIsFollowing(true),
   };
 }

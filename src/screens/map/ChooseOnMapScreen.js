@@ -18,7 +18,7 @@ import { usePlaceSelection } from '../../hooks/plan/usePlaceSelection';
 import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { measureDistanceToBoundsM } from '../../utils/geo/distance';
 import { toLonLat } from '../../utils/geo/geometry';
-import { createStopOverlay } from '../../utils/map/stopOverlays';
+import { createStopLandmarkOverlay } from '../../utils/map/stopOverlays';
 
 // Without padding, the centre that the map reports is the centre of its view, where the pin is.
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -44,7 +44,7 @@ export function ChooseOnMapScreen() {
   const [[lon, lat], setCenter] = useState(camera.center);
   const [isMoving, setIsMoving] = useState(false);
 
-  const stopOverlay = useMemo(() => createStopOverlay(timetable?.stops ?? [], palette), [timetable, palette]);
+  const stopOverlay = useMemo(() => createStopLandmarkOverlay(timetable?.stops ?? [], palette), [timetable, palette]);
   const riderOverlay = useRiderOverlay();
   const overlays = useMemo(() => [stopOverlay, riderOverlay], [stopOverlay, riderOverlay]);
 

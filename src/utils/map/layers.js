@@ -1,8 +1,7 @@
 import { createLabelPaint, MAP_FONT } from '../../config/map/basemapStyle';
 
-/** Builds the filter for features whose `kind` property is one of `kinds`. */
-export function filterByKind(...kinds) {
-  return ['match', ['get', 'kind'], kinds, true, false];
+export function filterByKind(kind) {
+  return ['==', ['get', 'kind'], kind];
 }
 
 /** Builds a layer of marker images, which are drawn even where they overlap. */
@@ -21,7 +20,7 @@ export function createNameLayer(id, filter, offsetEm, palette) {
       'text-font': MAP_FONT,
       'text-size': 12,
       'text-max-width': 9,
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']],
       'text-radial-offset': offsetEm,
       'text-justify': 'auto',
     },

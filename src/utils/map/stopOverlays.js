@@ -5,9 +5,9 @@ import { createDotLayer, createMarkerLayer, createNameLayer } from './layers';
 const IS_CLUSTER = ['has', 'point_count'];
 const IS_SINGLE = ['!', IS_CLUSTER];
 const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
-const BIKE_STATION_MIN_ZOOM = 13;
+const LANDMARK_MIN_ZOOM = 13;
 
-/** Builds the overlay of every stop, clustered when zoomed out. Without `onFeaturePress` it ignores taps. */
+/** Builds the overlay of every stop, clustered when zoomed out. */
 export function createStopOverlay(stops, palette, onFeaturePress) {
   return {
     id: 'stops',
@@ -16,7 +16,7 @@ export function createStopOverlay(stops, palette, onFeaturePress) {
     ),
     clusterOptions: CLUSTER_OPTIONS,
     layers: [
-      { ...createNameLayer('stop-names', IS_SINGLE, 1.4, palette), minzoom: 13 },
+      { ...createNameLayer('stop-names', IS_SINGLE, 1.7, palette), minzoom: 12 },
       createMarkerLayer('stop-markers', IS_SINGLE, { 'icon-image': ['get', 'mode'], 'icon-padding': 0 }),
       createDotLayer('stop-clusters', IS_CLUSTER, {
         radius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],
@@ -42,6 +42,12 @@ export function createStopOverlay(stops, palette, onFeaturePress) {
   };
 }
 
+/** Builds the overlay of stops as landmarks: it ignores taps, and is hidden at the zooms that would cluster it. */
+export function createStopLandmarkOverlay(stops, palette) {
+  const { layers, clusterOptions, ...overlay } = createStopOverlay(stops, palette);
+  return { ...overlay, layers: layers.map((layer) => ({ ...layer, minzoom: LANDMARK_MIN_ZOOM })) };
+}
+
 export function createBikeStationOverlay(stations, onStationPress) {
   return {
     id: 'bike-stations',
@@ -50,7 +56,7 @@ export function createBikeStationOverlay(stations, onStationPress) {
       {
         id: 'bike-station-markers',
         type: 'symbol',
-        minzoom: BIKE_STATION_MIN_ZOOM,
+        minzoom: LANDMARK_MIN_ZOOM,
         // Unlike stops, these give way where they would overlap: parking zones can be 50 m apart.
         layout: { 'icon-image': 'bike', 'icon-padding': 0 },
       },

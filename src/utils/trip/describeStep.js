@@ -44,14 +44,20 @@ function listRideDetails(ride, translator) {
   ];
 }
 
-const describeMove = (leg, { t }) => t(`step.${leg.mode}`, { place: leg.to.name || t('destination') });
+/** A station is often named after its town, and "Walk to Cannes" would mislead a rider who is in Cannes. */
+function describeMove(leg, nextRide, { t }) {
+  const isToStation = nextRide?.mode === 'train' && nextRide.fromStopId === leg.toStopId;
+  return isToStation
+    ? t(`step.toStation.${leg.mode}`)
+    : t(`step.${leg.mode}`, { place: leg.to.name || t('destination') });
+}
 
 function describeLeaving({ leg, nextRide, now }, translator) {
   const subtitle = translator.format.formatDistance(leg.distanceM);
   return {
     title: describeCountdown('step.leave', leg.start, now, {}, translator),
     details: [
-      { icon: leg.mode, title: describeMove(leg, translator), subtitle, time: leg.start },
+      { icon: leg.mode, title: describeMove(leg, nextRide, translator), subtitle, time: leg.start },
       ...listRideDetails(nextRide, translator),
     ],
     ride: nextRide,
@@ -64,7 +70,7 @@ function describeMoving({ leg, nextRide, progress, now }, translator) {
   // The leg's own distance allows for detours where its geometry is a straight line.
   const distance = format.formatDistance(leg.distanceM * (1 - progress.legFraction));
   return {
-    title: describeMove(leg, translator),
+    title: describeMove(leg, nextRide, translator),
     details: [
       {
         icon: leg.mode,

@@ -1,0 +1,93 @@
+import { defineScene, expect } from '../support/scenes';
+import { CANNES, MINUTE_MS, moveRider, navigate, openItinerary, startTrip, waitForMaps } from '../support/tripScreens';
+
+const OPTIONS = { position: { lat: CANNES.lat, lon: CANNES.lon }, realtime: 'none' };
+
+/** Defines a scene that starts the trip, and then runs `arrangeTrip(fixtures, legs)`. */
+function defineTripScene(name, arrangeTrip) {
+  defineScene(`trip-${name}`, OPTIONS, async (fixtures) => {
+    await arrangeTrip(fixtures, await startTrip(fixtures));
+    await waitForMaps(fixtures.page);
+  });
+}
+
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+
+async function boardTrain({ app, feeds }, { train }, delayMinutes) {
+  const [{ coord, time }] = train.intermediateStops;
+  feeds.delayTrip(train.tripId, delayMinutes * 60);
+  await moveRider(app, coord, time, delayMinutes * MINUTE_MS);
+}
+
+defineTripScene('leaving', async () => {});
+
+defineTripScene('walking', async ({ app }, { firstWalk: { fromCoord, toCoord, start } }) => {
+  const midpoint = fromCoord.map((degrees, index) => degrees + (toCoord[index] - degrees) * 0.6);
+  await moveRider(app, midpoint, start, 2 * MINUTE_MS);
+});
+
+defineTripScene('waiting', async ({ app, feeds }, { bus }) => {
+  feeds.delayTrip(bus.tripId, 120);
+  await moveRider(app, bus.fromCoord, bus.start, -2 * MINUTE_MS);
+});
+
+defineTripScene('riding', async ({ app, feeds }, { bus }) => {
+  const { coord, time } = bus.intermediateStops.at(-2);
+  feeds.delayTrip(bus.tripId, 0);
+  await moveRider(app, coord, time);
+});
+
+defineTripScene('riding-offline', async ({ app }, { train }) => {
+  await app.setOffline(true);
+  await app.setTime(Date.parse(train.start) + 2 * MINUTE_MS);
+});
+
+defineTripScene('connection-at-risk', async (fixtures, legs) => {
+  await boardTrain(fixtures, legs, 14);
+  await expect(fixtures.page.getByRole('button', { name: fixtures.app.t('trip:alternative.accept') })).toBeVisible();
+});
+
+defineTripScene('cancelled-no-alternative', async ({ page, app, feeds }, { train }) => {
+  await page.route(`${app.apiUrl}/plan`, (route) => route.abort());
+  feeds.cancelTrip(train.tripId);
+  await app.advanceClock(MINUTE_MS);
+  await expect(page.getByText(app.t('trip:alternative.failed'))).toBeVisible();
+});
+
+defineTripScene('arrived', async ({ app }, { lastWalk }) => {
+  await moveRider(app, lastWalk.toCoord, lastWalk.end);
+});
+
+defineTripScene('all-steps', ({ page, app }) => pressButton(page, app.t('trip:allSteps')));
+
+defineTripScene('end', ({ page, app }) => pressButton(page, app.t('trip:end.action')));
+
+defineTripScene('banner', async (fixtures, legs) => {
+  await boardTrain(fixtures, legs, 0);
+  await pressButton(fixtures.page, fixtures.app.t('trip:minimize'));
+  await pressButton(fixtures.page, fixtures.app.t('common:actions.back'));
+});
+
+defineScene('trip-notifications-off', OPTIONS, async (fixtures) => {
+  const { page, app } = fixtures;
+  await openItinerary(fixtures);
+  await page.evaluate(() => window.mimosaPreview.notifications.setPermissionAnswer('denied'));
+  await pressButton(page, app.t('trip:start'));
+  await expect(page.getByText(app.t('trip:caveat.notificationsOff'), { exact: true })).toBeVisible();
+  await waitForMaps(page);
+});
+
+defineScene('trip-reminders', OPTIONS, async (fixtures) => {
+  const { page, app } = fixtures;
+  await openItinerary(fixtures);
+  await page.getByRole('button', { name: app.t('trip:reminder.add') }).dispatchEvent('click');
+  await navigate(page, 'ActiveTrip');
+  await expect(page.getByText(app.t('trip:upcoming'))).toBeVisible();
+});
+
+defineScene('trip-none', {}, async ({ page, app }) => {
+  await app.open();
+  await page.getByRole('tab').first().waitFor();
+  await navigate(page, 'ActiveTrip');
+  await expect(page.getByText(app.t('trip:empty.title'))).toBeVisible();
+});

@@ -1,0 +1,200 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { setAppState } from '../../../../dev/testing/appState';
+import { renderApp, renderWithApp } from '../../../../dev/testing/render';
+import { createConnectivity } from '../../../../dev/testing/standins/connectivity';
+import { createLocation } from '../../../../dev/testing/standins/location';
+import { createNotifications } from '../../../../dev/testing/standins/notifications';
+import {
+  buildItinerary,
+  buildTripStatus,
+  FIRST_RIDE,
+  PLAN_REQUEST,
+  toPosition,
+  toTime,
+  TWO_RIDE_ITINERARY,
+} from '../../../../dev/testing/tripFixtures';
+import { LeaveReminderButton } from '../../../components/trip/LeaveReminderButton';
+import { StartTripButton } from '../../../components/trip/StartTripButton';
+import { erasePersonalState } from '../../../store/storedState';
+import { selectActiveTrip, selectReminders, tripStarted, tripStatusReceived } from '../../../store/tripsSlice';
+import { createTrip } from '../../../utils/trip/trip';
+
+const TRIP = createTrip(TWO_RIDE_ITINERARY, PLAN_REQUEST);
+
+const setClock = (clockTime) =>
+  act(async () => {
+    jest.setSystemTime(toTime(clockTime));
+    await jest.advanceTimersByTimeAsync(1000);
+  });
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const findHeading = (name) => screen.findByRole('heading', { name });
+const listScheduled = ({ platform }) =>
+  platform.notifications.getScheduled().map(({ title, timestampMs }) => [title, timestampMs]);
+
+function renderButtons(options) {
+  const props = { itinerary: TWO_RIDE_ITINERARY, request: PLAN_REQUEST };
+  const buttons = (
+    <>
+      <StartTripButton {...props} />
+      <LeaveReminderButton {...props} />
+    </>
+  );
+  return renderWithApp(buttons, options);
+}
+
+async function startTrip(overrides) {
+  const location = createLocation({ permission: 'granted', position: null });
+  const app = await renderButtons({ platform: { location, ...overrides } });
+  await pressButton('Start trip');
+  const moveRider = (offset) => act(async () => location.update({ position: toPosition(offset) }));
+  return { ...app, location, moveRider };
+}
+
+function receiveFirstRideStatus({ store }, options) {
+  const status = buildTripStatus(FIRST_RIDE, options);
+  return act(async () => store.dispatch(tripStatusReceived({ status, now: Date.now() })));
+}
+
+beforeEach(() => jest.useFakeTimers({ now: toTime('07:48:30'), doNotFake: ['nextTick', 'setImmediate'] }));
+afterEach(async () => {
+  await setAppState('active');
+  jest.useRealTimers();
+});
+
+describe('a started trip', () => {
+  test('shows one step at a time as the clock advances', async () => {
+    await startTrip();
+    for (const [clockTime, title] of [
+      ['07:48:30', 'Leave in 11 min'],
+      ['08:01', 'Walk to Inria'],
+      ['08:11', 'Get off in 2 stops'],
+      ['08:23:30', 'Bus B in 2 min'],
+      ['08:41', 'You’ve arrived'],
+    ]) {
+      await setClock(clockTime);
+      expect(await findHeading(title)).toBeOnTheScreen();
+    }
+  });
+
+  test('schedules a notification before leaving and before each stop to get off', async () => {
+    expect(listScheduled(await startTrip())).toEqual([
+      ['Leave at 08:00', toTime('07:55')],
+      ['Get ready to get off', toTime('08:18')],
+      ['Get ready to get off', toTime('08:34')],
+    ]);
+  });
+
+  test('vibrates and notifies when the position nears the stop to get off', async () => {
+    const { platform, moveRider } = await startTrip();
+    await setClock('08:17:20');
+    await moveRider([300, 2500]);
+    expect(platform.haptics.warn).toHaveBeenCalledTimes(1);
+    expect(platform.notifications.getShown()).toMatchObject([{ body: 'You reach Dugommier at 08:20.' }]);
+  });
+
+  test('releases the receiver and the screen in the background, and keeps its notifications', async () => {
+    const app = await startTrip();
+    await setClock('08:11');
+    expect([app.location.getState().watcherCount, app.platform.keepAwake.isActive()]).toEqual([1, true]);
+    await setAppState('background');
+    expect([app.location.getState().watcherCount, app.platform.keepAwake.isActive()]).toEqual([0, false]);
+    expect(listScheduled(app)).toHaveLength(2);
+  });
+
+  test('resumes from its banner after a restart, with the delay of the last fix', async () => {
+    const { platform, moveRider, unmount } = await startTrip();
+    await setClock('08:10');
+    await moveRider([300, 400]);
+    unmount();
+    jest.setSystemTime(toTime('08:11'));
+    await renderApp({ platform: { storage: platform.storage } });
+    await pressButton(/Get off in 3 stops/);
+    expect(await screen.findByText('Next: Trianon')).toBeOnTheScreen();
+  });
+
+  test('says that an alternative needs the network when a delay breaks the transfer offline', async () => {
+    const app = await startTrip({ connectivity: createConnectivity({ isOnline: false }) });
+    await receiveFirstRideStatus(app, { delayMin: 6 });
+    expect(await screen.findByText('Your connection is at risk')).toBeOnTheScreen();
+    expect(screen.getByText(/as soon as you’re back online/)).toBeOnTheScreen();
+  });
+
+  test('warns that notifications are off', async () => {
+    await startTrip({ notifications: createNotifications({ permission: 'denied' }) });
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  test('cancels its notifications when the rider ends it', async () => {
+    const app = await startTrip();
+    await pressButton('End');
+    await pressButton('End trip');
+    expect(selectActiveTrip(app.store.getState())).toBeNull();
+    expect(listScheduled(app)).toEqual([]);
+  });
+
+  test('ends by itself 30 minutes after the arrival', async () => {
+    const { store } = await startTrip();
+    await setClock('09:11');
+    expect(selectActiveTrip(store.getState())).toBeNull();
+  });
+
+  test('is erased with the personal state', async () => {
+    const app = await startTrip();
+    await act(() => app.store.dispatch(erasePersonalState()));
+    expect(await app.platform.storage.getItem('mimosa/trips')).toBeNull();
+    expect(listScheduled(app)).toEqual([]);
+  });
+
+  test('replaces another trip only after confirmation', async () => {
+    const otherTrip = createTrip(buildItinerary([FIRST_RIDE]), PLAN_REQUEST);
+    const { store } = await renderButtons({ actions: [tripStarted(otherTrip)] });
+    await pressButton('Start trip');
+    expect(selectActiveTrip(store.getState()).id).toBe(otherTrip.id);
+    await pressButton('Start this trip');
+    expect(selectActiveTrip(store.getState()).id).toBe(TRIP.id);
+  });
+});
+
+describe('a leave reminder', () => {
+  async function addReminder(options) {
+    const app = await renderButtons(options);
+    await pressButton('Remind me to leave');
+    return app;
+  }
+
+  test('moves with a delay of the first ride', async () => {
+    const app = await addReminder();
+    await receiveFirstRideStatus(app, { delayMin: 3 });
+    expect(listScheduled(app)).toEqual([['Leave at 08:03', toTime('07:58')]]);
+  });
+
+  test('notifies when the first ride is cancelled', async () => {
+    const app = await addReminder();
+    await receiveFirstRideStatus(app, { isCancelled: true });
+    expect(app.platform.notifications.getShown()).toMatchObject([{ title: 'Bus A is cancelled' }]);
+  });
+
+  test('is removed by a second press', async () => {
+    const app = await addReminder();
+    await pressButton('Reminder at 07:55');
+    expect(listScheduled(app)).toEqual([]);
+  });
+
+  test('is not set without permission to notify', async () => {
+    const { store } = await addReminder({ platform: { notifications: createNotifications({ permission: 'denied' }) } });
+    expect(await screen.findByText('Turn on notifications to get a reminder')).toBeOnTheScreen();
+    expect(selectReminders(store.getState())).toEqual([]);
+  });
+
+  test('is not offered once its time has passed', async () => {
+    await renderButtons();
+    await setClock('07:56');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Remind me to leave' })).toBeNull());
+  });
+});
