@@ -70,6 +70,16 @@ func TestNetworksHaveTheirOwnValidityAndNoFeedAddress(t *testing.T) {
 	})
 }
 
+func TestDatesBetweenTwoFeedsAreListedAsUncovered(t *testing.T) {
+	source := newSource(t, gtfstest.NewFeed().Replace("20270101,20271231", "20270104,20270104"))
+	older := testfeeds.ReadFixture(t, "a", gtfstest.NewFeed().Replace("20271231", "20270101")).Schedule
+	merged := timetable.Merge(source.Timetable.Networks, []timetable.Schedule{source.Timetable.Schedule, older})
+	source.Timetable = timetable.New(merged, source.Region.Location)
+	document := BuildDocument(source)
+	expect.Equal(t, document.Networks[0].UncoveredDates, &[]string{"2027-01-02", "2027-01-03"})
+	expect.Equal(t, len(document.ServiceDays), 2)
+}
+
 func TestDeparturesDeriveFromServiceDaysAcrossDaylightSaving(t *testing.T) {
 	source := newSource(t, gtfstest.NewFeed().Replace("20270101,20271231", "20270327,20270328"))
 	document := BuildDocument(source)

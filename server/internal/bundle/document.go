@@ -44,7 +44,9 @@ func listCoveredDates(networks []timetable.Network) []timetable.Date {
 	var dates []timetable.Date
 	for _, network := range networks {
 		for date := network.ValidFrom; hasTimetable(network) && date <= network.ValidUntil; date++ {
-			dates = append(dates, date)
+			if network.Covers(date) {
+				dates = append(dates, date)
+			}
 		}
 	}
 	slices.Sort(dates)
@@ -93,6 +95,9 @@ func toNetwork(configuration region.Network, validity timetable.Network) api.Net
 	}
 	if hasTimetable(validity) {
 		network.ValidFrom, network.ValidUntil = new(validity.ValidFrom.String()), new(validity.ValidUntil.String())
+	}
+	if len(validity.UncoveredDates) > 0 {
+		network.UncoveredDates = new(mapSlice(validity.UncoveredDates, timetable.Date.String))
 	}
 	return network
 }

@@ -43,6 +43,7 @@ type source struct {
 // Run waits for any other import of the database to end, then imports every source. A source that fails
 // keeps its previous data and is marked in the report. On an error, nothing is stored.
 func (i *Importer) Run(ctx context.Context) (*Report, error) {
+	i.newProgressLogger().Print("acquiring the import lock")
 	session, err := i.Store.BeginImport(ctx)
 	if err != nil {
 		return nil, err
@@ -51,12 +52,16 @@ func (i *Importer) Run(ctx context.Context) (*Report, error) {
 	return i.runInSession(ctx, session, runtime.GOMAXPROCS(0))
 }
 
+func (i *Importer) newProgressLogger() *log.Logger {
+	return log.New(cmp.Or(i.Progress, io.Discard), "", 0)
+}
+
 func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSession, coreCount int) (*Report, error) {
 	sources, err := listSources(ctx, i.Region, session)
 	if err != nil {
 		return nil, err
 	}
-	progress := log.New(cmp.Or(i.Progress, io.Discard), "", 0)
+	progress := i.newProgressLogger()
 	results, errs := i.compileSources(ctx, sources, coreCount, progress)
 	if ctx.Err() != nil {
 		return nil, context.Cause(ctx)
