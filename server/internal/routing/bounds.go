@@ -9,163 +9,210 @@ import "slices"
 // exact.
 type boundSearch struct {
 	*query
-	direction direction
-	// opposite, when not nil, is a finished search from the other end. A label is kept only if the
-	// two searches can meet at it.
-	opposite *boundSearch
+	boundOptions
 
 	// alightTimes[k] and boardTimes[k] give, for each node, the earliest time at which a rider can
-	// leave a vehicle and board the next one with at most k rides behind. targetTimes[k] is the same
-	// for the target.
+	// leave a vehicle and board the next one after round k. targetTimes[k] is the same for the target.
 	alightTimes, boardTimes [maxRides + 1][]int32
 	targetTimes             [maxRides + 1]int32
-	// limit is the latest time that is labelled. While isLimitShrinking, it follows the earliest time
-	// at the target plus limitSlack.
-	limit, limitSlack int32
-	isLimitShrinking  bool
-	// isRouteUseful marks the routes on which this search met opposite.
-	isRouteUseful []bool
+	// isMeetingCall marks, by call.id, the calls at which this search met opposite.
+	isMeetingCall []bool
 
 	// newBoardTimes holds the board times that the last round improved, and unreached elsewhere.
 	newBoardTimes []int32
-	boardNodes    []int32
-	isAlightNode  []bool
-	alightNodes   []int32
-	// firstCalls gives, for each route in queuedRoutes, its first call with a new board time.
-	firstCalls   []int32
-	queuedRoutes []int32
+	// boardNodes and alightNodes list the nodes that the last round improved.
+	boardNodes, alightNodes []int32
+	// newCalls gives, for each route, its first and last call with a new board time.
+	newCalls []callRange
 	// firstContinued gives, for each group entered as a continuation, the first trip entered so far.
 	firstContinued map[*tripGroup]int
 	allUnreached   []int32
 }
 
+type boundOptions struct {
+	orientation direction
+	// startTimes[k] is when a journey can start in round k, and so has maxRides-k rides left. It
+	// never increases with k.
+	startTimes [maxRides]int32
+	// limit is the latest time that is labelled. With isLimitShrinking, it follows the earliest time at
+	// the target.
+	limit            int32
+	isLimitShrinking bool
+	// opposite, when not nil, is a finished search from the other end. A label is kept only if the
+	// two searches can meet at it.
+	opposite *boundSearch
+}
+
+type callRange struct{ first, last int32 }
+
+var emptyCallRange = callRange{first: unreached, last: noIndex}
+
+// startAt returns the startTimes of a search that has one start time.
+func startAt(time int32) (startTimes [maxRides]int32) {
+	for round := range startTimes {
+		startTimes[round] = time
+	}
+	return startTimes
+}
+
 func newBoundSearch(q *query) *boundSearch {
-	nodeCount, routeCount := len(q.router.graph.nodes), len(q.router.graph.routes)
+	graph := q.router.graph
 	s := &boundSearch{
 		query:          q,
-		isRouteUseful:  make([]bool, routeCount),
-		newBoardTimes:  newFilled(nodeCount, unreached),
-		isAlightNode:   make([]bool, nodeCount),
-		firstCalls:     newFilled(routeCount, unreached),
+		isMeetingCall:  make([]bool, graph.callCount),
+		newBoardTimes:  newFilled(len(graph.nodes), unreached),
+		newCalls:       slices.Repeat([]callRange{emptyCallRange}, len(graph.routes)),
 		firstContinued: map[*tripGroup]int{},
-		allUnreached:   newFilled(nodeCount, unreached),
+		allUnreached:   newFilled(len(graph.nodes), unreached),
 	}
 	for round := range s.alightTimes {
-		s.alightTimes[round], s.boardTimes[round] = make([]int32, nodeCount), make([]int32, nodeCount)
+		s.alightTimes[round], s.boardTimes[round] = slices.Clone(s.allUnreached), slices.Clone(s.allUnreached)
 	}
 	return s
 }
 
-// reset removes all labels.
-func (s *boundSearch) reset(d direction, opposite *boundSearch, limit, limitSlack int32) {
-	s.direction, s.opposite = d, opposite
-	s.limit, s.limitSlack, s.isLimitShrinking = limit, limitSlack, true
-	for round := range s.alightTimes {
-		copy(s.alightTimes[round], s.allUnreached)
-		copy(s.boardTimes[round], s.allUnreached)
-		s.targetTimes[round] = unreached
+// run replaces all labels, and returns the earliest time at the target.
+func (s *boundSearch) run(options boundOptions) int32 {
+	s.boundOptions = options
+	clear(s.firstContinued)
+	clear(s.isMeetingCall)
+	copy(s.boardTimes[0], s.allUnreached)
+	s.targetTimes[0] = unreached
+	for round := 1; round <= maxRides; round++ {
+		if round == 1 || s.startTimes[round-1] < s.startTimes[round-2] {
+			s.leaveSource(round - 1)
+		}
+		copy(s.alightTimes[round], s.alightTimes[round-1])
+		s.scanRoutes(round)
+		s.reachTarget(round)
+		if round < maxRides {
+			copy(s.boardTimes[round], s.boardTimes[round-1])
+			s.relaxTransfers(round)
+		}
+		s.alightNodes = s.alightNodes[:0]
 	}
-	clear(s.isRouteUseful)
+	return s.targetTimes[maxRides]
 }
 
-// run adds the labels of journeys that start at startTime and have at most rideCount rides. Their
-// rounds are numbered so that the last is maxRides.
-func (s *boundSearch) run(startTime int32, rideCount int) {
-	clear(s.firstContinued)
-	firstRound := maxRides - rideCount
-	for _, link := range s.ends[s.direction].links {
-		if time := startTime + link.seconds; time <= s.limit && time < s.boardTimes[firstRound][link.node] {
-			s.improveBoardTime(firstRound, link.node, time)
+func (s *boundSearch) leaveSource(round int) {
+	for _, link := range s.ends[s.orientation].links {
+		if time := s.startTimes[round] + link.seconds; time <= s.limit && time < s.boardTimes[round][link.node] {
+			s.improveBoardTime(round, link.node, time)
 		}
 	}
-	for round := firstRound + 1; round <= maxRides && len(s.boardNodes) > 0; round++ {
-		s.scanRoutes(round)
-		s.relaxTransfers(round)
+}
+
+func (s *boundSearch) reachTarget(round int) {
+	earliest := s.targetTimes[round-1]
+	for _, link := range s.ends[s.orientation.reverse()].links {
+		if time := s.alightTimes[round][link.node] + link.seconds; time <= s.limit {
+			earliest = min(earliest, time)
+		}
+	}
+	s.targetTimes[round] = earliest
+	if s.isLimitShrinking {
+		s.limit = min(s.limit, earliest)
 	}
 }
 
 // scanRoutes rides every route from the nodes that the previous round improved.
 func (s *boundSearch) scanRoutes(round int) {
-	visits, groups := s.router.graph.visits[s.direction], s.window.groups[s.direction]
+	visits, newCalls := s.router.graph.visits[s.orientation], s.newCalls
 	for _, n := range s.boardNodes {
-		if s.newBoardTimes[n] > s.limit {
+		for _, v := range visits[n] {
+			calls := &newCalls[v.route]
+			calls.first, calls.last = min(calls.first, v.callIndex), max(calls.last, v.callIndex)
+		}
+	}
+	isTargetRoute := s.ends[s.orientation.reverse()].isRouteLinked
+	for routeIndex, calls := range newCalls {
+		if calls == emptyCallRange {
 			continue
 		}
-		for _, v := range visits[n] {
-			if s.firstCalls[v.route] == unreached {
-				s.queuedRoutes = append(s.queuedRoutes, v.route)
-			}
-			s.firstCalls[v.route] = min(s.firstCalls[v.route], v.callIndex)
-		}
-	}
-	for _, routeIndex := range s.queuedRoutes {
-		for groupIndex := range groups[routeIndex] {
-			if group := &groups[routeIndex][groupIndex]; s.canRide(group) {
-				s.scanGroup(round, routeIndex, group, int(s.firstCalls[routeIndex]), len(group.trips))
+		newCalls[routeIndex] = emptyCallRange
+		groups := s.window.groups[s.orientation][routeIndex]
+		for groupIndex := range groups {
+			group := &groups[groupIndex]
+			if s.canRide(group) && (round < maxRides || isTargetRoute[routeIndex] || len(group.continuing) > 0) {
+				s.scanGroup(round, group, calls)
 			}
 		}
-		s.firstCalls[routeIndex] = unreached
 	}
-	s.queuedRoutes = s.queuedRoutes[:0]
 	for _, n := range s.boardNodes {
 		s.newBoardTimes[n] = unreached
 	}
 	s.boardNodes = s.boardNodes[:0]
 }
 
-// scanGroup follows a group from firstCall, always on the earliest trip that can be caught. The rider
-// is already on board tripIndex, unless that is past the last trip.
-func (s *boundSearch) scanGroup(round int, routeIndex int32, group *tripGroup, firstCall, tripIndex int) {
-	trips, alightTimes, newBoardTimes := group.trips, s.alightTimes[round], s.newBoardTimes
-	var current *trip
-	if tripIndex < len(trips) {
-		current = &trips[tripIndex]
-	}
-	for callIndex := firstCall; callIndex < len(group.calls); callIndex++ {
-		c := group.calls[callIndex]
-		if current != nil && c.alighting >= s.minPermission {
-			time := current.getArrival(callIndex)
-			if time <= s.limit && (s.opposite == nil || s.opposite.canBoardBy(maxRides-round, c.node, -time)) {
-				s.isRouteUseful[routeIndex] = true
-				if time < alightTimes[c.node] {
-					s.improveAlightTime(round, c.node, time)
-				}
-			}
-		}
+// scanGroup follows a group on the earliest trip that can be caught so far.
+func (s *boundSearch) scanGroup(round int, group *tripGroup, calls callRange) {
+	trips, newBoardTimes := group.trips, s.newBoardTimes
+	tripIndex, boardedAt := len(trips), 0
+	for callIndex := int(calls.first); callIndex <= int(calls.last) && tripIndex > 0; callIndex++ {
+		c := &group.calls[callIndex]
 		boardTime := newBoardTimes[c.node]
-		if boardTime > s.limit || c.boarding < s.minPermission || tripIndex == 0 {
+		if boardTime > trips[tripIndex-1].getDeparture(callIndex) || c.boarding < s.minPermission {
 			continue
 		}
-		if c.boarding == withReservation && s.direction == forward {
+		if c.boarding == withReservation && s.orientation == forward {
 			boardTime = max(boardTime, s.firstBookable)
 		}
-		if boardTime <= trips[tripIndex-1].getDeparture(callIndex) {
-			tripIndex = findFirstDeparture(trips[:tripIndex-1], callIndex, boardTime)
-			current = &trips[tripIndex]
+		if tripIndex < len(trips) {
+			s.rideTrip(round, group, &trips[tripIndex], boardedAt, callIndex)
+			tripIndex = min(tripIndex, group.adjustFirstDeparture(tripIndex, callIndex, boardTime))
+		} else {
+			tripIndex = group.findFirstDeparture(callIndex, boardTime)
 		}
+		boardedAt = callIndex
 	}
-	if current != nil && len(group.continuing) > 0 {
-		s.scanContinuations(round, group, tripIndex)
+	if tripIndex < len(trips) {
+		s.rideToEnd(round, group, tripIndex, boardedAt)
 	}
 }
 
-// scanContinuations stays on board the trips from firstTrip on. A later trip matters too, since it
-// can have a continuation that the first one lacks.
-func (s *boundSearch) scanContinuations(round int, group *tripGroup, firstTrip int) {
-	first, _ := slices.BinarySearch(group.continuing, int32(firstTrip))
-	for _, tripIndex := range group.continuing[first:] {
-		from := &group.trips[tripIndex]
-		if from.getArrival(len(group.calls)-1) > s.limit {
+// rideTrip labels the calls of t after boardedAt, up to lastCall.
+func (s *boundSearch) rideTrip(round int, group *tripGroup, t *trip, boardedAt, lastCall int) {
+	alightTimes, previousTimes := s.alightTimes[round], s.alightTimes[round-1]
+	calls, times := group.calls[boardedAt+1:lastCall+1], t.times[boardedAt+1:lastCall+1]
+	for index, c := range calls {
+		time := t.startTime + times[index].arrival
+		if time > s.limit {
 			return
 		}
-		for _, nextID := range s.window.continuations[s.direction][from.id] {
-			nextGroup, nextIndex, isFound := s.findContinuation(s.direction, from, nextID)
+		if s.opposite != nil {
+			if !s.opposite.canBoardBy(maxRides-round, c.node, -time) {
+				continue
+			}
+			s.isMeetingCall[c.id] = true
+		}
+		if time < alightTimes[c.node] && c.alighting >= s.minPermission && s.isUsable[c.node] {
+			if alightTimes[c.node] == previousTimes[c.node] {
+				s.alightNodes = append(s.alightNodes, c.node)
+			}
+			alightTimes[c.node] = time
+		}
+	}
+}
+
+// rideToEnd rides a trip to its last call, and then stays on board. The later trips of the group
+// matter too, since they can have a continuation that this one lacks.
+func (s *boundSearch) rideToEnd(round int, group *tripGroup, tripIndex, boardedAt int) {
+	lastCall := len(group.calls) - 1
+	s.rideTrip(round, group, &group.trips[tripIndex], boardedAt, lastCall)
+	first, _ := slices.BinarySearch(group.continuing, int32(tripIndex))
+	for _, fromIndex := range group.continuing[first:] {
+		from := &group.trips[fromIndex]
+		if from.getArrival(lastCall) > s.limit {
+			return
+		}
+		for _, nextID := range s.window.continuations[s.orientation][from.id] {
+			nextGroup, nextIndex, isFound := s.findContinuation(s.orientation, from, nextID)
 			if !isFound {
 				continue
 			}
 			if entered, isEntered := s.firstContinued[nextGroup]; !isEntered || nextIndex < entered {
 				s.firstContinued[nextGroup] = nextIndex
-				s.scanGroup(round, s.window.locations[nextID].route, nextGroup, 1, nextIndex)
+				s.rideToEnd(round, nextGroup, nextIndex, 0)
 			}
 		}
 	}
@@ -173,11 +220,10 @@ func (s *boundSearch) scanContinuations(round int, group *tripGroup, firstTrip i
 
 // relaxTransfers walks from the nodes that this round's rides improved.
 func (s *boundSearch) relaxTransfers(round int) {
-	transfers, boardTimes, walkSeconds := s.transfers[s.direction], s.boardTimes[round], s.walkSeconds
+	transfers, boardTimes, walkSeconds := s.transfers[s.orientation], s.boardTimes[round], s.walkSeconds
 	for _, from := range s.alightNodes {
-		s.isAlightNode[from] = false
 		alightTime := s.alightTimes[round][from]
-		if round == maxRides || alightTime > s.limit {
+		if alightTime > s.limit {
 			continue
 		}
 		for _, t := range transfers[from] {
@@ -190,41 +236,16 @@ func (s *boundSearch) relaxTransfers(round int) {
 			}
 		}
 	}
-	s.alightNodes = s.alightNodes[:0]
-}
-
-func (s *boundSearch) improveAlightTime(round int, n, time int32) {
-	if !s.isUsable[n] {
-		return
-	}
-	for k := round; k <= maxRides && time < s.alightTimes[k][n]; k++ {
-		s.alightTimes[k][n] = time
-	}
-	if !s.isAlightNode[n] {
-		s.isAlightNode[n] = true
-		s.alightNodes = append(s.alightNodes, n)
-	}
-	if seconds := s.ends[s.direction.reverse()].minSeconds[n]; seconds != unreached && time+seconds <= s.limit {
-		for k := round; k <= maxRides; k++ {
-			s.targetTimes[k] = min(s.targetTimes[k], time+seconds)
-		}
-		if s.isLimitShrinking {
-			s.limit = min(s.limit, time+seconds+s.limitSlack)
-		}
-	}
 }
 
 func (s *boundSearch) improveBoardTime(round int, n, time int32) {
 	if s.opposite != nil && !s.opposite.canAlightBy(maxRides-round, n, -time) {
 		return
 	}
-	for k := round; k <= maxRides && time < s.boardTimes[k][n]; k++ {
-		s.boardTimes[k][n] = time
-	}
 	if s.newBoardTimes[n] == unreached {
 		s.boardNodes = append(s.boardNodes, n)
 	}
-	s.newBoardTimes[n] = time
+	s.boardTimes[round][n], s.newBoardTimes[n] = time, time
 }
 
 // canBoardBy is false only if no rider can board at n by time after rideCount rides. Times past the

@@ -229,7 +229,7 @@ func (s *costSearch) boardTrips(c *connection) {
 		return
 	}
 	for _, v := range s.router.graph.visits[s.direction][c.node] {
-		if !s.bounds.isRouteUseful[v.route] {
+		if !s.bounds.isMeetingCall[v.callID] {
 			continue
 		}
 		groups, callIndex := s.window.groups[s.direction][v.route], int(v.callIndex)
@@ -238,7 +238,7 @@ func (s *costSearch) boardTrips(c *connection) {
 			if !s.canRide(group) || group.calls[callIndex].boarding < s.minPermission {
 				continue
 			}
-			trips := group.trips[findFirstDeparture(group.trips, callIndex, c.from):]
+			trips := group.trips[group.findFirstDeparture(callIndex, c.from):]
 			for index := 0; index < len(trips) && trips[index].getDeparture(callIndex) <= c.until; index++ {
 				s.boardTrip(c, group, &trips[index], callIndex)
 			}

@@ -13,12 +13,13 @@ type routeGraph struct {
 	// stopNodes lists the nodes of each stop.
 	stopNodes [][]int32
 	routes    []route
+	callCount int32
 	// patternRoutes gives the route of each pattern.
 	patternRoutes []int32
 	// visits lists, by direction and node, the calls at which a rider can board.
 	visits [2][][]visit
-	// profiles holds the timetable's time profiles, by direction, pattern and profile index.
-	profiles [2][][][]callTimes
+	// profiles holds the timetable's time profiles, by pattern and profile index.
+	profiles [][]profile
 	// maxTripSeconds is the latest time of any call, counted from the start of its service date.
 	maxTripSeconds int32
 }
@@ -38,7 +39,8 @@ type route struct {
 }
 
 type call struct {
-	node                int32
+	// id is unique among the calls of all routes, and the same in both directions.
+	id, node            int32
 	boarding, alighting permission
 }
 
@@ -51,10 +53,13 @@ const (
 	unrestricted
 )
 
-type visit struct{ route, callIndex int32 }
+type visit struct{ route, callIndex, callID int32 }
 
 // callTimes is in seconds after the start time of a trip.
 type callTimes struct{ arrival, departure int32 }
+
+// profile gives the times of each call, by direction.
+type profile [2][]callTimes
 
 func newRouteGraph(source *timetable.Timetable) *routeGraph {
 	g := &routeGraph{stopNodes: make([][]int32, len(source.Stops))}
@@ -65,6 +70,7 @@ func newRouteGraph(source *timetable.Timetable) *routeGraph {
 		key := encodeCalls(calls)
 		if _, isKnown := routesByKey[key]; !isKnown {
 			routesByKey[key] = int32(len(g.routes))
+			g.callCount += int32(len(calls))
 			g.routes = append(g.routes, route{calls: [2][]call{calls, reverseCalls(calls)}, mode: pattern.Mode})
 		}
 		g.patternRoutes = append(g.patternRoutes, routesByKey[key])
@@ -84,6 +90,7 @@ func (g *routeGraph) convertCalls(source *timetable.Timetable, pattern *timetabl
 	calls := make([]call, len(pattern.Calls))
 	for callIndex, c := range pattern.Calls {
 		calls[callIndex] = call{
+			id:        g.callCount + int32(callIndex),
 			node:      g.findOrAddNode(node{c.Stop, pattern.Mode, source.Stops[c.Stop].Wheelchair}),
 			boarding:  toPermission(c.CanBoard, c.BoardingRule),
 			alighting: toPermission(c.CanAlight, c.AlightingRule),
@@ -116,17 +123,15 @@ func (g *routeGraph) findOrAddNode(n node) int32 {
 }
 
 func (g *routeGraph) addProfiles(pattern *timetable.Pattern) {
-	var profiles [2][][]callTimes
-	for _, profile := range pattern.Profiles {
+	profiles := make([]profile, len(pattern.Profiles))
+	for profileIndex, source := range pattern.Profiles {
 		times := make([]callTimes, len(pattern.Calls))
 		for callIndex := range times {
-			times[callIndex] = callTimes{profile.Arrivals[callIndex], profile.Departures[callIndex]}
+			times[callIndex] = callTimes{source.Arrivals[callIndex], source.Departures[callIndex]}
 		}
-		profiles[forward] = append(profiles[forward], times)
-		profiles[backward] = append(profiles[backward], reverseTimes(times))
+		profiles[profileIndex] = newProfile(times)
 	}
-	g.profiles[forward] = append(g.profiles[forward], profiles[forward])
-	g.profiles[backward] = append(g.profiles[backward], profiles[backward])
+	g.profiles = append(g.profiles, profiles)
 }
 
 func (g *routeGraph) indexVisits(d direction) {
@@ -134,14 +139,14 @@ func (g *routeGraph) indexVisits(d direction) {
 	for routeIndex, r := range g.routes {
 		for callIndex, c := range r.calls[d] {
 			if c.boarding != forbidden {
-				visits[c.node] = append(visits[c.node], visit{int32(routeIndex), int32(callIndex)})
+				visits[c.node] = append(visits[c.node], visit{int32(routeIndex), int32(callIndex), c.id})
 			}
 		}
 	}
 	g.visits[d] = visits
 }
 
-// encodeCalls returns a map key that is equal for equal calls.
+// encodeCalls returns a map key that is equal for calls that differ only in their ids.
 func encodeCalls(calls []call) string {
 	var key []byte
 	for _, c := range calls {
@@ -153,15 +158,22 @@ func encodeCalls(calls []call) string {
 func reverseCalls(calls []call) []call {
 	reversed := make([]call, 0, len(calls))
 	for _, c := range slices.Backward(calls) {
-		reversed = append(reversed, call{node: c.node, boarding: c.alighting, alighting: c.boarding})
+		reversed = append(reversed, call{id: c.id, node: c.node, boarding: c.alighting, alighting: c.boarding})
 	}
 	return reversed
 }
 
-func reverseTimes(times []callTimes) []callTimes {
-	reversed := make([]callTimes, 0, len(times))
+// newProfile adds the backward times, which count from the last departure.
+func newProfile(times []callTimes) profile {
+	duration, reversed := times[len(times)-1].departure, make([]callTimes, 0, len(times))
 	for _, t := range slices.Backward(times) {
-		reversed = append(reversed, callTimes{arrival: -t.departure, departure: -t.arrival})
+		reversed = append(reversed, callTimes{arrival: duration - t.departure, departure: duration - t.arrival})
 	}
-	return reversed
+	return profile{forward: times, backward: reversed}
+}
+
+// newTrip returns, in both directions, a trip that follows the profile from startTime.
+func (p profile) newTrip(startTime, id int32) [2]trip {
+	endTime := startTime + p[forward][len(p[forward])-1].departure
+	return [2]trip{forward: {p[forward], startTime, id}, backward: {p[backward], -endTime, id}}
 }

@@ -105,14 +105,14 @@ func (r *Router) applyUpdates(scheduled *window, updates timetable.TripUpdates) 
 
 func (e *tripEntry) applyCallUpdates(updates []timetable.CallUpdate, dateOffset int32) {
 	times, calls := make([]callTimes, len(updates)), slices.Clone(e.calls[forward])
+	startTime := updates[0].Arrival
 	for callIndex, update := range updates {
-		times[callIndex] = callTimes{update.Arrival, update.Departure}
+		times[callIndex] = callTimes{update.Arrival - startTime, update.Departure - startTime}
 		if update.IsSkipped {
 			calls[callIndex].boarding, calls[callIndex].alighting = forbidden, forbidden
 		}
 	}
-	id := e.trip[forward].id
-	e.trip = [2]trip{forward: {times, dateOffset, id}, backward: {reverseTimes(times), -dateOffset, id}}
+	e.trip = newProfile(times).newTrip(dateOffset+startTime, e.trip[forward].id)
 	if !slices.Equal(calls, e.calls[forward]) {
 		e.calls = [2][]call{calls, reverseCalls(calls)}
 	}

@@ -29,8 +29,10 @@ type query struct {
 // endpoint indexes the street paths of the origin or of the destination by node.
 type endpoint struct {
 	links []endpointLink
-	// firstLinks gives the first index in links for each node, and minSeconds its fastest path.
-	firstLinks, minSeconds []int32
+	// firstLinks gives the first index in links for each node.
+	firstLinks []int32
+	// isRouteLinked marks the routes that call at a node of links.
+	isRouteLinked []bool
 }
 
 type endpointLink struct {
@@ -46,7 +48,7 @@ func newQuery(router *Router) *query {
 	nodeCount := len(router.graph.nodes)
 	q := &query{router: router, isUsable: make([]bool, nodeCount)}
 	for d := range q.ends {
-		q.ends[d] = endpoint{firstLinks: newFilled(nodeCount, noIndex), minSeconds: newFilled(nodeCount, unreached)}
+		q.ends[d] = endpoint{firstLinks: newFilled(nodeCount, noIndex), isRouteLinked: make([]bool, len(router.graph.routes))}
 	}
 	return q
 }
@@ -77,13 +79,15 @@ func (q *query) prepare(request *Request) {
 		first := slices.MinFunc(request.BookableFrom, time.Time.Compare).Unix() - q.window.epoch
 		q.firstBookable = int32(min(max(first, -unreached), unreached))
 	}
-	q.setPaths(&q.ends[forward], request.Access)
-	q.setPaths(&q.ends[backward], request.Egress)
+	q.setPaths(forward, request.Access)
+	q.setPaths(backward, request.Egress)
 }
 
-func (q *query) setPaths(end *endpoint, paths []StreetPath) {
+func (q *query) setPaths(d direction, paths []StreetPath) {
+	end := &q.ends[d]
+	clear(end.isRouteLinked)
 	for _, link := range end.links {
-		end.firstLinks[link.node], end.minSeconds[link.node] = noIndex, unreached
+		end.firstLinks[link.node] = noIndex
 	}
 	end.links = end.links[:0]
 	for pathIndex, path := range paths {
@@ -91,7 +95,9 @@ func (q *query) setPaths(end *endpoint, paths []StreetPath) {
 			if q.isUsable[n] {
 				end.links = append(end.links, endpointLink{n, int32(pathIndex), path.GetSeconds(), getPathCost(path), end.firstLinks[n]})
 				end.firstLinks[n] = int32(len(end.links) - 1)
-				end.minSeconds[n] = min(end.minSeconds[n], path.GetSeconds())
+				for _, v := range q.router.graph.visits[d][n] {
+					end.isRouteLinked[v.route] = true
+				}
 			}
 		}
 	}

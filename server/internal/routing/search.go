@@ -1,6 +1,10 @@
 package routing
 
-import "time"
+import (
+	"cmp"
+	"slices"
+	"time"
+)
 
 const (
 	// An alternative can start this much earlier and end this much later than the fastest journey of
@@ -68,73 +72,68 @@ func (s *search) findJourneys(request *Request) []Journey {
 
 // findBounds finds the earliest end from start, and then the latest start for that end.
 func (s *search) findBounds(start int32) (found step, isFound bool) {
-	s.fromSource.reset(s.direction, nil, s.latestEnd, 0)
-	s.fromSource.run(start, maxRides)
-	earliestEnd := s.fromSource.targetTimes[maxRides]
+	earliestEnd := s.fromSource.run(boundOptions{orientation: s.direction, startTimes: startAt(start), limit: s.latestEnd, isLimitShrinking: true})
 	if earliestEnd == unreached {
 		return step{}, false
 	}
-	s.fromTarget.reset(s.direction.reverse(), s.fromSource, -start, startSlackSeconds)
-	s.fromTarget.run(-earliestEnd, maxRides)
-	return step{earliestEnd: earliestEnd, lastStart: max(start, -s.fromTarget.targetTimes[maxRides])}, true
+	lastStart := -s.fromTarget.run(boundOptions{
+		orientation: s.direction.reverse(), startTimes: startAt(-earliestEnd), limit: -start, isLimitShrinking: true, opposite: s.fromSource,
+	})
+	return step{earliestEnd: earliestEnd, lastStart: max(start, lastStart)}, true
 }
 
-// findAlternatives widens the bounds of a step, and returns the best journeys within them.
+// findAlternatives returns the best journeys that are about as fast as the fastest of a step.
 func (s *search) findAlternatives(start int32, current step) []result {
 	options := costOptions{
 		earliestStart:   max(start, current.lastStart-startSlackSeconds),
-		latestStart:     s.latestStart,
 		maxSpareSeconds: maxWaitSeconds + endSlackSeconds,
 	}
-	s.fromTarget.isLimitShrinking = false
-	endTimes, deadline := &s.fromSource.targetTimes, current.earliestEnd
+	endTimes := s.fromSource.targetTimes[:]
+	// A journey that walks less often has one more ride than the fastest.
+	maxSlowerRides := slices.Index(endTimes, current.earliestEnd) + 1
+	deadline := current.earliestEnd
 	for rideCount := maxRides; rideCount >= 1; rideCount-- {
-		extended := deadline
-		// Walking less often takes one more ride than the fastest journey has.
-		if endTimes[rideCount] == current.earliestEnd && (rideCount == 1 || endTimes[rideCount-2] != current.earliestEnd) {
-			extended = current.earliestEnd + endSlackSeconds
+		if rideCount <= maxSlowerRides {
+			deadline = max(deadline, current.earliestEnd+endSlackSeconds)
 		}
 		if endTimes[rideCount] <= current.earliestEnd+fewerRidesEndSlackSeconds {
-			extended = max(extended, endTimes[rideCount])
+			deadline = max(deadline, endTimes[rideCount])
 		}
-		if extended = min(extended, s.latestEnd); extended > deadline {
-			deadline = extended
-			s.fromTarget.run(-deadline, rideCount)
-		}
-		options.deadlines[rideCount] = deadline
+		options.deadlines[rideCount] = min(deadline, s.latestEnd)
 	}
-	return s.costs.run(options)
+	return s.findWithin(options)
 }
 
 // findExactEarliest returns the journey that ends first, if one ends by deadline. It is needed only
 // when a rule that the bounds ignore has excluded the journey that they predicted.
 func (s *search) findExactEarliest(start, deadline int32) []result {
-	s.fromSource.reset(s.direction, nil, deadline, 0)
-	s.fromSource.isLimitShrinking = false
-	s.fromSource.run(start, maxRides)
-	results := s.findUntil(start, deadline, true)
+	s.fromSource.run(boundOptions{orientation: s.direction, startTimes: startAt(start), limit: deadline})
+	results := s.findWithin(newExhaustiveOptions(start, deadline, true))
 	if len(results) == 0 {
 		return nil
 	}
-	earliest := results[0]
-	for _, r := range results {
-		if r.endTime < earliest.endTime {
-			earliest = r
-		}
-	}
+	earliest := slices.MinFunc(results, func(a, b result) int { return cmp.Compare(a.endTime, b.endTime) })
 	found := s.costs.buildJourney(earliest)
 	foundStart, _ := s.getOrientedTimes(&found.Summary)
-	return s.findUntil(foundStart, earliest.endTime, false)
+	return s.findWithin(newExhaustiveOptions(foundStart, earliest.endTime, false))
 }
 
-// findUntil searches every journey between start and deadline, however long it waits in total.
-func (s *search) findUntil(start, deadline int32, ignoresCost bool) []result {
-	s.fromTarget.reset(s.direction.reverse(), s.fromSource, -start, 0)
-	s.fromTarget.isLimitShrinking = false
-	s.fromTarget.run(-deadline, maxRides)
-	options := costOptions{earliestStart: start, latestStart: s.latestStart, maxSpareSeconds: unreached, ignoresCost: ignoresCost}
+// newExhaustiveOptions allows every journey between start and deadline, however long it waits in total.
+func newExhaustiveOptions(start, deadline int32, ignoresCost bool) costOptions {
+	options := costOptions{earliestStart: start, maxSpareSeconds: unreached, ignoresCost: ignoresCost}
 	for rideCount := range options.deadlines {
 		options.deadlines[rideCount] = deadline
 	}
+	return options
+}
+
+// findWithin computes the bounds from the target for options, and runs the cost search within them.
+func (s *search) findWithin(options costOptions) []result {
+	bounds := boundOptions{orientation: s.direction.reverse(), limit: -options.earliestStart, opposite: s.fromSource}
+	for round := range bounds.startTimes {
+		bounds.startTimes[round] = -options.deadlines[maxRides-round]
+	}
+	s.fromTarget.run(bounds)
+	options.latestStart = s.latestStart
 	return s.costs.run(options)
 }

@@ -31,6 +31,8 @@ type tripGroup struct {
 	// calls are the route's, except that skipped calls are forbidden.
 	calls []call
 	trips []trip
+	// startTimes repeats the start time of each trip.
+	startTimes []int32
 	// continuing lists the indexes of the trips that have a continuation, ascending.
 	continuing     []int32
 	isInaccessible bool
@@ -68,17 +70,23 @@ func (w *window) findTrip(d direction, id int32) (group *tripGroup, index int) {
 	return group, int(location.index)
 }
 
-// findFirstDeparture returns the index of the first of trips that leaves a call at or after time.
-func findFirstDeparture(trips []trip, callIndex int, time int32) int {
-	low, high := 0, len(trips)
-	for low < high {
-		if middle := (low + high) / 2; trips[middle].getDeparture(callIndex) < time {
-			low = middle + 1
-		} else {
-			high = middle
-		}
+// findFirstDeparture returns the index of the first trip that leaves a call at or after time. It
+// searches the start times for an estimate, since they are contiguous in memory and running times
+// vary little.
+func (g *tripGroup) findFirstDeparture(callIndex int, time int32) int {
+	estimate, _ := slices.BinarySearch(g.startTimes, time-g.trips[len(g.trips)/2].times[callIndex].departure)
+	return g.adjustFirstDeparture(estimate, callIndex, time)
+}
+
+// adjustFirstDeparture is findFirstDeparture, given an index that is near the answer.
+func (g *tripGroup) adjustFirstDeparture(index, callIndex int, time int32) int {
+	for index > 0 && g.trips[index-1].getDeparture(callIndex) >= time {
+		index--
 	}
-	return low
+	for index < len(g.trips) && g.trips[index].getDeparture(callIndex) < time {
+		index++
+	}
+	return index
 }
 
 // buildWindow returns the scheduled trips around date.
@@ -121,12 +129,8 @@ func (r *Router) buildWindow(date timetable.Date) *window {
 
 func (r *Router) newScheduledEntry(tripIndex timetable.TripIndex, dateOffset, id int32) tripEntry {
 	t, g := &r.timetable.Trips[tripIndex], r.graph
-	startTime := dateOffset + t.StartTime
 	return tripEntry{
-		trip: [2]trip{
-			forward:  {g.profiles[forward][t.Pattern][t.ProfileIndex], startTime, id},
-			backward: {g.profiles[backward][t.Pattern][t.ProfileIndex], -startTime, id},
-		},
+		trip:           g.profiles[t.Pattern][t.ProfileIndex].newTrip(dateOffset+t.StartTime, id),
 		calls:          g.routes[g.patternRoutes[t.Pattern]].calls,
 		isInaccessible: t.Wheelchair == timetable.WheelchairNo,
 	}
@@ -175,7 +179,7 @@ func (w *window) setRouteTrips(routeIndex int32, entries []tripEntry) {
 	}
 	for d := range groups {
 		for groupIndex := range groups[d] {
-			groups[d][groupIndex].indexContinuing(w.continuations[d])
+			groups[d][groupIndex].indexTrips(w.continuations[d])
 		}
 		w.groups[d][routeIndex] = groups[d]
 	}
@@ -196,8 +200,10 @@ func (e *tripEntry) canFollow(group tripGroup) bool {
 	return true
 }
 
-func (g *tripGroup) indexContinuing(continuations [][]int32) {
+func (g *tripGroup) indexTrips(continuations [][]int32) {
+	g.startTimes = make([]int32, len(g.trips))
 	for index, t := range g.trips {
+		g.startTimes[index] = t.startTime
 		if len(continuations[t.id]) > 0 {
 			g.continuing = append(g.continuing, int32(index))
 		}
