@@ -32,7 +32,10 @@ export const test = base.extend({
   language: ['en', { option: true }],
   fontScale: [1, { option: true }],
   startTime: ['2026-12-01T08:00:00+01:00', { option: true }],
-  region: [({}, use, { file }) => use(file.includes('.real.') ? 'real' : 'sample'), { option: true }],
+  region: [
+    ({}, use, { titlePath: [fileName] }) => use(fileName.includes('.real.') ? 'real' : 'sample'),
+    { option: true },
+  ],
   backend: ['server', { option: true }],
   realtime: ['demo', { option: true }],
   position: [null, { option: true }],
