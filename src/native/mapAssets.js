@@ -27,7 +27,7 @@ export async function loadMapAssets() {
   const glyphDirectory = await unpackGlyphs(glyphPack);
   return {
     archiveUrl: `pmtiles://${archive.localUri}`,
-    // A directory's URI ends with a slash.
-    glyphsUrl: `${glyphDirectory.uri}{fontstack}/{range}.pbf`,
+    // Paths.join would percent-encode the braces.
+    glyphsUrl: `${glyphDirectory.uri.replace(/\/$/, '')}/{fontstack}/{range}.pbf`,
   };
 }

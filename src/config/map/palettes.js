@@ -26,7 +26,7 @@ const light = {
 const dark = {
   ...light,
   land: '#172130',
-  water: '#0A1B30',
+  water: '#0F2D4E',
   green: '#182D2B',
   building: '#212D3F',
   street: '#2F3D52',

@@ -1,6 +1,7 @@
 import { FIRST_LABEL_LAYER_ID, interpolateByZoom, ROUND_LINE_LAYOUT } from '../../config/map/basemapStyle';
 import { getContrastRatio } from '../color';
 import { createFeatureCollection, createLineFeature, createPointFeature, toPoint } from '../geo/geometry';
+import { chooseLabelAnchors } from './labelAnchors';
 import { createDotLayer, createMarkerLayer, createNameLayer, filterByKind } from './layers';
 
 const ROUTE_WIDTH = 5;
@@ -22,6 +23,8 @@ function createRouteLayers(palette) {
     layout: ROUND_LINE_LAYOUT,
     paint,
   });
+  const createName = (id, kind, offsetEm) =>
+    createNameLayer(id, filterByKind(kind), { offsetEm, anchorLayout: { 'text-anchor': ['get', 'anchor'] } }, palette);
   const stopColors = { color: palette.stopFill, strokeColor: palette.stopStroke };
 
   return [
@@ -44,21 +47,43 @@ function createRouteLayers(palette) {
       strokeColor: palette.markerRing,
       strokeWidth: 2.5,
     }),
-    { ...createNameLayer('route-stop-names', filterByKind('stop'), 0.8, palette), minzoom: 13.5 },
-    createNameLayer('route-key-stop-names', filterByKind('keyStop'), 0.9, palette),
+    { ...createName('route-stop-names', 'stop', 0.9), minzoom: 12.5 },
+    createName('route-key-stop-names', 'keyStop', 1.2),
+    createName('route-destination-name', 'destination', 1.8),
     createMarkerLayer('route-destination', filterByKind('destination'), { 'icon-image': 'destination' }),
   ];
 }
 
-function createLegFeatures(leg, palette) {
-  if (leg.mode === 'walk') return [createLineFeature(leg.geometry, { kind: 'walk' })];
+/** Builds a point feature for each of `waypoints`, which are `{point, ...properties}` in travel order. */
+function createWaypointFeatures(waypoints) {
+  const anchors = chooseLabelAnchors(waypoints.map(({ point }) => point));
+  return waypoints.map(({ point, ...properties }, index) =>
+    createPointFeature(point, { ...properties, anchor: anchors[index] }),
+  );
+}
 
-  const servedStops = leg.intermediateStops.filter(({ isSkipped }) => !isSkipped);
+function createLegFeature(leg, palette) {
+  if (leg.mode === 'walk') return createLineFeature(leg.geometry, { kind: 'walk' });
+  return createLineFeature(leg.geometry, {
+    kind: 'ride',
+    ...getRouteColors(leg.line?.colour ?? palette.bike, palette),
+  });
+}
+
+function listWaypoints(legs) {
+  const lastLeg = legs.at(-1);
   return [
-    createLineFeature(leg.geometry, { kind: 'ride', ...getRouteColors(leg.line?.colour ?? palette.bike, palette) }),
-    ...servedStops.map(({ coord, name }) => createPointFeature(toPoint(coord), { kind: 'stop', name })),
-    createPointFeature(toPoint(leg.fromCoord), { kind: 'keyStop', name: leg.from.name }),
-    createPointFeature(toPoint(leg.toCoord), { kind: 'keyStop', name: leg.to.name }),
+    ...legs.flatMap((leg, legIndex) => [
+      {
+        point: toPoint(leg.fromCoord),
+        kind: legIndex === 0 && leg.mode === 'walk' ? 'origin' : 'keyStop',
+        name: leg.from.name,
+      },
+      ...leg.intermediateStops
+        .filter(({ isSkipped }) => !isSkipped)
+        .map(({ coord, name }) => ({ point: toPoint(coord), kind: 'stop', name })),
+    ]),
+    { point: toPoint(lastLeg.toCoord), kind: 'destination', name: lastLeg.to.name },
   ];
 }
 
@@ -67,9 +92,8 @@ export function createItineraryOverlay(legs, palette) {
   return {
     id: 'route',
     data: createFeatureCollection([
-      ...legs.flatMap((leg) => createLegFeatures(leg, palette)),
-      createPointFeature(toPoint(legs[0].fromCoord), { kind: 'origin' }),
-      createPointFeature(toPoint(legs.at(-1).toCoord), { kind: 'destination' }),
+      ...legs.map((leg) => createLegFeature(leg, palette)),
+      ...createWaypointFeatures(listWaypoints(legs)),
     ]),
     layers: createRouteLayers(palette),
   };
@@ -77,18 +101,21 @@ export function createItineraryOverlay(legs, palette) {
 
 /** Builds the overlay of a line's shapes and stops. The termini and the highlighted stop are always named. */
 export function createLineOverlay({ line, shapes, stops, highlightedStopId, onStopPress }, palette) {
+  // A loop calls at some stops twice.
+  const isFirstCall = ({ properties }, index) => stops.findIndex(({ id }) => id === properties.stopId) === index;
   const keyStopIds = [stops[0]?.id, stops.at(-1)?.id, highlightedStopId];
   return {
     id: 'route',
     data: createFeatureCollection([
       ...shapes.map((shape) => createLineFeature(shape, { kind: 'ride', ...getRouteColors(line.colour, palette) })),
-      ...stops.map((stop) =>
-        createPointFeature(stop, {
+      ...createWaypointFeatures(
+        stops.map((stop) => ({
+          point: stop,
           kind: keyStopIds.includes(stop.id) ? 'keyStop' : 'stop',
           name: stop.name,
           stopId: stop.id,
-        }),
-      ),
+        })),
+      ).filter(isFirstCall),
     ]),
     layers: createRouteLayers(palette),
     onFeaturePress: onStopPress && (({ properties }) => properties.stopId && onStopPress(properties.stopId)),

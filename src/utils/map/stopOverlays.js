@@ -5,6 +5,10 @@ import { createDotLayer, createMarkerLayer, createNameLayer } from './layers';
 const IS_CLUSTER = ['has', 'point_count'];
 const IS_SINGLE = ['!', IS_CLUSTER];
 const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
+const NAME_PLACEMENT = {
+  offsetEm: 1.7,
+  anchorLayout: { 'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']] },
+};
 const LANDMARK_MIN_ZOOM = 13;
 
 /** Builds the overlay of every stop, clustered when zoomed out. */
@@ -16,7 +20,7 @@ export function createStopOverlay(stops, palette, onFeaturePress) {
     ),
     clusterOptions: CLUSTER_OPTIONS,
     layers: [
-      { ...createNameLayer('stop-names', IS_SINGLE, 1.7, palette), minzoom: 12 },
+      { ...createNameLayer('stop-names', IS_SINGLE, NAME_PLACEMENT, palette), minzoom: 12 },
       createMarkerLayer('stop-markers', IS_SINGLE, { 'icon-image': ['get', 'mode'], 'icon-padding': 0 }),
       createDotLayer('stop-clusters', IS_CLUSTER, {
         radius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],

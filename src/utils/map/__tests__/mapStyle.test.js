@@ -10,7 +10,7 @@ import { buildItinerary, FIRST_RIDE, TWO_RIDE_ITINERARY } from '../../../../dev/
 import { createBasemapStyle, MAP_FONT } from '../../../config/map/basemapStyle';
 import { MAP_PALETTES } from '../../../config/map/palettes';
 import { createRiderOverlay, createVehicleOverlay } from '../positionOverlays';
-import { createItineraryOverlay, createNetworkOverlay } from '../routeOverlays';
+import { createItineraryOverlay, createLineOverlay, createNetworkOverlay } from '../routeOverlays';
 import { createBikeStationOverlay, createRadiusOverlay, createStopOverlay } from '../stopOverlays';
 
 const ASSET_URLS = { archiveUrl: 'pmtiles://file:///map.pmtiles', glyphsUrl: 'file:///{fontstack}/{range}.pbf' };
@@ -66,4 +66,10 @@ test.each([
   const { legs } = buildItinerary([{ ...FIRST_RIDE, line: { colour } }]);
   const [rideFeature] = createItineraryOverlay(legs, MAP_PALETTES[theme]).data.features;
   expect(rideFeature.properties.casingColor).toBe(MAP_PALETTES[theme][casingName]);
+});
+
+test('a loop has one feature for its terminus', () => {
+  const stops = ['Gare', 'Mairie', 'Gare'].map((name) => ({ id: name, name, ...POINT }));
+  const { data } = createLineOverlay({ line: FIRST_RIDE.line, shapes: [], stops }, MAP_PALETTES.light);
+  expect(data.features.map(({ properties }) => properties.name)).toEqual(['Gare', 'Mairie']);
 });

@@ -1,0 +1,51 @@
+import { measureOffsetM } from '../geo/distance';
+import { computeBounds } from '../geo/geometry';
+
+/**
+ * For each `text-anchor`, the sector around the point that the label covers, in degrees counter-clockwise from east.
+ * A label lies opposite its anchor, and is much wider than it is high.
+ */
+const SECTORS = [
+  { anchor: 'left', direction: 0, halfWidth: 40 },
+  { anchor: 'right', direction: 180, halfWidth: 40 },
+  { anchor: 'top', direction: 270, halfWidth: 80 },
+  { anchor: 'bottom', direction: 90, halfWidth: 80 },
+  { anchor: 'bottom-left', direction: 40, halfWidth: 40 },
+  { anchor: 'bottom-right', direction: 140, halfWidth: 40 },
+  { anchor: 'top-right', direction: 220, halfWidth: 40 },
+  { anchor: 'top-left', direction: 320, halfWidth: 40 },
+];
+
+/** Beyond this angle from the route, more clearance does not make a label easier to read. */
+const SUFFICIENT_CLEARANCE = 10;
+
+function measureDirection(from, to) {
+  const { eastM, northM } = measureOffsetM(from, to);
+  return (Math.atan2(northM, eastM) * 180) / Math.PI;
+}
+
+const measureAngle = (a, b) => Math.abs(((a - b + 540) % 360) - 180);
+
+/**
+ * Returns a `text-anchor` for each of `points`, which are in route order. It keeps the label off the route and,
+ * where several do, points it to the middle of the route, so that it is not cut by the edge of a fitted map.
+ */
+export function chooseLabelAnchors(points) {
+  const [west, , east] = computeBounds(points);
+  return points.map((point, index) => {
+    const routeDirections = [points[index - 1], points[index + 1]]
+      .filter(Boolean)
+      .map((neighbor) => measureDirection(point, neighbor));
+    const inwardDirection = point.lon < (west + east) / 2 ? 0 : 180;
+
+    const sectors = SECTORS.map(({ anchor, direction, halfWidth }) => ({
+      anchor,
+      clearance: Math.min(
+        SUFFICIENT_CLEARANCE,
+        ...routeDirections.map((routeDirection) => measureAngle(direction, routeDirection) - halfWidth),
+      ),
+      outwardAngle: measureAngle(direction, inwardDirection),
+    }));
+    return sectors.sort((a, b) => b.clearance - a.clearance || a.outwardAngle - b.outwardAngle)[0].anchor;
+  });
+}
