@@ -1,5 +1,6 @@
 const TRANSFORMED_PACKAGES = [
   '@expo',
+  '@gorhom',
   '@maplibre',
   '@notifee',
   '@react-native',
@@ -28,7 +29,8 @@ function createProject(platformName) {
       // The icons' React Native build is `.mjs`, and that of axios needs an XMLHttpRequest, which Jest lacks.
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-      // Phones load the source; the gestures of the CommonJS build are not worklets.
+      // Phones load these sources; the handlers of the CommonJS builds are not worklets.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
     },

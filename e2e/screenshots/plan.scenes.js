@@ -9,6 +9,7 @@ import {
   toStopPlace,
 } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
+import { pushScreen } from '../support/timetableScreens';
 
 const MY_LOCATION = { isMyLocation: true };
 const IN_GRASSE = { lat: 43.6572, lon: 6.9243 };
@@ -133,6 +134,27 @@ defineScene('results-failed', RIDER, async ({ page, app, feeds }) => {
   await expectText(page, app, 'plan:problems.unreachable.title');
 });
 
+defineScene('results-timeout', RIDER, async ({ page, app, feeds }) => {
+  await page.route(`${app.apiUrl}/plan`, () => {});
+  await openResults(page, app, getCommute(feeds));
+  await expect(page.getByText(app.t('plan:problems.timeout.title'))).toBeVisible({ timeout: 30_000 });
+});
+
+defineScene('results-no-service', {}, async ({ page, app, feeds }) => {
+  const response = {
+    itineraries: [],
+    noResultReason: 'noService',
+    nextServiceDate: '2026-12-03',
+    networksWithoutTimetable: [{ id: 'ter', name: 'TER' }],
+    networksWithoutAccessData: [],
+  };
+  await page.route(`${app.apiUrl}/plan`, (route) =>
+    route.fulfill({ json: response, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await openResults(page, app, getStopCommute(feeds));
+  await expectText(page, app, 'plan:noResult.noServiceUntil.title');
+});
+
 defineScene('results-offline', RIDER, async ({ page, app, feeds }) => {
   await app.setOffline(true);
   await openResults(page, app, getCommute(feeds));
@@ -176,15 +198,16 @@ defineScene('itinerary', RIDER, async ({ page, app, feeds }) => {
 
 defineScene('itinerary-tight-transfer', { realtime: 'none' }, async ({ page, app, feeds, api }) => {
   const search = { ...getStopCommute(feeds), destination: getPlace(feeds, 'envibus', 'Eden Roc') };
-  const { itineraries } = await api.post('/plan', search);
-  await openItinerary(page, app, search);
-  for (const { legs } of itineraries) {
-    const waitSec = (Date.parse(legs.at(-1).start) - Date.parse(legs.at(-2).end)) / 1000;
-    feeds.delayTrip(legs.findLast((leg) => leg.mode === 'train').tripId, waitSec - 120);
-  }
-  await app.advanceClock(31_000);
+  const [itinerary] = (await api.post('/plan', search)).itineraries;
+  const [previousRide, lastRide] = itinerary.legs.filter((leg) => leg.tripId).slice(-2);
+  const readyAt = itinerary.legs[itinerary.legs.indexOf(lastRide) - 1].end;
+  feeds.delayTrip(previousRide.tripId, (Date.parse(lastRide.start) - Date.parse(readyAt)) / 1000 - 120);
+  await app.pollFeeds();
+  await openPlan(page, app);
+  await pushScreen(page, 'ItineraryDetail', { itinerary, request: { ...search, modes: ['bus', 'train'] }, search });
+  await waitForMap(page);
   await expandSheet(page, app);
-  await expectText(page, app, 'itinerary:transfer.tight');
+  await page.getByText(app.t('itinerary:transfer.tight')).last().scrollIntoViewIfNeeded();
 });
 
 defineScene('itinerary-reservation', { realtime: 'none' }, async ({ page, app, feeds }) => {
@@ -216,4 +239,10 @@ defineScene('itinerary-cancelled', { realtime: 'none' }, async ({ page, app, fee
   for (const { legs } of itineraries) feeds.cancelTrip(legs.findLast((leg) => leg.tripId).tripId);
   await app.advanceClock(31_000);
   await expectText(page, app, 'itinerary:disruption.seeOtherOptions');
+});
+
+defineScene('crash', {}, async ({ page, app }) => {
+  app.expectConsoleError(/TypeError/);
+  await openResults(page, app, undefined);
+  await expectText(page, app, 'common:crash.title');
 });

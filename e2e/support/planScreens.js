@@ -1,4 +1,5 @@
 import { expect } from './fixtures';
+import { pushScreen } from './timetableScreens';
 
 const startsWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
@@ -41,5 +42,5 @@ export async function openPlan(page, app) {
 /** Opens Results for `search`, as a favorite route does. */
 export async function openResults(page, app, search) {
   await openPlan(page, app);
-  await page.evaluate((params) => window.mimosaPreview.navigationRef.navigate('Results', params), { search });
+  await pushScreen(page, 'Results', { search });
 }

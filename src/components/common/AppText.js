@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 
 const MAX_FONT_SCALE = 2;
 /** Headings start large, so they grow less, as in the system's own apps. */
-const MAX_FONT_SCALES_BY_VARIANT = { largeTitle: 1.3, figure: 1.5, title: 1.5 };
+const MAX_FONT_SCALES_BY_VARIANT = { largeTitle: 1.3, figure: 1.6, title: 1.7 };
 
 /** All text in the app. `color` is a colour token, `variant` a key of TYPOGRAPHY and `weight` a key of FONTS. */
 export function AppText({ variant = 'body', color = 'text', weight, align, tabular, style, ...textProps }) {

@@ -50,6 +50,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.banner,
   },
   texts: { flex: 1, gap: 2 },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -4,14 +4,13 @@ import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { AppText } from './AppText';
 import { SettingsButton } from './SettingsButton';
 
-/** The header of a tab's root screen. `children` are placed before the Settings button. */
-export function TabHeader({ title, children }) {
+/** The header of a tab's root screen. */
+export function TabHeader({ title }) {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="largeTitle" style={styles.title}>
         {title}
       </AppText>
-      {children}
       <SettingsButton />
     </View>
   );

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
   },
   label: { flexShrink: 1 },
   stop: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeBoardingPoint, describeLeg, describeRideStatus } from '../../utils/itinerary/itineraryText';
 import { getLegDelayMinutes } from '../../utils/itinerary/legs';
 import { LegAlertLinks } from '../alerts/LegAlertLinks';
@@ -15,12 +16,13 @@ import { StepRow } from './StepRow';
 export function RideStep({ step: { leg }, accessTag, onPress }) {
   const { t } = useTranslation('itinerary');
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const delayMinutes = leg.cancellation ? null : getLegDelayMinutes(leg);
   const boardingPoint = describeBoardingPoint(leg.from, t);
 
   const summary = (
     <>
-      <View style={styles.line}>
+      <View style={isLargeText ? styles.stackedLine : styles.line}>
         <LineBadge line={leg.line} mode={leg.mode} />
         <AppText
           variant="callout"
@@ -78,8 +80,9 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedLine: { alignItems: 'flex-start' },
+  direction: { flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
 });

@@ -8,12 +8,12 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText, Icon } from '../common';
 
 /** Renders nothing when the timetable is real. */
-export function SampleDataNotice() {
+export function SampleDataNotice({ style }) {
   const { t } = useTranslation('plan');
   const styles = useStyles();
   if (!useTimetable()?.region.isSample) return null;
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, style]}>
       <Icon icon={FlaskConical} size={13} color="textSecondary" />
       <AppText variant="footnote" weight="medium" color="textSecondary" maxFontSizeMultiplier={1}>
         {t('sampleData')}

@@ -7,6 +7,7 @@ import { PlaceMatches } from '../../components/plan/PlaceMatches';
 import { PlaceShortcuts } from '../../components/plan/PlaceShortcuts';
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { usePlaceSelection } from '../../hooks/plan/usePlaceSelection';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 /** Chooses the place for `route.params.target`: `origin`, `destination`, `home` or `work`. */
 export function PlaceSearchScreen({ route }) {
@@ -14,6 +15,8 @@ export function PlaceSearchScreen({ route }) {
   const { t } = useTranslation('plan');
   const selectPlace = usePlaceSelection(target);
   const [text, setText] = useState('');
+  const isLargeText = useIsLargeText();
+  const targetName = t(`placeSearch.targets.${target}`);
   const searchText = text.trim();
 
   return (
@@ -25,7 +28,7 @@ export function PlaceSearchScreen({ route }) {
             autoFocus
             value={text}
             onChangeText={setText}
-            placeholder={t(`placeSearch.placeholders.${target}`)}
+            placeholder={isLargeText ? targetName : t('placeSearch.placeholder', { target: targetName })}
             style={styles.fill}
           />
         </View>

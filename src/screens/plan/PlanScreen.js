@@ -32,15 +32,14 @@ export function PlanScreen() {
         <View style={{ minHeight: Math.max(0, screenHeight - PANEL_PEEK_HEIGHT + RADIUS.sheet) }}>
           <BackdropMap padding={{ top: formHeight, bottom: RADIUS.sheet }} style={StyleSheet.absoluteFill} />
           <View style={[styles.form, { paddingTop: topInset }]} onLayout={onFormLayout}>
-            <TabHeader title={t('common:tabs.plan')}>
-              <SampleDataNotice />
-            </TabHeader>
+            <TabHeader title={t('common:tabs.plan')} />
             <View style={styles.cards}>
               <SearchCard form={form} />
               <OfflineBanner message={t('offlineMessage')} />
               <TimetableBanner />
             </View>
           </View>
+          <SampleDataNotice style={styles.sampleNotice} />
         </View>
         <View style={styles.panel}>
           <SavedPlaceShortcuts onSelect={(destination) => form.submitSearch({ destination })} onEdit={form.editPlace} />
@@ -55,9 +54,10 @@ export function PlanScreen() {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  // The margin keeps the panel's overlap and the map's attribution clear of the form.
+  // The margin keeps the panel's overlap, the attribution and the sample notice clear of the form.
   form: { pointerEvents: 'box-none', marginBottom: RADIUS.sheet + SPACING.xxl },
   cards: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
+  sampleNotice: { position: 'absolute', right: SCREEN_PADDING, bottom: RADIUS.sheet + SPACING.xs },
   panel: {
     flexGrow: 1,
     marginTop: -RADIUS.sheet,

@@ -7,9 +7,9 @@ import { recordSearch, selectRecents } from '../../../store/recentsSlice';
 import { savedPlaceChanged, selectSavedPlaces } from '../../../store/savedPlacesSlice';
 import { findButton, getButton, HOME, OFFICE, setUpPlanTests } from './planTestSetup';
 
-const { openApp, openScreen, listRequests } = setUpPlanTests();
+const { openScreen, listRequests } = setUpPlanTests();
 
-const openPlanWith = (params, options) =>
+const openPlan = (params, options) =>
   openScreen('Tabs', { screen: 'PlanTab', params: { screen: 'Plan', params } }, options);
 const getChip = (name) => screen.getByRole('checkbox', { name });
 
@@ -26,7 +26,7 @@ function pickTime(timeModeName, time) {
 
 describe('location', () => {
   test('is not requested when Plan opens', async () => {
-    const { platform } = await openApp();
+    const { platform } = await openPlan({});
 
     expect(await findButton('From, My location')).toBeOnTheScreen();
     expect(platform.location.getState().promptCount).toBe(0);
@@ -34,7 +34,7 @@ describe('location', () => {
 
   test('is requested by the first search, and becomes its origin', async () => {
     const location = createLocation({ position: { lat: 43.55, lon: 7.01 } });
-    await openPlanWith({ destination: OFFICE }, { platform: { location } });
+    await openPlan({ destination: OFFICE }, { platform: { location } });
 
     fireEvent.press(getButton('Search'));
 
@@ -43,14 +43,14 @@ describe('location', () => {
   });
 
   test('is removed from the origin field when denied', async () => {
-    await openApp({ platform: { location: createLocation({ permission: 'denied' }) } });
+    await openPlan({}, { platform: { location: createLocation({ permission: 'denied' }) } });
 
     expect(await findButton('From, Where from?')).toBeOnTheScreen();
   });
 });
 
 test('swaps the origin and the destination', async () => {
-  await openPlanWith({ destination: OFFICE });
+  await openPlan({ destination: OFFICE });
 
   fireEvent.press(getButton('Swap origin and destination'));
 
@@ -59,7 +59,7 @@ test('swaps the origin and the destination', async () => {
 });
 
 test('opens the place search when Search is pressed without a destination', async () => {
-  await openApp();
+  await openPlan({});
 
   fireEvent.press(getButton('Search'));
 
@@ -67,14 +67,14 @@ test('opens the place search when Search is pressed without a destination', asyn
 });
 
 test('disables Search while the origin equals the destination', async () => {
-  await openPlanWith({ origin: OFFICE, destination: OFFICE });
+  await openPlan({ origin: OFFICE, destination: OFFICE });
 
   expect(screen.getByText('Origin and destination must differ')).toBeOnTheScreen();
   expect(getButton('Search')).toBeDisabled();
 });
 
 test('disables Search while offline', async () => {
-  const { platform } = await openPlanWith({ origin: HOME, destination: OFFICE });
+  const { platform } = await openPlan({ origin: HOME, destination: OFFICE });
 
   act(() => platform.connectivity.setOnline(false));
 
@@ -83,7 +83,7 @@ test('disables Search while offline', async () => {
 });
 
 test('sends the picked arrival time', async () => {
-  await openPlanWith({ origin: HOME, destination: OFFICE });
+  await openPlan({ origin: HOME, destination: OFFICE });
 
   pickTime('Arrive by', toTime('18:30'));
   fireEvent.press(getButton('Search'));
@@ -92,7 +92,7 @@ test('sends the picked arrival time', async () => {
 });
 
 test('disables Search on a date that no timetable covers', async () => {
-  await openPlanWith({ origin: HOME, destination: OFFICE });
+  await openPlan({ origin: HOME, destination: OFFICE });
 
   pickTime('Depart at', '2027-06-01T08:00:00+02:00');
 
@@ -102,7 +102,7 @@ test('disables Search on a date that no timetable covers', async () => {
 
 describe('modes', () => {
   test('follow a change of the default modes', async () => {
-    const { store } = await openApp();
+    const { store } = await openPlan({});
     fireEvent.press(getChip('Train'));
 
     act(() => store.dispatch(preferencesChanged({ defaultModes: ['train'] })));
@@ -112,7 +112,7 @@ describe('modes', () => {
   });
 
   test('keep the last selected mode', async () => {
-    await openApp({ actions: [preferencesChanged({ defaultModes: ['bus'] })] });
+    await openPlan({}, { actions: [preferencesChanged({ defaultModes: ['bus'] })] });
 
     fireEvent.press(getChip('Bus'));
 
@@ -120,7 +120,7 @@ describe('modes', () => {
   });
 
   test('include Bike only after bike legs are allowed', async () => {
-    await openApp();
+    await openPlan({});
     fireEvent.press(getChip('Bike'));
     expect(getChip('Bike')).not.toBeChecked();
 
@@ -132,7 +132,7 @@ describe('modes', () => {
 
 describe('recent searches', () => {
   test('store "My location" without its coordinates', async () => {
-    const { store } = await openPlanWith({ destination: OFFICE });
+    const { store } = await openPlan({ destination: OFFICE });
 
     fireEvent.press(getButton('Search'));
     await waitForPlanRequest();
@@ -141,7 +141,7 @@ describe('recent searches', () => {
   });
 
   test('run again on a press', async () => {
-    await openApp({ actions: [recordSearch({ origin: HOME, destination: OFFICE })] });
+    await openPlan({}, { actions: [recordSearch({ origin: HOME, destination: OFFICE })] });
 
     fireEvent.press(screen.getByText('from Home'));
 
@@ -149,7 +149,7 @@ describe('recent searches', () => {
   });
 
   test('can be cleared', async () => {
-    await openApp({ actions: [recordSearch({ origin: HOME, destination: OFFICE })] });
+    await openPlan({}, { actions: [recordSearch({ origin: HOME, destination: OFFICE })] });
 
     fireEvent.press(getButton('Clear recent searches'));
 
@@ -159,7 +159,7 @@ describe('recent searches', () => {
 
 describe('Home and Work', () => {
   test('plan a trip with one press', async () => {
-    await openApp({ actions: [savedPlaceChanged({ name: 'work', place: OFFICE })] });
+    await openPlan({}, { actions: [savedPlaceChanged({ name: 'work', place: OFFICE })] });
 
     fireEvent.press(getButton('Work, Office'));
 
@@ -167,7 +167,7 @@ describe('Home and Work', () => {
   });
 
   test('are set through the place search, which keeps the form', async () => {
-    const { store } = await openPlanWith({ destination: OFFICE });
+    const { store } = await openPlan({ destination: OFFICE });
 
     fireEvent.press(getButton('Home, Add address'));
     fireEvent.changeText(await screen.findByPlaceholderText('Home: stop or address'), 'croisette');

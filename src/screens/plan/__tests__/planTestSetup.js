@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { startFakeApi } from '../../../../dev/fake-api';
 import { setClock } from '../../../../dev/testing/buildItinerary';
-import { renderApp } from '../../../../dev/testing/render';
+import { renderWithApp } from '../../../../dev/testing/render';
 
 export const HOME = { label: 'Home', lat: 43.6, lon: 7.05, stopId: null };
 export const OFFICE = { label: 'Office', lat: 43.61, lon: 7.06, stopId: null };
@@ -22,15 +22,10 @@ export function setUpPlanTests() {
   });
   afterAll(() => fakeApi.close());
 
-  async function openApp({ platform, ...options } = {}) {
-    return renderApp({ ...options, platform: { apiUrl: fakeApi.url, ...platform } });
-  }
-
   return {
-    openApp,
-    async openScreen(name, params, options) {
-      const app = await openApp(options);
-      act(() => app.navigationRef.navigate(name, params));
+    async openScreen(name, params, { platform, actions } = {}) {
+      const app = await renderWithApp(null, { actions, platform: { apiUrl: fakeApi.url, ...platform } });
+      await act(async () => app.navigationRef.navigate(name, params));
       return app;
     },
     setResponse: (route, response) => fakeApi.setResponse(route, response),
