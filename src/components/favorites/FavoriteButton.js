@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFavoriteActions } from '../../hooks/favorites/useFavoriteActions';
+import { usePlaceLabel } from '../../hooks/plan/usePlaceLabel';
 import { selectFavorites } from '../../store/favoritesSlice';
-import { getPlaceName } from '../../utils/favorites/describeFavorite';
 import {
   buildLineFavorite,
   buildRouteFavorite,
@@ -14,17 +14,17 @@ import {
 } from '../../utils/favorites/favorite';
 import { IconButton } from '../common';
 
-function buildFavorite({ stop, line, route }, t) {
+function buildFavorite({ stop, line, route }, getPlaceLabel) {
   if (stop) return buildStopFavorite(stop);
   if (line) return buildLineFavorite(line);
-  return buildRouteFavorite(route, formatRouteLabel(getPlaceName(route.origin, t), getPlaceName(route.destination, t)));
+  return buildRouteFavorite(route, formatRouteLabel(getPlaceLabel(route.origin), getPlaceLabel(route.destination)));
 }
 
 /** The star of a `stop`, a `line` or a `route` (`{origin, destination, modes, lineIds}`). */
 export function FavoriteButton({ stop, line, route }) {
   const { t } = useTranslation('favorites');
   const { saveFavorite } = useFavoriteActions();
-  const fields = buildFavorite({ stop, line, route }, t);
+  const fields = buildFavorite({ stop, line, route }, usePlaceLabel());
   const existingFavorite = useSelector((state) =>
     selectFavorites(state).find((favorite) => isSameFavorite(favorite, fields)),
   );

@@ -7,7 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { useFavoriteActions } from '../../hooks/favorites/useFavoriteActions';
 import { useFavoriteCommands } from '../../hooks/favorites/useFavoriteCommands';
+import { usePlaceLabel } from '../../hooks/plan/usePlaceLabel';
 import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeFavorite } from '../../utils/favorites/describeFavorite';
 import { Divider, IconButton } from '../common';
 import { DragHandle } from './DragHandle';
@@ -20,8 +22,10 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
   const { t } = useTranslation('favorites');
   const { deleteFavorite } = useFavoriteActions();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const getPlaceLabel = usePlaceLabel();
   const timetable = useTimetable();
-  const description = describeFavorite(favorite, timetable, t);
+  const description = describeFavorite(favorite, { timetable, t, getPlaceLabel });
   const openFavorite = () => navigation.navigate(...description.screen);
   const openEditor = (initialStep) => onEdit({ favorite, index, count, initialStep });
   const commands = useFavoriteCommands({ favorite, index, count, onRename: () => openEditor('rename') });
@@ -31,14 +35,16 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
       {index > 0 && <Divider />}
       <View style={styles.header}>
         <FavoriteSummary favorite={favorite} description={description} commands={commands} onPress={openFavorite} />
-        <IconButton
-          icon={Ellipsis}
-          variant="plain"
-          color="textSecondary"
-          label={t('edit', { label: favorite.label })}
-          onPress={() => openEditor('menu')}
-        />
-        {count > 1 && <DragHandle />}
+        <View style={!isLargeText && styles.inlineControls}>
+          <IconButton
+            icon={Ellipsis}
+            variant="plain"
+            color="textSecondary"
+            label={t('edit', { label: favorite.label })}
+            onPress={() => openEditor('menu')}
+          />
+          {count > 1 && <DragHandle />}
+        </View>
       </View>
       {favorite.kind === 'stop' && timetable && !description.isNoLongerServed && (
         <FavoriteDepartures stopId={favorite.refId} onPress={openFavorite} />
@@ -49,4 +55,5 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  inlineControls: { flexDirection: 'row' },
 });

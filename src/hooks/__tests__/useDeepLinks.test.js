@@ -28,13 +28,13 @@ test('a link received twice opens one screen', async () => {
   const { navigationRef, platform } = await startApp();
   await act(async () => platform.linking.receiveUrl('mimosa://alert/Strike'));
   await act(async () => platform.linking.receiveUrl('mimosa://alert/Strike'));
-  act(() => navigationRef.goBack());
+  await act(async () => navigationRef.goBack());
   expect(navigationRef.getCurrentRoute().name).toBe('Plan');
 });
 
 test('a link opens above a full-screen route', async () => {
   const { navigationRef, platform } = await startApp();
-  act(() => navigationRef.navigate('Settings'));
+  await act(async () => navigationRef.navigate('Settings'));
   await act(async () => platform.linking.receiveUrl('mimosa://stop/envibus:Inria'));
   expect(navigationRef.getCurrentRoute().name).toBe('StopDepartures');
 });

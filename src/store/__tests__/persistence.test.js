@@ -46,11 +46,14 @@ function failStorage(storage, method, keyPrefix) {
 }
 
 describe('version 1 storage', () => {
-  test.each(['install', 'preferences', 'favorites', 'recents', 'savedPlaces'])('opens %s whole', async (name) => {
-    const store = await startStore(createVersion1Storage());
-    expect(store.getState()[name]).toMatchObject(VERSION_1_RECORDS[`mimosa/${name}`].state);
-    expect(selectStorageProblem(store.getState())).toBeNull();
-  });
+  test.each(['install', 'preferences', 'favorites', 'recents', 'savedPlaces', 'trips'])(
+    'opens %s whole',
+    async (name) => {
+      const store = await startStore(createVersion1Storage());
+      expect(store.getState()[name]).toMatchObject(VERSION_1_RECORDS[`mimosa/${name}`].state);
+      expect(selectStorageProblem(store.getState())).toBeNull();
+    },
+  );
 
   test('opens the seen alerts', async () => {
     expect(await readRecord(createVersion1Storage(), seenAlertsRecord)).toEqual({ 'ter:track-works': 20788 });

@@ -1,9 +1,5 @@
 import { formatRouteLabel, getLineName, toLabel } from './favorite';
 
-export function getPlaceName(place, t) {
-  return place.isMyLocation ? t('common:myLocation') : place.label;
-}
-
 const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
 
 /** Returns `name` once the rider has replaced the label that was generated from it, and null until then. */
@@ -31,8 +27,8 @@ function describeLineFavorite(favorite, timetable) {
   };
 }
 
-function describeRouteFavorite({ label, origin, destination, modes }, t) {
-  const names = [getPlaceName(origin, t), getPlaceName(destination, t)];
+function describeRouteFavorite({ label, origin, destination, modes }, { t, getPlaceLabel }) {
+  const names = [origin, destination].map(getPlaceLabel);
   return {
     details: [
       label === formatRouteLabel(...names) ? null : names.join(' → '),
@@ -50,8 +46,8 @@ function describeRouteFavorite({ label, origin, destination, modes }, t) {
  *   mode?: string, line?: object }} `details` are the lines under the label, and `screen` holds the
  *   arguments of `navigate`.
  */
-export function describeFavorite(favorite, timetable, t) {
+export function describeFavorite(favorite, { timetable, t, getPlaceLabel }) {
   if (favorite.kind === 'stop') return describeStopFavorite(favorite, timetable);
   if (favorite.kind === 'line') return describeLineFavorite(favorite, timetable);
-  return describeRouteFavorite(favorite, t);
+  return describeRouteFavorite(favorite, { t, getPlaceLabel });
 }

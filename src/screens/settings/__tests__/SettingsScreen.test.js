@@ -15,7 +15,7 @@ const pressControl = async (role, name) => fireEvent.press(await screen.findByRo
 
 async function openSettings(options) {
   const result = await renderApp({ platform: await rider.createPlatform(options) });
-  act(() => result.navigationRef.navigate('Settings'));
+  await act(async () => result.navigationRef.navigate('Settings'));
   return { ...result, getPreferences: () => selectPreferences(result.store.getState()) };
 }
 
@@ -103,8 +103,8 @@ describe('Delete my data', () => {
 
   test('removes visited screens from the navigation state', async () => {
     const { navigationRef } = await renderApp({ platform: await rider.createPlatform() });
-    act(() => navigationRef.navigate('StopDepartures', { stopId: 'envibus:Inria' }));
-    act(() => navigationRef.navigate('Settings'));
+    await act(async () => navigationRef.navigate('StopDepartures', { stopId: 'envibus:Inria' }));
+    await act(async () => navigationRef.navigate('Settings'));
     await confirmDeletion();
     expect(JSON.stringify(navigationRef.getRootState())).not.toContain('Inria');
   });
