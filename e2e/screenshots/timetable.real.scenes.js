@@ -10,17 +10,17 @@ const LINE_SCENES = [
   { name: 'real-line-reservation', lineId: 'palmbus:PAD13', view: 'stops' },
 ];
 
-defineScene('real-lines', {}, async ({ page, app }) => {
+defineScene('real-lines', { region: 'real' }, async ({ page, app }) => {
   await openLines(page, app);
 });
 
 for (const { name, lineId, view } of LINE_SCENES) {
-  defineScene(name, {}, async ({ page, app }) => {
+  defineScene(name, { region: 'real' }, async ({ page, app }) => {
     await openLine(page, app, lineId, view);
   });
 }
 
-defineScene('real-stop-busiest', {}, async ({ page, app }) => {
+defineScene('real-stop-busiest', { region: 'real' }, async ({ page, app }) => {
   await openStop(page, app, 'palmbus:S_GSNF0A');
   await expect(getDepartures(page)).toHaveCount(10);
 });

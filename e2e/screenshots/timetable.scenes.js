@@ -58,6 +58,15 @@ defineScene('line-timetable', {}, async ({ page, app }) => {
   await expectText(page, app, 'lines:grid.hint');
 });
 
+defineScene(
+  'line-night-timetable',
+  { preferences: { timeFormat: '12h' }, startTime: '2026-12-01T23:00:00+01:00' },
+  async ({ page, app }) => {
+    await openLine(page, app, 'palmbus:N1', 'timetable');
+    await page.getByText(app.t('lines:grid.hint')).scrollIntoViewIfNeeded();
+  },
+);
+
 defineScene('line-reservation', {}, async ({ page, app }) => {
   await openLine(page, app, 'palmbus:PAD', 'timetable');
   await expectText(page, app, 'lines:grid.hint');
@@ -77,6 +86,11 @@ defineScene('line-not-found', {}, async ({ page, app }) => {
 defineScene('stop-departures', {}, async ({ page, app }) => {
   await openStop(page, app, STOP_ID);
   await expect(getDepartures(page, app.t('common:status.live')).first()).toBeVisible();
+});
+
+defineScene('stop-cancellation', {}, async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await getDepartures(page, app.t('common:status.cancelled')).first().scrollIntoViewIfNeeded();
 });
 
 defineScene('stop-offline', {}, async ({ page, app }) => {

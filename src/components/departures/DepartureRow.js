@@ -35,28 +35,26 @@ export const DepartureRow = memo(function DepartureRow({ departure, onPress }) {
       style={[styles.row, isLargeText && styles.stackedRow]}
       pressedStyle={styles.pressed}
     >
-      <View style={[styles.destination, !isLargeText && styles.filling]}>
-        {line && <LineBadge line={line} size="large" />}
-        <View style={styles.filling}>
-          <AppText
-            variant="headline"
-            color={isCancelled ? 'textSecondary' : 'text'}
-            style={isCancelled && styles.cancelled}
-          >
-            {departure.headsign}
+      {line && <LineBadge line={line} size="large" style={isLargeText && styles.stackedBadge} />}
+      <View style={!isLargeText && styles.texts}>
+        <AppText
+          variant="headline"
+          color={isCancelled ? 'textSecondary' : 'text'}
+          style={isCancelled && styles.cancelled}
+        >
+          {departure.headsign}
+        </AppText>
+        <DelayText departure={departure} />
+        {platformText ? (
+          <AppText variant="caption" color="textSecondary">
+            {platformText}
           </AppText>
-          <DelayText departure={departure} />
-          {platformText ? (
-            <AppText variant="caption" color="textSecondary">
-              {platformText}
-            </AppText>
-          ) : null}
-          {departure.bookingRule && (
-            <AppText variant="caption" color="warning">
-              {t('common:booking.required')}
-            </AppText>
-          )}
-        </View>
+        ) : null}
+        {departure.bookingRule && (
+          <AppText variant="caption" color="warning">
+            {t('common:booking.required')}
+          </AppText>
+        )}
       </View>
       <DepartureTime departure={departure} isInline={isLargeText} />
     </Touchable>
@@ -74,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: SPACING.xs },
   pressed: { backgroundColor: colors.pressed },
-  destination: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  filling: { flex: 1 },
+  stackedBadge: { alignSelf: 'flex-start' },
+  texts: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -16,26 +16,18 @@ export function DepartureTime({ departure, size = 'large', isInline }) {
   const { minutes, laterDate } = useCountdown(expectedAt);
   const isSmall = size === 'small';
   const color = TIME_COLORS[status];
+  const figureProps = { variant: isSmall ? 'headline' : 'figure', weight: 'bold', color, tabular: true };
   const smallTextProps = { variant: 'caption', weight: 'semiBold', color, maxFontSizeMultiplier: 1.5 };
 
   return (
     <View style={isInline || isSmall ? styles.inline : styles.stacked}>
       {isSmall && <DepartureStatus status={status} hasLiveLabel={false} />}
       {laterDate && <AppText {...smallTextProps}>{formatDay(laterDate)}</AppText>}
-      <AppText
-        variant={isSmall ? 'headline' : 'figure'}
-        weight="bold"
-        color={color}
-        tabular
-        style={status === 'cancelled' && styles.cancelled}
-      >
-        {minutes === null && formatTime(expectedAt)}
-        {minutes === 0 && t('now')}
-        {minutes > 0 && (
-          <>
-            {minutes} <AppText {...smallTextProps}>{t('minuteUnit')}</AppText>
-          </>
-        )}
+      <AppText {...figureProps}>
+        <AppText {...figureProps} style={status === 'cancelled' && styles.cancelled}>
+          {minutes === null ? formatTime(expectedAt) : minutes || t('now')}
+        </AppText>
+        {minutes > 0 && <AppText {...smallTextProps}> {t('minuteUnit')}</AppText>}
       </AppText>
       {!isSmall && <DepartureStatus status={status} />}
     </View>

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { useDepartures } from '../../hooks/departures/useDepartures';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useClockValue } from '../../hooks/useNow';
-import { getRegionDate } from '../../utils/regionTime';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { toPlace } from '../../utils/timetable/stopPlace';
 import { StopAlertBanners } from '../alerts/StopAlertBanners';
 import {
@@ -19,19 +18,17 @@ import {
   ScreenScrollView,
   SkeletonRows,
 } from '../common';
-import { NoTimetableState } from '../timetable/NoTimetableState';
 import { TimetableBanner } from '../timetable/TimetableBanner';
 import { DepartureBoard } from './DepartureBoard';
 import { NoDepartures } from './NoDepartures';
-import { StopAccess } from './StopAccess';
 import { StopLines } from './StopLines';
 
 /** The content of the Stop departures screen, for a parent stop. */
 export function StopDepartures({ stop }) {
   const { t } = useTranslation('departures');
+  const styles = useStyles();
   const { openPlan } = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const today = useClockValue(getRegionDate);
   const { departuresByStopId, updatedAt, isError, refresh } = useDepartures([stop.id]);
   const departures = departuresByStopId[stop.id];
   const lineIds = useMemo(() => stop.lines.map((line) => line.id), [stop]);
@@ -39,10 +36,6 @@ export function StopDepartures({ stop }) {
   function renderDepartures() {
     if (!departures) return isError ? <ErrorState onRetry={refresh} /> : <SkeletonRows />;
     if (departures.length === 0) return <NoDepartures stop={stop} />;
-    // Before the timetable starts, its first departure is not known to be the next one.
-    if (today < stop.network.validFrom && departures[0].serviceDate > today) {
-      return <NoTimetableState network={stop.network} date={today} />;
-    }
     return <DepartureBoard departures={departures} updatedAt={updatedAt} />;
   }
 
@@ -61,7 +54,6 @@ export function StopDepartures({ stop }) {
         <TimetableBanner />
         <StopAlertBanners stopId={stop.id} lineIds={lineIds} />
         {renderDepartures()}
-        <StopAccess stop={stop} />
         {isLargeText && planButtons}
       </ScreenScrollView>
       {!isLargeText && <View style={styles.footer}>{planButtons}</View>}
@@ -69,6 +61,12 @@ export function StopDepartures({ stop }) {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

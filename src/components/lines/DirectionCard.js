@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { usePlatform } from '../../hooks/usePlatform';
+import { getLoopMidpointName } from '../../utils/lines/patterns';
 import { AppText, Card, IconButton } from '../common';
 
 /** Where a direction's main `pattern` goes. Without `onReverse`, the line has a single direction. */
@@ -11,8 +12,8 @@ export function DirectionCard({ pattern, onReverse }) {
   const { t } = useTranslation('lines');
   const { haptics } = usePlatform();
   const { stops } = pattern;
-  const isLoop = stops[0] === stops.at(-1);
-  const middleStop = stops[Math.floor(stops.length / 2)];
+  const midpointName = getLoopMidpointName(pattern);
+  const isLoop = midpointName !== null;
 
   function reverseDirection() {
     haptics.select();
@@ -29,7 +30,7 @@ export function DirectionCard({ pattern, onReverse }) {
           {stops.at(-1).name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {isLoop ? t('direction.via', { name: middleStop.name }) : t('direction.from', { name: stops[0].name })}
+          {isLoop ? t('direction.via', { name: midpointName }) : t('direction.from', { name: stops[0].name })}
         </AppText>
       </View>
       {onReverse && (

@@ -43,7 +43,11 @@ export function LineStopList({ line, lineStops }) {
     );
   }
 
-  return <Card style={styles.card}>{lineStops.map(renderStop)}</Card>;
+  return (
+    <Card testID="lineStops" style={styles.card}>
+      {lineStops.map(renderStop)}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -31,16 +31,32 @@ export function TimetableGrid({ grid: { rows, trips }, date }) {
     [navigation],
   );
 
+  // Short runs can leave the first screen of the grid without a time, so a header gives each trip's start.
+  const hasHeader = trips.some((trip) => !rows[0].callIndexes.has(trip.pattern));
+  const rowCount = rows.length + (hasHeader ? 1 : 0);
   const legend = [
     t('grid.hint'),
+    hasHeader && t('grid.startsLater'),
     trips.some((trip) => trip.departures.length < rows.length) && t('grid.notServed'),
     trips.some((trip) => getCallTime(trip, trip.departures.length - 1) >= dayEnd) && t('grid.afterMidnight'),
   ];
 
   return (
     <>
-      <Card style={[styles.card, { height: rows.length * metrics.rowHeight }]}>
+      <Card style={[styles.card, { height: rowCount * metrics.rowHeight }]}>
         <View style={{ width: metrics.nameWidth }}>
+          {hasHeader && (
+            <View style={[styles.name, styles.header, { height: metrics.rowHeight }]}>
+              <AppText
+                variant="label"
+                color="textSecondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              >
+                {t('grid.tripStart')}
+              </AppText>
+            </View>
+          )}
           {rows.map(({ stop }, rowIndex) => (
             <Touchable
               key={rowIndex}
@@ -65,6 +81,7 @@ export function TimetableGrid({ grid: { rows, trips }, date }) {
                 trip={item}
                 rows={rows}
                 dayEnd={dayEnd}
+                hasHeader={hasHeader}
                 isNext={index === nextTripIndex}
                 metrics={metrics}
                 onPress={openTrip}
@@ -72,7 +89,7 @@ export function TimetableGrid({ grid: { rows, trips }, date }) {
             )}
           />
         </View>
-        {rows.slice(1).map((_, index) => (
+        {Array.from({ length: rowCount - 1 }, (_, index) => (
           <View key={index} style={[styles.divider, { top: (index + 1) * metrics.rowHeight }]} />
         ))}
       </Card>
@@ -86,6 +103,7 @@ export function TimetableGrid({ grid: { rows, trips }, date }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
   name: { justifyContent: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  header: { backgroundColor: colors.fill },
   columns: { flex: 1, borderLeftWidth: 1, borderColor: colors.border },
   divider: {
     position: 'absolute',

@@ -11,8 +11,11 @@ import { getCallTime } from '../../utils/departures/tripCalls';
 import { getCellTime } from '../../utils/lines/buildTimetableGrid';
 import { Touchable } from '../common';
 
-/** One trip of the timetable grid. Times from `dayEnd` on are marked as being on the next day. */
-export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, isNext, metrics, onPress }) {
+/**
+ * One trip of the timetable grid, under its start time with `hasHeader`. Times from `dayEnd` on are marked as being
+ * on the next day.
+ */
+export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHeader, isNext, metrics, onPress }) {
   const { t } = useTranslation('lines');
   const { formatTime } = useFormat();
   const styles = useStyles();
@@ -25,14 +28,14 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, isNext,
   });
   const cellStyle = [styles.cell, { height: metrics.rowHeight }];
   const timeStyle = [styles.time, isNext && styles.nextTime];
+  const firstRowIndex = rows.findIndex((row) => row.callIndexes.has(trip.pattern));
 
-  // A column has up to a hundred cells and is recycled while scrolling, so cells are plain Text without hooks.
-  function renderCell(row, rowIndex) {
-    const time = getCellTime(trip, row);
+  // A column has dozens of cells and is recycled while scrolling, so cells are plain Text without hooks.
+  function renderCell(time, key, placeholder) {
     return (
-      <View key={rowIndex} style={cellStyle}>
+      <View key={key} style={cellStyle}>
         <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={time === null ? styles.note : timeStyle}>
-          {time === null ? '–' : formatTime(time)}
+          {time === null ? placeholder : formatTime(time)}
         </Text>
         {time >= dayEnd && (
           <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.note}>
@@ -52,7 +55,8 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, isNext,
       style={[{ width: metrics.columnWidth }, isNext && styles.next]}
       pressedStyle={styles.pressed}
     >
-      {rows.map(renderCell)}
+      {hasHeader && <View style={!isNext && styles.header}>{renderCell(getCallTime(trip, 0))}</View>}
+      {rows.map((row, index) => renderCell(getCellTime(trip, row), index, index < firstRowIndex ? '↓' : '–'))}
     </Touchable>
   );
 });
@@ -60,6 +64,7 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, isNext,
 const useStyles = createThemedStyles(({ colors }) => ({
   next: { backgroundColor: colors.primaryTint },
   pressed: { backgroundColor: colors.pressed },
+  header: { backgroundColor: colors.fill },
   cell: { alignItems: 'center', justifyContent: 'center' },
   time: { ...TYPOGRAPHY.callout, color: colors.text, fontVariant: ['tabular-nums'] },
   nextTime: { fontFamily: FONTS.bold, color: colors.primary },

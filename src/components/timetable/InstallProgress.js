@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../config/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { SPACING } from '../../config/theme';
 import { AppText } from '../common';
+import { ProgressBar } from '../common/ProgressBar';
 
 // The bundle is compressed in transit, so its size is unknown and progress is counted in phases.
 const PERCENT_BY_PHASE = { checking: 15, downloading: 50, installing: 85 };
 
 export function InstallProgress({ phase }) {
   const { t } = useTranslation('timetable');
-  const styles = useStyles();
   const label = t(`phases.${phase}`);
-  const percent = PERCENT_BY_PHASE[phase];
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.container}>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+    <View style={styles.container}>
+      <ProgressBar percent={PERCENT_BY_PHASE[phase]} label={label} />
       <AppText variant="caption" color="textSecondary" align="center">
         {label}
       </AppText>
@@ -25,8 +21,6 @@ export function InstallProgress({ phase }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border },
-  bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
-}));
+});

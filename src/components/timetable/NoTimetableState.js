@@ -8,9 +8,13 @@ import { EmptyState } from '../common';
 export function NoTimetableState({ network, date }) {
   const { t } = useTranslation('timetable');
   const { formatDate } = useFormat();
-  const message =
-    date < network.validFrom
-      ? t('noTimetable.notStarted', { network: network.name, date: formatDate(network.validFrom) })
-      : t('noTimetable.ended', { network: network.name, date: formatDate(network.validUntil) });
-  return <EmptyState icon={CalendarOff} tone="warning" title={t('noTimetable.title')} message={message} />;
+  const { name, validFrom, validUntil } = network;
+
+  function getMessage() {
+    if (date < validFrom) return t('noTimetable.notStarted', { network: name, date: formatDate(validFrom) });
+    if (date > validUntil) return t('noTimetable.ended', { network: name, date: formatDate(validUntil) });
+    return t('noTimetable.missing', { network: name, date: formatDate(date) });
+  }
+
+  return <EmptyState icon={CalendarOff} tone="warning" title={t('noTimetable.title')} message={getMessage()} />;
 }

@@ -1,4 +1,4 @@
-import { keepPreviousData, onlineManager, useQueries, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { MINUTE_MS } from '../../config/constants';
@@ -83,7 +83,7 @@ export function useDepartures(unsortedStopIds, { limit = MAX_DEPARTURE_COUNT } =
 
   async function refresh() {
     if (isError) await rereadTimetable();
-    if (onlineManager.isOnline() && stopIds.length > 0) await refetch();
+    if (stopIds.length > 0) await refetch();
   }
 
   return {

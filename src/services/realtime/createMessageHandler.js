@@ -1,9 +1,14 @@
 import { storeDepartures, storeVehicles } from '../departures/liveQueries';
 
+/** One poll of a feed sends a message for each subscribed stop. Applying them together costs one render, not 50. */
+const BATCH_DELAY_MS = 50;
+
 /** Returns the function that applies a `RealtimeMessage` to the query cache. */
 export function createMessageHandler(queryClient) {
   let alertsVersion = null;
-  return (message) => {
+  const pendingMessages = [];
+
+  function applyMessage(message) {
     if (message.type === 'departures') {
       storeDepartures(queryClient, message.stopId, message.departures ?? []);
     } else if (message.type === 'vehicles') {
@@ -13,5 +18,10 @@ export function createMessageHandler(queryClient) {
       queryClient.invalidateQueries({ queryKey: ['alerts'] }, { cancelRefetch: alertsVersion !== null });
       alertsVersion = message.alertsVersion;
     }
+  }
+
+  return (message) => {
+    pendingMessages.push(message);
+    if (pendingMessages.length === 1) setTimeout(() => pendingMessages.splice(0).forEach(applyMessage), BATCH_DELAY_MS);
   };
 }

@@ -1,5 +1,7 @@
-import { DAY_MS, SECOND_MS } from '../../config/constants';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../config/constants';
 import { createScheduledDeparture } from '../../utils/departures/departure';
+import { getRegionDate, getRegionTime } from '../../utils/regionTime';
+import { findFirstUncoveredDate } from '../../utils/timetable/validity';
 
 // ?2 is a JSON array of [patternIndex, callIndex, dayIndex, startsAt, minStartTime, maxStartTime].
 // CROSS JOIN fixes the join order, so that every step is a range of a primary key.
@@ -24,7 +26,9 @@ const SELECT_DEPARTURES = `
   ORDER BY scheduledAt, tripId, callIndex
   LIMIT ?5`;
 
-const NO_LIMIT = -1;
+// Most searches end within the first span; a rarely served stop needs a few wider ones.
+const FIRST_SPAN_MS = 3 * HOUR_MS;
+const SPAN_GROWTH_FACTOR = 8;
 
 /** Lists, for each boarding call and service day, the start times of the trips that can leave between `from` and `to`. */
 function listStartTimeRanges(timetable, stopId, from, to) {
@@ -45,7 +49,7 @@ function listStartTimeRanges(timetable, stopId, from, to) {
 }
 
 /** Returns the scheduled departures of a parent stop or a platform, in order. `from` and `to` are inclusive. */
-export async function queryDepartures(timetable, stopId, { from, to, limit = NO_LIMIT }) {
+async function queryDepartures(timetable, stopId, { from, to, limit }) {
   const ranges = JSON.stringify(listStartTimeRanges(timetable, stopId, from, to));
   const rows = await timetable.database.query(SELECT_DEPARTURES, [timetable.copyId, ranges, from, to, limit]);
   return rows.map(({ tripId, patternIndex, callIndex, dayIndex, scheduledAt }) =>
@@ -58,12 +62,22 @@ export async function queryDepartures(timetable, stopId, { from, to, limit = NO_
   );
 }
 
-/** Returns the first `limit` scheduled departures at or after `from`, however far away they are. */
+/**
+ * Returns the first `limit` scheduled departures at or after `from`, however far away they are. It stops at a date
+ * without a timetable, since a departure after that is not known to be the next one.
+ */
 export async function queryNextDepartures(timetable, stopId, { from, limit }) {
-  const lastDayStart = (timetable.serviceDays.at(-1)?.startsAt ?? 0) * SECOND_MS;
-  for (let span = DAY_MS / 8; ; span *= 8) {
-    const departures = await queryDepartures(timetable, stopId, { from, to: from + span, limit });
-    const hasSearchedEveryDay = from + span > lastDayStart + 2 * DAY_MS;
-    if (departures.length === limit || hasSearchedEveryDay) return departures;
+  const stop = timetable.getStop(stopId);
+  if (!stop) return [];
+  const uncoveredDate = findFirstUncoveredDate(stop.network, getRegionDate(from));
+  // Trips of the last covered date can run well into the next day.
+  const searchEnd = getRegionTime(uncoveredDate) + 2 * DAY_MS;
+  const isKnownToBeNext = ({ serviceDate, scheduledAt }) =>
+    serviceDate < uncoveredDate || scheduledAt <= from + FIRST_SPAN_MS;
+
+  for (let span = FIRST_SPAN_MS; ; span *= SPAN_GROWTH_FACTOR) {
+    const to = Math.min(from + span, searchEnd);
+    const departures = await queryDepartures(timetable, stopId, { from, to, limit });
+    if (departures.length === limit || to === searchEnd) return departures.filter(isKnownToBeNext);
   }
 }

@@ -26,3 +26,8 @@ export function findBookingRule(patterns) {
 export function getCallHeadsign(pattern, callIndex) {
   return pattern.callHeadsigns.find((call) => call.callIndex === callIndex)?.headsign ?? pattern.headsign;
 }
+
+/** Returns the name of the stop halfway round a loop, or null when `pattern` does not end where it starts. */
+export function getLoopMidpointName({ stops }) {
+  return stops[0] === stops.at(-1) ? stops[Math.floor(stops.length / 2)].name : null;
+}

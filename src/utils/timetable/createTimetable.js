@@ -1,8 +1,8 @@
 import { compareLineNames } from '../lines/compareLineNames';
-import { findMainPattern } from '../lines/patterns';
+import { findMainPattern, getLoopMidpointName } from '../lines/patterns';
 
 /** @typedef {import('../../services/api').components['schemas']} Schemas */
-/** @typedef {Schemas['Line'] & {network: Schemas['Network'], termini: string[], needsBooking: boolean}} Line */
+/** @typedef {Schemas['Line'] & {network: Schemas['Network']} & ReturnType<typeof describeRoute>} Line */
 /** @typedef {Schemas['Stop'] & {network: Schemas['Network'], lines: Line[], mode: string, platforms: Stop[]}} Stop */
 /** @typedef {ReturnType<typeof createTimetable>} Timetable */
 
@@ -22,9 +22,10 @@ function sortLines(lines, networks) {
 
 function describeRoute(patterns) {
   const outboundPatterns = patterns.filter((pattern) => pattern.direction === 0);
-  const { stops } = findMainPattern(outboundPatterns.length > 0 ? outboundPatterns : patterns);
+  const mainPattern = findMainPattern(outboundPatterns.length > 0 ? outboundPatterns : patterns);
   return {
-    termini: [stops[0].name, stops.at(-1).name],
+    termini: [mainPattern.stops[0].name, mainPattern.stops.at(-1).name],
+    loopMidpointName: getLoopMidpointName(mainPattern),
     needsBooking: patterns.every((pattern) => pattern.bookingRulesByCall.size > 0),
   };
 }

@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
 import { startFakeApi } from '../../../../dev/fake-api';
+import { setAppState } from '../../../../dev/testing/appState';
 import { buildBundle } from '../../../../dev/testing/buildBundle';
 import { renderHookWithApp, renderWithApp } from '../../../../dev/testing/render';
 import { seedTimetable } from '../../../../dev/testing/seedTimetable';
@@ -12,6 +13,7 @@ import { createOpenDatabase } from '../../../../dev/testing/standins/database';
 import { createSocketStandIn } from '../../../../dev/testing/standins/socket';
 import { DepartureRow } from '../../../components/departures/DepartureRow';
 import { useDepartures } from '../../../hooks/departures/useDepartures';
+import { preferencesChanged } from '../../../store/preferencesSlice';
 
 const TODAY = '2026-12-01';
 const STOP_ID = 'envibus:Inria';
@@ -57,11 +59,6 @@ async function openStop({ stopId = STOP_ID, ...options } = {}) {
 
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const findDeparture = (description) => screen.findByRole('button', { name: `Line A to Chancel, ${description}` });
-
-function setAppState(state) {
-  AppState.currentState = state;
-  return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-}
 
 beforeEach(() => {
   // Half a minute past, so that the time that `findBy` queries advance does not change a countdown.
@@ -125,6 +122,13 @@ describe('Stop departures', () => {
     expect(await screen.findByText('Book by 16:00 the day before.')).toBeOnTheScreen();
   });
 
+  test('says that access is unknown to a rider who needs step-free access', async () => {
+    const { store } = await openStop();
+    await screen.findByText('Envibus');
+    await act(async () => store.dispatch(preferencesChanged({ stepFreeOnly: true })));
+    expect(screen.getByText('Envibus · Access unknown')).toBeOnTheScreen();
+  });
+
   test('explains an unknown stop id', async () => {
     await openStop({ stopId: 'envibus:Nowhere' });
     expect(await screen.findByText("This stop isn't in the timetable")).toBeOnTheScreen();
@@ -142,8 +146,8 @@ describe('Stop departures', () => {
     const { pushDepartures } = await openStop();
     await pushDepartures(createApiDeparture('08:11', { status: 'cancelled' }));
     await advanceSeconds(300);
-    expect(await findDeparture('in 5 minutes, Cancelled')).toBeOnTheScreen();
-    expect(screen.getByText('Chancel')).toHaveStyle({ textDecorationLine: 'line-through' });
+    const row = await findDeparture('in 5 minutes, Cancelled');
+    expect(within(row).getByText('Chancel')).toHaveStyle({ textDecorationLine: 'line-through' });
   });
 
   test('unsubscribes from the stop when another screen covers it', async () => {

@@ -114,6 +114,15 @@ describe('Line detail', () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
+  test('heads the grid with start times when a trip starts mid-route', async () => {
+    const patterns = [
+      { stops: STOPS, times: ['08:00'] },
+      { stops: STOPS.slice(1), times: ['08:30'] },
+    ];
+    await openLine('envibus:2', 'Timetable', { lines: [{ name: '2', patterns }] });
+    expect(await screen.findByRole('button', { name: /Leaves Trianon/ })).toHaveTextContent('08:30↓08:3008:35');
+  });
+
   test('shows the grid of a picked date', async () => {
     await openLine('envibus:10', 'Timetable');
     fireEvent.press(screen.getByRole('button', { name: /choose another date/ }));

@@ -59,6 +59,15 @@ describe('departures', () => {
     expect(getTimes(departures)).toEqual([Date.parse('2027-03-01T08:00:00+01:00')]);
   });
 
+  test('does not look past a date that no feed covers', async () => {
+    const patterns = [{ stops: STOPS, times: ['08:00'], dates: [MONDAY, WEDNESDAY] }];
+    const timetable = await installPatterns(patterns, undefined, (bundle) => {
+      bundle.networks[0].uncoveredDates = [TUESDAY];
+    });
+    const departures = await queryFrom(timetable, 'Inria', '2026-11-30T07:00:00+01:00');
+    expect(departures.map((departure) => departure.serviceDate)).toEqual([MONDAY]);
+  });
+
   test('uses the headsign of the call', async () => {
     const timetable = await installPatterns([{ stops: STOPS, times: ['08:00'] }], [TUESDAY], (bundle) => {
       bundle.patterns[0].callHeadsigns = [{ callIndex: 0, headsign: 'Chancel via Trianon' }];

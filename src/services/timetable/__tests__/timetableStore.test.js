@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import { AxiosError } from 'axios';
 
 import { buildBundle } from '../../../../dev/testing/buildBundle';
@@ -6,6 +9,7 @@ import { createOpenDatabase } from '../../../../dev/testing/standins/database';
 import { queryNextDepartures } from '../departureQueries';
 import { createTimetableStore } from '../timetableStore';
 
+const MORNING = Date.parse('2026-12-01T07:00:00+01:00');
 const OLD_CONFIRMATION_TIME = Date.parse('2026-11-30T07:00:00+01:00');
 
 function createBundle(version, times) {
@@ -17,7 +21,7 @@ const NEW_BUNDLE = createBundle('new', ['09:00']);
 
 function createApi(bundle, getBundleBody = () => JSON.stringify(bundle)) {
   const version = { version: bundle.version, networks: [{ id: 'envibus', importedAt: '2026-12-01T03:30:00+01:00' }] };
-  return { get: jest.fn(async (path) => ({ data: path === '/timetable/version' ? version : await getBundleBody() })) };
+  return { get: jest.fn(async (url) => ({ data: url === '/timetable/version' ? version : await getBundleBody() })) };
 }
 
 async function launchStore(openDatabase) {
@@ -33,7 +37,7 @@ async function launchWithOldCopy() {
 }
 
 async function listTripIds(timetable) {
-  const departures = await queryNextDepartures(timetable, 'envibus:Inria', { from: OLD_CONFIRMATION_TIME, limit: 10 });
+  const departures = await queryNextDepartures(timetable, 'envibus:Inria', { from: MORNING, limit: 10 });
   return departures.map((departure) => departure.tripId);
 }
 
@@ -162,4 +166,11 @@ test('opens the database on the next refresh after it failed to open', async () 
   expect(store.getState().failure).toBe('storageFull');
   await store.refresh(createApi(NEW_BUNDLE));
   expect(store.getState().timetable.version).toBe('new');
+});
+
+test('opens a database that schema version 1 wrote', async () => {
+  const openDatabase = createOpenDatabase();
+  const database = await openDatabase('timetable.db');
+  await database.executeScript(fs.readFileSync(path.join(__dirname, 'schemaVersion1.sql'), 'utf8'));
+  await expectOldCopyAfterRestart(openDatabase);
 });

@@ -49,6 +49,11 @@ test('covers the first and the last date of the validity', () => {
   expect(dates.map((date) => coversDate(network, date))).toEqual([false, true, true, false]);
 });
 
+test('does not cover a date between two feeds', () => {
+  const network = { validFrom: '2026-12-01', validUntil: '2026-12-03', uncoveredDates: ['2026-12-02'] };
+  expect(coversDate(network, '2026-12-02')).toBe(false);
+});
+
 test('checks the version once per calendar day', () => {
   const confirmedAt = Date.parse('2026-12-01T07:30:00+01:00');
   expect(isCheckDue(confirmedAt, Date.parse('2026-12-01T23:59:00+01:00'))).toBe(false);
