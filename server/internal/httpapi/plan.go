@@ -13,13 +13,11 @@ import (
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/planning"
 	"mimosa/server/internal/realtime"
+	"mimosa/server/internal/routing"
 	"mimosa/server/internal/timetable"
 )
 
-const (
-	defaultWalkSpeedKmh = 4.5
-	defaultMaxWalkM     = 1000
-)
+const defaultWalkSpeedKmh = 4.5
 
 // PlanHandler serves POST /plan.
 type PlanHandler struct {
@@ -66,7 +64,7 @@ func toPlanningRequest(body *api.PlanRequest, now time.Time) planning.Request {
 		IsArriveBy:          timeMode == api.TimeModeArriveBy,
 		AllowsBike:          getOrDefault(body.AllowBike, false) && slices.Contains(modes, api.TravelModeBike),
 		WalkSpeedKmh:        getOrDefault(body.WalkSpeedKmh, defaultWalkSpeedKmh),
-		MaxWalkM:            getOrDefault(body.MaxWalkM, defaultMaxWalkM),
+		MaxWalkM:            getOrDefault(body.MaxWalkM, routing.DefaultMaxWalkM),
 		IsStepFree:          getOrDefault(body.StepFree, false),
 		AllowsUnknownAccess: getOrDefault(body.AllowUnknownAccess, false),
 		Cursor:              getOrDefault(body.Cursor, ""),

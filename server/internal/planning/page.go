@@ -62,6 +62,17 @@ func isSooner(a, b *routing.Summary, isArriveBy bool) bool {
 	return a.Arrival < b.Arrival
 }
 
+// findFastest returns the index of the first of journeys in the order of compareSummaries.
+func findFastest(journeys []routing.Journey, isArriveBy bool) int {
+	fastest := 0
+	for index := range journeys {
+		if compareSummaries(&journeys[index].Summary, &journeys[fastest].Summary, isArriveBy) < 0 {
+			fastest = index
+		}
+	}
+	return fastest
+}
+
 func summarizeDirectPath(path streetPath, position cursor) routing.Summary {
 	departure := position.time.Unix()
 	if position.isArriveBy {
@@ -78,8 +89,11 @@ func (q *query) findJourneys(position cursor, slotCount int) (journeys, reserved
 	journeys = q.planner.router.FindJourneys(&request)
 	reserved = q.findFasterReservedJourney(request, journeys)
 	if len(journeys)+len(reserved) > slotCount {
-		request.MaxJourneys--
-		journeys = q.planner.router.FindJourneys(&request)
+		dropped := len(journeys) - 1
+		if dropped == findFastest(journeys, position.isArriveBy) {
+			dropped = 0
+		}
+		journeys = slices.Delete(journeys, dropped, dropped+1)
 	}
 	return journeys, reserved
 }
@@ -115,11 +129,11 @@ func (q *query) newRoutingRequest(position cursor, includesBikes bool) routing.R
 		Previous:     position.previous,
 		MaxJourneys:  1,
 	}
-	if len(q.directPaths) > 0 {
-		request.IsAcceptable = func(journey *routing.Journey) bool { return q.isBetterThanDirect(journey, position) }
-		if q.directPaths[0].rental == nil {
-			request.MaxOffset = maxOffsetWithDirectWalk
-		}
+	request.IsAcceptable = func(journey *routing.Journey) bool {
+		return q.isBetterThanDirect(journey, position) && !q.isBeyondPreviousPage(journey, position)
+	}
+	if len(q.directPaths) > 0 && q.directPaths[0].rental == nil {
+		request.MaxOffset = maxOffsetWithDirectWalk
 	}
 	return request
 }
@@ -147,6 +161,15 @@ func (q *query) isBetterThanDirect(journey *routing.Journey, position cursor) bo
 	return true
 }
 
+// isBeyondPreviousPage is true for a journey that paging against the request's direction finds,
+// although it belongs on the other side. A page that ends at the horizon can have missed such a one.
+func (q *query) isBeyondPreviousPage(journey *routing.Journey, position cursor) bool {
+	return position.isArriveBy != q.IsArriveBy && len(position.previous) > 0 &&
+		!slices.ContainsFunc(position.previous, func(shown routing.Summary) bool {
+			return !isSooner(&journey.Summary, &shown, position.isArriveBy)
+		})
+}
+
 // findFasterReservedJourney returns at most one journey, which needs a reservation and is faster
 // than all of journeys.
 func (q *query) findFasterReservedJourney(request routing.Request, journeys []routing.Journey) []routing.Journey {
@@ -157,7 +180,7 @@ func (q *query) findFasterReservedJourney(request routing.Request, journeys []ro
 	if len(journeys) == 0 {
 		return q.planner.router.FindJourneys(&request)
 	}
-	best := slices.MinFunc(journeys, func(a, b routing.Journey) int { return compareSummaries(&a.Summary, &b.Summary, request.IsArriveBy) })
+	best := &journeys[findFastest(journeys, request.IsArriveBy)]
 	latestRide := max(best.Arrival, request.Time.Unix())
 	if slices.MinFunc(request.BookableFrom, time.Time.Compare).Unix() > latestRide {
 		return nil

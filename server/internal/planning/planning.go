@@ -117,9 +117,9 @@ func getWalkProfile(isStepFree bool) streets.Profile {
 	return streets.Walk
 }
 
-func (p *Planner) findFootpaths(from timetable.StopIndex, isStepFree bool) []routing.Footpath {
+func (p *Planner) findFootpaths(from timetable.StopIndex, limitM int, isStepFree bool) []routing.Footpath {
 	targets := p.getPlatformTargets[getWalkProfile(isStepFree)]()
-	reached := targets.AppendReachable(nil, p.Timetable.Stops[from].Point, streets.Outbound, routing.MaxWalkM)
+	reached := targets.AppendReachable(nil, p.Timetable.Stops[from].Point, streets.Outbound, limitM)
 	footpaths := make([]routing.Footpath, len(reached))
 	for index, reach := range reached {
 		footpaths[index] = routing.Footpath{To: p.platforms[reach.Index], DistanceM: reach.DistanceM}

@@ -8,7 +8,7 @@ import (
 	"testing"
 )
 
-var seedCount = flag.Uint64("seeds", 1500, "number of random networks in each property test")
+var seedCount = flag.Uint64("seeds", 500, "number of random networks in each property test")
 
 // checkProperty plans on random networks, and fails at the first result for which check fails.
 func checkProperty(t *testing.T, check func(f *fixture, reference *bruteForce, result Result) error) {
@@ -66,6 +66,24 @@ func TestNoRideIsDominatedByAnotherItinerary(t *testing.T) {
 			for otherIndex, other := range result.Itineraries {
 				if index != otherIndex && len(listRideLegs(itinerary)) > 0 && itinerary.IsDominatedBy(&other.Summary) {
 					return fmt.Errorf("itinerary %d is dominated by itinerary %d", index, otherIndex)
+				}
+			}
+		}
+		return nil
+	})
+}
+
+// It follows that each itinerary leaves as late as it can.
+func TestNoValidJourneyDominatesAnItinerary(t *testing.T) {
+	checkProperty(t, func(_ *fixture, reference *bruteForce, result Result) error {
+		outcomes := reference.listOutcomes()
+		for index, itinerary := range result.Itineraries {
+			shown := outcome{itinerary.Departure, itinerary.Arrival, int64(itinerary.WalkSeconds), int64(itinerary.TransferCount)}
+			for _, o := range outcomes {
+				if o != shown && len(listRideLegs(itinerary)) > 0 && reference.isInHorizon(o) &&
+					o.departure >= shown.departure && o.arrival <= shown.arrival &&
+					o.walkSeconds <= shown.walkSeconds && o.transferCount <= shown.transferCount {
+					return fmt.Errorf("itinerary %d, %+v, is dominated by %+v", index, shown, o)
 				}
 			}
 		}

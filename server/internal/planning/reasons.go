@@ -40,6 +40,8 @@ func (q *query) explainEmptyResult(position cursor, result *Result) {
 		result.NoResultReason = NoStopNearOrigin
 	case !hasDestinationStop:
 		result.NoResultReason = NoStopNearDestination
+	case q.Cursor != "" && position.isArriveBy: // An earlier page has no use for a later date.
+		result.NoResultReason = NoService
 	default:
 		result.NoResultReason, result.NextServiceDate = NoService, q.findNextServiceDate(position)
 	}

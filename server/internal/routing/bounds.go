@@ -15,14 +15,14 @@ type boundSearch struct {
 	// leave a vehicle and board the next one after round k. targetTimes[k] is the same for the target.
 	alightTimes, boardTimes [maxRides + 1][]int32
 	targetTimes             [maxRides + 1]int32
-	// isMeetingCall marks, by call.id, the calls at which this search met opposite.
-	isMeetingCall []bool
+	// riddenTimes gives, by call ID, the earliest arrival of a trip with the rider on board.
+	riddenTimes []int32
 
 	// newBoardTimes holds the board times that the last round improved, and unreached elsewhere.
 	newBoardTimes []int32
 	// boardNodes and alightNodes list the nodes that the last round improved.
 	boardNodes, alightNodes []int32
-	// newCalls gives, for each route, its first and last call with a new board time.
+	// newCalls gives, for each group, its first and last call with a new board time.
 	newCalls []callRange
 	// firstContinued gives, for each group entered as a continuation, the first trip entered so far.
 	firstContinued map[*tripGroup]int
@@ -59,9 +59,7 @@ func newBoundSearch(q *query) *boundSearch {
 	graph := q.router.graph
 	s := &boundSearch{
 		query:          q,
-		isMeetingCall:  make([]bool, graph.callCount),
 		newBoardTimes:  newFilled(len(graph.nodes), unreached),
-		newCalls:       slices.Repeat([]callRange{emptyCallRange}, len(graph.routes)),
 		firstContinued: map[*tripGroup]int{},
 		allUnreached:   newFilled(len(graph.nodes), unreached),
 	}
@@ -75,7 +73,8 @@ func newBoundSearch(q *query) *boundSearch {
 func (s *boundSearch) run(options boundOptions) int32 {
 	s.boundOptions = options
 	clear(s.firstContinued)
-	clear(s.isMeetingCall)
+	s.riddenTimes = refill(s.riddenTimes, int(s.window.callCount), unreached)
+	s.newCalls = refill(s.newCalls, len(s.window.groups[forward]), emptyCallRange)
 	copy(s.boardTimes[0], s.allUnreached)
 	s.targetTimes[0] = unreached
 	for round := 1; round <= maxRides; round++ {
@@ -83,7 +82,7 @@ func (s *boundSearch) run(options boundOptions) int32 {
 			s.leaveSource(round - 1)
 		}
 		copy(s.alightTimes[round], s.alightTimes[round-1])
-		s.scanRoutes(round)
+		s.scanGroups(round)
 		s.reachTarget(round)
 		if round < maxRides {
 			copy(s.boardTimes[round], s.boardTimes[round-1])
@@ -115,27 +114,27 @@ func (s *boundSearch) reachTarget(round int) {
 	}
 }
 
-// scanRoutes rides every route from the nodes that the previous round improved.
-func (s *boundSearch) scanRoutes(round int) {
-	visits, newCalls := s.router.graph.visits[s.orientation], s.newCalls
+// scanGroups rides every group from the nodes that the previous round improved.
+func (s *boundSearch) scanGroups(round int) {
+	visits, newCalls := s.window.visits[s.orientation], s.newCalls
 	for _, n := range s.boardNodes {
 		for _, v := range visits[n] {
-			calls := &newCalls[v.route]
+			if s.opposite != nil && !s.opposite.canRideBy(v.oppositeID, -s.newBoardTimes[n]) {
+				continue
+			}
+			calls := &newCalls[v.group]
 			calls.first, calls.last = min(calls.first, v.callIndex), max(calls.last, v.callIndex)
 		}
 	}
-	isTargetRoute := s.ends[s.orientation.reverse()].isRouteLinked
-	for routeIndex, calls := range newCalls {
+	groups, isTargetGroup := s.window.groups[s.orientation], s.ends[s.orientation.reverse()].isGroupLinked
+	for groupIndex, calls := range newCalls {
 		if calls == emptyCallRange {
 			continue
 		}
-		newCalls[routeIndex] = emptyCallRange
-		groups := s.window.groups[s.orientation][routeIndex]
-		for groupIndex := range groups {
-			group := &groups[groupIndex]
-			if s.canRide(group) && (round < maxRides || isTargetRoute[routeIndex] || len(group.continuing) > 0) {
-				s.scanGroup(round, group, calls)
-			}
+		newCalls[groupIndex] = emptyCallRange
+		group := &groups[groupIndex]
+		if s.canRide(group) && (round < maxRides || isTargetGroup[groupIndex] || len(group.continuing) > 0) {
+			s.scanGroup(round, group, calls)
 		}
 	}
 	for _, n := range s.boardNodes {
@@ -174,16 +173,15 @@ func (s *boundSearch) scanGroup(round int, group *tripGroup, calls callRange) {
 func (s *boundSearch) rideTrip(round int, group *tripGroup, t *trip, boardedAt, lastCall int) {
 	alightTimes, previousTimes := s.alightTimes[round], s.alightTimes[round-1]
 	calls, times := group.calls[boardedAt+1:lastCall+1], t.times[boardedAt+1:lastCall+1]
+	riddenTimes := s.riddenTimes[int(group.firstCallID)+boardedAt+1:]
 	for index, c := range calls {
 		time := t.startTime + times[index].arrival
 		if time > s.limit {
 			return
 		}
-		if s.opposite != nil {
-			if !s.opposite.canBoardBy(maxRides-round, c.node, -time) {
-				continue
-			}
-			s.isMeetingCall[c.id] = true
+		riddenTimes[index] = min(riddenTimes[index], time)
+		if s.opposite != nil && !s.opposite.canBoardBy(maxRides-round, c.node, -time) {
+			continue
 		}
 		if time < alightTimes[c.node] && c.alighting >= s.minPermission && s.isUsable[c.node] {
 			if alightTimes[c.node] == previousTimes[c.node] {
@@ -257,4 +255,9 @@ func (s *boundSearch) canBoardBy(rideCount int, n, time int32) bool {
 // canAlightBy is the same as canBoardBy, for leaving a vehicle.
 func (s *boundSearch) canAlightBy(rideCount int, n, time int32) bool {
 	return min(s.alightTimes[rideCount][n], s.limit) <= time
+}
+
+// canRideBy is the same as canBoardBy, for being on board at a call after any number of rides.
+func (s *boundSearch) canRideBy(callID, time int32) bool {
+	return min(s.riddenTimes[callID], s.limit) <= time
 }

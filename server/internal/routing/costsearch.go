@@ -228,20 +228,19 @@ func (s *costSearch) boardTrips(c *connection) {
 	if c.from > c.until {
 		return
 	}
-	for _, v := range s.router.graph.visits[s.direction][c.node] {
-		if !s.bounds.isMeetingCall[v.callID] {
+	for _, v := range s.window.visits[s.direction][c.node] {
+		// The search from the target has the latest useful departure from this call.
+		until := min(c.until, -s.bounds.riddenTimes[v.oppositeID])
+		if until < c.from {
 			continue
 		}
-		groups, callIndex := s.window.groups[s.direction][v.route], int(v.callIndex)
-		for groupIndex := range groups {
-			group := &groups[groupIndex]
-			if !s.canRide(group) || group.calls[callIndex].boarding < s.minPermission {
-				continue
-			}
-			trips := group.trips[group.findFirstDeparture(callIndex, c.from):]
-			for index := 0; index < len(trips) && trips[index].getDeparture(callIndex) <= c.until; index++ {
-				s.boardTrip(c, group, &trips[index], callIndex)
-			}
+		group, callIndex := &s.window.groups[s.direction][v.group], int(v.callIndex)
+		if !s.canRide(group) || group.calls[callIndex].boarding < s.minPermission {
+			continue
+		}
+		trips := group.trips[group.findFirstDeparture(callIndex, c.from):]
+		for index := 0; index < len(trips) && trips[index].getDeparture(callIndex) <= until; index++ {
+			s.boardTrip(c, group, &trips[index], callIndex)
 		}
 	}
 }

@@ -13,11 +13,8 @@ type routeGraph struct {
 	// stopNodes lists the nodes of each stop.
 	stopNodes [][]int32
 	routes    []route
-	callCount int32
 	// patternRoutes gives the route of each pattern.
 	patternRoutes []int32
-	// visits lists, by direction and node, the calls at which a rider can board.
-	visits [2][][]visit
 	// profiles holds the timetable's time profiles, by pattern and profile index.
 	profiles [][]profile
 	// maxTripSeconds is the latest time of any call, counted from the start of its service date.
@@ -32,15 +29,12 @@ type node struct {
 	wheelchair timetable.Wheelchair
 }
 
-// route is a sequence of calls, shared by all patterns that differ only in line, headsign or shape.
-type route struct {
-	calls [2][]call
-	mode  timetable.Mode
-}
+// route is a sequence of calls, by direction. Patterns that differ only in line, headsign or shape
+// share one.
+type route [2][]call
 
 type call struct {
-	// id is unique among the calls of all routes, and the same in both directions.
-	id, node            int32
+	node                int32
 	boarding, alighting permission
 }
 
@@ -52,8 +46,6 @@ const (
 	withReservation
 	unrestricted
 )
-
-type visit struct{ route, callIndex, callID int32 }
 
 // callTimes is in seconds after the start time of a trip.
 type callTimes struct{ arrival, departure int32 }
@@ -70,8 +62,7 @@ func newRouteGraph(source *timetable.Timetable) *routeGraph {
 		key := encodeCalls(calls)
 		if _, isKnown := routesByKey[key]; !isKnown {
 			routesByKey[key] = int32(len(g.routes))
-			g.callCount += int32(len(calls))
-			g.routes = append(g.routes, route{calls: [2][]call{calls, reverseCalls(calls)}, mode: pattern.Mode})
+			g.routes = append(g.routes, newRoute(calls))
 		}
 		g.patternRoutes = append(g.patternRoutes, routesByKey[key])
 		g.addProfiles(pattern)
@@ -81,8 +72,6 @@ func newRouteGraph(source *timetable.Timetable) *routeGraph {
 		arrival, _ := source.GetScheduledTimes(trip, len(source.GetPattern(trip).Calls)-1)
 		g.maxTripSeconds = max(g.maxTripSeconds, arrival)
 	}
-	g.indexVisits(forward)
-	g.indexVisits(backward)
 	return g
 }
 
@@ -90,7 +79,6 @@ func (g *routeGraph) convertCalls(source *timetable.Timetable, pattern *timetabl
 	calls := make([]call, len(pattern.Calls))
 	for callIndex, c := range pattern.Calls {
 		calls[callIndex] = call{
-			id:        g.callCount + int32(callIndex),
 			node:      g.findOrAddNode(node{c.Stop, pattern.Mode, source.Stops[c.Stop].Wheelchair}),
 			boarding:  toPermission(c.CanBoard, c.BoardingRule),
 			alighting: toPermission(c.CanAlight, c.AlightingRule),
@@ -134,19 +122,7 @@ func (g *routeGraph) addProfiles(pattern *timetable.Pattern) {
 	g.profiles = append(g.profiles, profiles)
 }
 
-func (g *routeGraph) indexVisits(d direction) {
-	visits := make([][]visit, len(g.nodes))
-	for routeIndex, r := range g.routes {
-		for callIndex, c := range r.calls[d] {
-			if c.boarding != forbidden {
-				visits[c.node] = append(visits[c.node], visit{int32(routeIndex), int32(callIndex), c.id})
-			}
-		}
-	}
-	g.visits[d] = visits
-}
-
-// encodeCalls returns a map key that is equal for calls that differ only in their ids.
+// encodeCalls returns a map key that is equal for equal calls.
 func encodeCalls(calls []call) string {
 	var key []byte
 	for _, c := range calls {
@@ -155,12 +131,12 @@ func encodeCalls(calls []call) string {
 	return string(key)
 }
 
-func reverseCalls(calls []call) []call {
+func newRoute(calls []call) route {
 	reversed := make([]call, 0, len(calls))
 	for _, c := range slices.Backward(calls) {
-		reversed = append(reversed, call{id: c.id, node: c.node, boarding: c.alighting, alighting: c.boarding})
+		reversed = append(reversed, call{node: c.node, boarding: c.alighting, alighting: c.boarding})
 	}
-	return reversed
+	return route{forward: calls, backward: reversed}
 }
 
 // newProfile adds the backward times, which count from the last departure.

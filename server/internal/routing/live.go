@@ -78,17 +78,15 @@ func (r *Router) applyUpdates(scheduled *window, updates timetable.TripUpdates) 
 		return scheduled
 	}
 	live := *scheduled
-	live.locations = slices.Clone(scheduled.locations)
-	live.groups = [2][][]tripGroup{slices.Clone(scheduled.groups[forward]), slices.Clone(scheduled.groups[backward])}
+	live.routeGroups = slices.Clone(scheduled.routeGroups)
 	var entries []tripEntry
 	for routeIndex := range isUpdated {
 		entries = entries[:0]
-		for _, group := range scheduled.groups[forward][routeIndex] {
+		for _, group := range scheduled.routeGroups[routeIndex][forward] {
 			for _, t := range group.trips {
 				datedTrip := scheduled.datedTrips[t.id]
 				update, dateOffset := updates[datedTrip], scheduled.dateOffsets[datedTrip.Date]
 				if update != nil && (update.IsCancelled || update.IsDeleted) {
-					live.locations[t.id].group = noIndex
 					continue
 				}
 				entry := r.newScheduledEntry(datedTrip.Trip, dateOffset, t.id)
@@ -98,8 +96,9 @@ func (r *Router) applyUpdates(scheduled *window, updates timetable.TripUpdates) 
 				entries = append(entries, entry)
 			}
 		}
-		live.setRouteTrips(routeIndex, entries)
+		live.routeGroups[routeIndex] = groupTrips(entries, live.continuations)
 	}
+	live.indexGroups(len(r.graph.nodes))
 	return &live
 }
 
@@ -114,6 +113,6 @@ func (e *tripEntry) applyCallUpdates(updates []timetable.CallUpdate, dateOffset 
 	}
 	e.trip = newProfile(times).newTrip(dateOffset+startTime, e.trip[forward].id)
 	if !slices.Equal(calls, e.calls[forward]) {
-		e.calls = [2][]call{calls, reverseCalls(calls)}
+		e.calls = newRoute(calls)
 	}
 }

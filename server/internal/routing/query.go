@@ -31,8 +31,8 @@ type endpoint struct {
 	links []endpointLink
 	// firstLinks gives the first index in links for each node.
 	firstLinks []int32
-	// isRouteLinked marks the routes that call at a node of links.
-	isRouteLinked []bool
+	// isGroupLinked marks the groups that call at a node of links.
+	isGroupLinked []bool
 }
 
 type endpointLink struct {
@@ -48,23 +48,29 @@ func newQuery(router *Router) *query {
 	nodeCount := len(router.graph.nodes)
 	q := &query{router: router, isUsable: make([]bool, nodeCount)}
 	for d := range q.ends {
-		q.ends[d] = endpoint{firstLinks: newFilled(nodeCount, noIndex), isRouteLinked: make([]bool, len(router.graph.routes))}
+		q.ends[d] = endpoint{firstLinks: newFilled(nodeCount, noIndex)}
 	}
 	return q
 }
 
-func newFilled(length int, value int32) []int32 { return slices.Repeat([]int32{value}, length) }
+func newFilled(length int, value int32) []int32 { return refill(nil, length, value) }
+
+// refill returns length copies of value, in the memory of reused if that is large enough.
+func refill[Element any](reused []Element, length int, value Element) []Element {
+	filled := append(slices.Grow(reused[:0], length), value)
+	for len(filled) < length {
+		filled = append(filled, filled[:min(len(filled), length-len(filled))]...)
+	}
+	return filled[:length]
+}
 
 func (q *query) prepare(request *Request) {
 	r := q.router
 	q.Request = request
 	q.window = r.getWindow(timetable.DateAt(request.Time, r.timetable.Location), request.Updates)
-	q.direction, q.transfers = forward, r.transfers
+	q.direction, q.transfers = forward, r.getTransferTable(request.MaxWalkM, request.IsStepFree)
 	if request.IsArriveBy {
 		q.direction = backward
-	}
-	if request.IsStepFree {
-		q.transfers = r.getStepFreeTable()
 	}
 	for index, n := range r.graph.nodes {
 		q.isUsable[index] = slices.Contains(request.Modes, n.mode) && slices.Contains(request.Wheelchair, n.wheelchair)
@@ -85,7 +91,7 @@ func (q *query) prepare(request *Request) {
 
 func (q *query) setPaths(d direction, paths []StreetPath) {
 	end := &q.ends[d]
-	clear(end.isRouteLinked)
+	end.isGroupLinked = refill(end.isGroupLinked, len(q.window.groups[d]), false)
 	for _, link := range end.links {
 		end.firstLinks[link.node] = noIndex
 	}
@@ -95,8 +101,8 @@ func (q *query) setPaths(d direction, paths []StreetPath) {
 			if q.isUsable[n] {
 				end.links = append(end.links, endpointLink{n, int32(pathIndex), path.GetSeconds(), getPathCost(path), end.firstLinks[n]})
 				end.firstLinks[n] = int32(len(end.links) - 1)
-				for _, v := range q.router.graph.visits[d][n] {
-					end.isRouteLinked[v.route] = true
+				for _, v := range q.window.visits[d][n] {
+					end.isGroupLinked[v.group] = true
 				}
 			}
 		}
@@ -125,7 +131,7 @@ func (q *query) canRide(group *tripGroup) bool { return !group.isInaccessible ||
 func (q *query) findContinuation(d direction, from *trip, nextID int32) (group *tripGroup, index int, isFound bool) {
 	group, index = q.window.findTrip(d, nextID)
 	isFound = group != nil && q.canRide(group) &&
-		slices.Contains(q.Modes, q.router.graph.routes[q.window.locations[nextID].route].mode) &&
+		slices.Contains(q.Modes, group.mode) &&
 		group.trips[index].getDeparture(0) >= from.getArrival(len(from.times)-1)
 	return group, index, isFound
 }

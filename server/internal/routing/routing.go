@@ -21,6 +21,8 @@ import (
 const (
 	// MaxWalkM is the longest walk that a request can allow.
 	MaxWalkM = 2000
+	// DefaultMaxWalkM is the limit of a rider who has not chosen one.
+	DefaultMaxWalkM = 1000
 	// Horizon is how long after (or before) the requested time a journey can start.
 	Horizon = 24 * time.Hour
 
@@ -92,15 +94,14 @@ type Router struct {
 	timetable         *timetable.Timetable
 	graph             *routeGraph
 	rules             transferRules
-	transfers         *transferTable
-	getStepFreeTable  func() *transferTable
+	transferTables    map[transferTableKey]func() *transferTable
 	windows           windowCache
 	searches          sync.Pool
 	continuationsFrom map[timetable.TripIndex][]timetable.Continuation
 }
 
-// NewRouter prepares source for searches. It calls findFootpaths for every platform, and once more
-// for every platform during the first step-free search.
+// NewRouter prepares source for searches. It finds the transfers that default requests need, and
+// leaves the others to the first search that does.
 func NewRouter(source *timetable.Timetable, findFootpaths FootpathFinder) *Router {
 	r := &Router{
 		timetable:         source,
@@ -111,8 +112,7 @@ func NewRouter(source *timetable.Timetable, findFootpaths FootpathFinder) *Route
 	for _, continuation := range source.Continuations {
 		r.continuationsFrom[continuation.From] = append(r.continuationsFrom[continuation.From], continuation)
 	}
-	r.transfers = r.buildTransferTable(findFootpaths, false)
-	r.getStepFreeTable = sync.OnceValue(func() *transferTable { return r.buildTransferTable(findFootpaths, true) })
+	r.prepareTransferTables(findFootpaths)
 	r.searches.New = func() any { return newSearch(r) }
 	return r
 }

@@ -21,9 +21,9 @@ type Footpath struct {
 	DistanceM int
 }
 
-// FootpathFinder returns the walks of at most MaxWalkM from a platform to the others. A walk is
+// FootpathFinder returns the walks of at most limitM from a platform to the others. A walk is
 // taken to be as long in both directions. The function must be safe for concurrent use.
-type FootpathFinder func(from timetable.StopIndex, isStepFree bool) []Footpath
+type FootpathFinder func(from timetable.StopIndex, limitM int, isStepFree bool) []Footpath
 
 // transferTable lists, by direction and node, the transfers from that node by ascending distance.
 type transferTable [2][][]transfer
@@ -38,10 +38,34 @@ type transfer struct {
 	dependsOnTrips bool
 }
 
-func (r *Router) buildTransferTable(findFootpaths FootpathFinder, isStepFree bool) *transferTable {
+// transferTableKey selects a table. Most requests allow only short walks, and a table without the
+// long ones is faster both to build and to read.
+type transferTableKey struct {
+	limitM     int
+	isStepFree bool
+}
+
+var transferTableLimitsM = []int{500, DefaultMaxWalkM, MaxWalkM}
+
+func (r *Router) prepareTransferTables(findFootpaths FootpathFinder) {
+	r.transferTables = map[transferTableKey]func() *transferTable{}
+	for _, limitM := range transferTableLimitsM {
+		for _, key := range []transferTableKey{{limitM, false}, {limitM, true}} {
+			r.transferTables[key] = sync.OnceValue(func() *transferTable { return r.buildTransferTable(findFootpaths, key) })
+		}
+	}
+	r.getTransferTable(DefaultMaxWalkM, false)
+}
+
+func (r *Router) getTransferTable(maxWalkM int, isStepFree bool) *transferTable {
+	index, _ := slices.BinarySearch(transferTableLimitsM, maxWalkM)
+	return r.transferTables[transferTableKey{transferTableLimitsM[index], isStepFree}]()
+}
+
+func (r *Router) buildTransferTable(findFootpaths FootpathFinder, key transferTableKey) *transferTable {
 	nodes := r.graph.nodes
 	footpaths := make([][]Footpath, len(nodes))
-	forEachIndex(len(nodes), func(index int) { footpaths[index] = findFootpaths(nodes[index].stop, isStepFree) })
+	forEachIndex(len(nodes), func(index int) { footpaths[index] = findFootpaths(nodes[index].stop, key.limitM, key.isStepFree) })
 
 	// Each pair is taken from one side only, so that both directions agree to the metre.
 	walks := make([][]transfer, len(nodes))
@@ -58,12 +82,11 @@ func (r *Router) buildTransferTable(findFootpaths FootpathFinder, isStepFree boo
 	}
 
 	table := &transferTable{make([][]transfer, len(nodes)), make([][]transfer, len(nodes))}
-	forEachIndex(len(nodes), func(from int) {
-		slices.SortFunc(walks[from], func(a, b transfer) int { return cmp.Compare(a.distanceM, b.distanceM) })
-		sorted := slices.Clone(walks[from]) // Releases the spare capacity.
-		table[forward][from] = r.applyStopRules(sorted, nodes[from].stop, forward)
-		table[backward][from] = r.applyStopRules(sorted, nodes[from].stop, backward)
-	})
+	for from, transfers := range packLists(walks) {
+		slices.SortFunc(transfers, func(a, b transfer) int { return cmp.Compare(a.distanceM, b.distanceM) })
+		table[forward][from] = r.applyStopRules(transfers, nodes[from].stop, forward)
+		table[backward][from] = r.applyStopRules(transfers, nodes[from].stop, backward)
+	}
 	return table
 }
 

@@ -1,7 +1,6 @@
 package routing
 
 import (
-	"cmp"
 	"slices"
 
 	"mimosa/server/internal/timetable"
@@ -21,41 +20,19 @@ type window struct {
 	locations  []tripLocation
 	// continuations lists, by direction and trip.id, the trips that the same vehicle goes on as.
 	continuations [2][][]int32
-	// groups holds the trips by direction and route.
-	groups [2][][]tripGroup
+	// routeGroups holds the trips by route and direction, and groups the same by direction only.
+	routeGroups [][2][]tripGroup
+	groups      [2][]tripGroup
+	// visits lists, by direction and node, the calls at which a rider can board.
+	visits    [2][][]visit
+	callCount int32
 }
 
-// tripGroup holds trips of one route, in order. None overtakes another, so at every call the first
-// trip that a rider can catch is also the first to arrive.
-type tripGroup struct {
-	// calls are the route's, except that skipped calls are forbidden.
-	calls []call
-	trips []trip
-	// startTimes repeats the start time of each trip.
-	startTimes []int32
-	// continuing lists the indexes of the trips that have a continuation, ascending.
-	continuing     []int32
-	isInaccessible bool
-}
-
-type trip struct {
-	times     []callTimes
-	startTime int32
-	id        int32
-}
-
-func (t *trip) getArrival(callIndex int) int32   { return t.startTime + t.times[callIndex].arrival }
-func (t *trip) getDeparture(callIndex int) int32 { return t.startTime + t.times[callIndex].departure }
+// visit is a call of a group. oppositeID is the ID of that call in the other direction.
+type visit struct{ group, callIndex, oppositeID int32 }
 
 // tripLocation is the position of a trip in the forward groups. A cancelled trip has no group.
-type tripLocation struct{ route, group, index int32 }
-
-// tripEntry is a trip in both directions, before it has a group.
-type tripEntry struct {
-	trip           [2]trip
-	calls          [2][]call
-	isInaccessible bool
-}
+type tripLocation struct{ group, index int32 }
 
 // findTrip returns the group of a trip and its index there. The group is nil for a cancelled trip.
 func (w *window) findTrip(d direction, id int32) (group *tripGroup, index int) {
@@ -63,30 +40,11 @@ func (w *window) findTrip(d direction, id int32) (group *tripGroup, index int) {
 	if location.group == noIndex {
 		return nil, 0
 	}
-	group = &w.groups[d][location.route][location.group]
+	group = &w.groups[d][location.group]
 	if d == backward {
 		return group, len(group.trips) - 1 - int(location.index)
 	}
 	return group, int(location.index)
-}
-
-// findFirstDeparture returns the index of the first trip that leaves a call at or after time. It
-// searches the start times for an estimate, since they are contiguous in memory and running times
-// vary little.
-func (g *tripGroup) findFirstDeparture(callIndex int, time int32) int {
-	estimate, _ := slices.BinarySearch(g.startTimes, time-g.trips[len(g.trips)/2].times[callIndex].departure)
-	return g.adjustFirstDeparture(estimate, callIndex, time)
-}
-
-// adjustFirstDeparture is findFirstDeparture, given an index that is near the answer.
-func (g *tripGroup) adjustFirstDeparture(index, callIndex int, time int32) int {
-	for index > 0 && g.trips[index-1].getDeparture(callIndex) >= time {
-		index--
-	}
-	for index < len(g.trips) && g.trips[index].getDeparture(callIndex) < time {
-		index++
-	}
-	return index
 }
 
 // buildWindow returns the scheduled trips around date.
@@ -96,7 +54,6 @@ func (r *Router) buildWindow(date timetable.Date) *window {
 	w := &window{
 		epoch:       date.Start(source.Location).Unix(),
 		dateOffsets: map[timetable.Date]int32{},
-		groups:      [2][][]tripGroup{make([][]tripGroup, routeCount), make([][]tripGroup, routeCount)},
 	}
 	entries := make([][]tripEntry, routeCount)
 	isRunning := make([]bool, len(source.Services))
@@ -119,11 +76,11 @@ func (r *Router) buildWindow(date timetable.Date) *window {
 			}
 		}
 	}
-	w.locations = make([]tripLocation, len(w.datedTrips))
 	r.linkContinuations(w)
-	for routeIndex := range entries {
-		w.setRouteTrips(int32(routeIndex), entries[routeIndex])
+	for _, routeEntries := range entries {
+		w.routeGroups = append(w.routeGroups, groupTrips(routeEntries, w.continuations))
 	}
+	w.indexGroups(len(r.graph.nodes))
 	return w
 }
 
@@ -131,7 +88,8 @@ func (r *Router) newScheduledEntry(tripIndex timetable.TripIndex, dateOffset, id
 	t, g := &r.timetable.Trips[tripIndex], r.graph
 	return tripEntry{
 		trip:           g.profiles[t.Pattern][t.ProfileIndex].newTrip(dateOffset+t.StartTime, id),
-		calls:          g.routes[g.patternRoutes[t.Pattern]].calls,
+		calls:          g.routes[g.patternRoutes[t.Pattern]],
+		mode:           r.timetable.Patterns[t.Pattern].Mode,
 		isInaccessible: t.Wheelchair == timetable.WheelchairNo,
 	}
 }
@@ -154,58 +112,40 @@ func (r *Router) linkContinuations(w *window) {
 	w.continuations = [2][][]int32{forward: next, backward: previous}
 }
 
-// setRouteTrips replaces the groups of one route. Each trip joins the first group that it can follow.
-func (w *window) setRouteTrips(routeIndex int32, entries []tripEntry) {
-	slices.SortFunc(entries, func(a, b tripEntry) int {
-		return cmp.Compare(a.trip[forward].getDeparture(0), b.trip[forward].getDeparture(0))
-	})
-	var groups [2][]tripGroup
-	for index := range entries {
-		entry := &entries[index]
-		groupIndex := slices.IndexFunc(groups[forward], entry.canFollow)
-		if groupIndex == noIndex {
-			groupIndex = len(groups[forward])
-			for d := range groups {
-				groups[d] = append(groups[d], tripGroup{calls: entry.calls[d], isInaccessible: entry.isInaccessible})
+// indexGroups derives groups, locations and visits from routeGroups.
+func (w *window) indexGroups(nodeCount int) {
+	w.groups, w.callCount = [2][]tripGroup{}, 0
+	w.locations = slices.Repeat([]tripLocation{{group: noIndex}}, len(w.datedTrips))
+	for _, groups := range w.routeGroups {
+		for index, group := range groups[forward] {
+			for tripIndex, t := range group.trips {
+				w.locations[t.id] = tripLocation{int32(len(w.groups[forward])), int32(tripIndex)}
+			}
+			reversed := groups[backward][index]
+			group.firstCallID, reversed.firstCallID = w.callCount, w.callCount
+			w.groups = [2][]tripGroup{append(w.groups[forward], group), append(w.groups[backward], reversed)}
+			w.callCount += int32(len(group.calls))
+		}
+	}
+	for d, groups := range w.groups {
+		visits := make([][]visit, nodeCount)
+		for groupIndex, group := range groups {
+			lastCallID := group.firstCallID + int32(len(group.calls)) - 1
+			for callIndex, c := range group.calls {
+				if index := int32(callIndex); c.boarding != forbidden {
+					visits[c.node] = append(visits[c.node], visit{int32(groupIndex), index, lastCallID - index})
+				}
 			}
 		}
-		w.locations[entry.trip[forward].id] = tripLocation{routeIndex, int32(groupIndex), int32(len(groups[forward][groupIndex].trips))}
-		for d := range groups {
-			groups[d][groupIndex].trips = append(groups[d][groupIndex].trips, entry.trip[d])
-		}
-	}
-	for _, group := range groups[backward] {
-		slices.Reverse(group.trips)
-	}
-	for d := range groups {
-		for groupIndex := range groups[d] {
-			groups[d][groupIndex].indexTrips(w.continuations[d])
-		}
-		w.groups[d][routeIndex] = groups[d]
+		w.visits[d] = packLists(visits)
 	}
 }
 
-func (e *tripEntry) canFollow(group tripGroup) bool {
-	if group.isInaccessible != e.isInaccessible {
-		return false
+// packLists moves lists into one array, so that a search reads them with few cache misses.
+func packLists[Element any](lists [][]Element) [][]Element {
+	packed := slices.Concat(lists...)
+	for index, list := range lists {
+		lists[index], packed = packed[:len(list):len(list)], packed[len(list):]
 	}
-	last, next := &group.trips[len(group.trips)-1], &e.trip[forward]
-	for callIndex, c := range e.calls[forward] {
-		if c != group.calls[callIndex] ||
-			next.getArrival(callIndex) < last.getArrival(callIndex) ||
-			next.getDeparture(callIndex) < last.getDeparture(callIndex) {
-			return false
-		}
-	}
-	return true
-}
-
-func (g *tripGroup) indexTrips(continuations [][]int32) {
-	g.startTimes = make([]int32, len(g.trips))
-	for index, t := range g.trips {
-		g.startTimes[index] = t.startTime
-		if len(continuations[t.id]) > 0 {
-			g.continuing = append(g.continuing, int32(index))
-		}
-	}
+	return lists
 }
