@@ -8,7 +8,8 @@ const expectStep = (page, name) => expect(page.getByRole('heading', { name })).t
 const listShownTitles = (page) =>
   page.evaluate(() => window.mimosaPreview.notifications.getShown().map(({ title }) => title));
 const listScheduled = (page) => page.evaluate(() => window.mimosaPreview.notifications.getScheduled());
-const readActiveLegs = (page) => page.evaluate(() => JSON.parse(localStorage.getItem('mimosa/trips')).state.active.itinerary.legs);
+const readActiveLegs = (page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('mimosa/trips')).state.active.itinerary.legs);
 
 test('rides two legs, accepts the alternative when a delay breaks the transfer, and arrives', async ({
   page,

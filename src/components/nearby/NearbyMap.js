@@ -16,7 +16,7 @@ import { BaseMap } from '../map/BaseMap';
 import { RecenterButton } from '../map/RecenterButton';
 
 /** Slightly less than the radius, so that the circle overflows the view and stops are no longer clustered. */
-const VIEW_RADIUS_M = 380;
+const VIEW_RADIUS_M = 440;
 
 /** Every stop and bike station, framed on the rider. `ref.current.showPoint(point)` moves the map to a point. */
 export function NearbyMap({ ref, surroundings: { status, position, stations, distantStop }, padding, onStopPress }) {

@@ -9,7 +9,7 @@ import { useTripExpiry } from '../../hooks/trip/useTripExpiry';
 import { useTripNotices } from '../../hooks/trip/useTripNotices';
 import { useClockValue } from '../../hooks/useNow';
 import { selectActiveTrip, selectReminders } from '../../store/tripsSlice';
-import { computeGuidance } from '../../utils/trip/guidance';
+import { computeReminderGuidance } from '../../utils/trip/guidance';
 
 const CLOCK_STEP_MS = 5 * SECOND_MS;
 
@@ -21,7 +21,7 @@ export function TripProvider({ children }) {
 
   const active = useActiveGuidance(now);
   const reminders = useMemo(
-    () => reminderTrips.map((trip) => computeGuidance({ trip, isStarted: false, now })),
+    () => reminderTrips.map((trip) => computeReminderGuidance(trip, now)),
     [reminderTrips, now],
   );
   const guidances = useMemo(() => (active ? [active, ...reminders] : reminders), [active, reminders]);

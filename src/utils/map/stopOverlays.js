@@ -6,7 +6,7 @@ const IS_CLUSTER = ['has', 'point_count'];
 const IS_SINGLE = ['!', IS_CLUSTER];
 const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
 const NAME_PLACEMENT = {
-  offsetEm: 1.7,
+  offsetEm: 1.95,
   anchorLayout: { 'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']] },
 };
 const LANDMARK_MIN_ZOOM = 13;
@@ -76,7 +76,7 @@ export function createRadiusOverlay(center, radiusM, palette) {
     id: 'radius',
     data: createFeatureCollection(center ? [createCircleFeature(center, radiusM)] : []),
     layers: [
-      { id: 'radius-fill', type: 'fill', beforeId, paint: { 'fill-color': palette.rider, 'fill-opacity': 0.07 } },
+      { id: 'radius-fill', type: 'fill', beforeId, paint: { 'fill-color': palette.rider, 'fill-opacity': 0.05 } },
       {
         id: 'radius-outline',
         type: 'line',

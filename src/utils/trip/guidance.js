@@ -1,3 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+import { toEpochMs } from '../regionTime';
 import { computeProgress } from './computeProgress';
 import { findDisruption } from './findDisruption';
 import { buildRoute } from './route';
@@ -12,14 +15,23 @@ import { buildRoute } from './route';
  * @property {number} now
  */
 
-// Guidance is recomputed on every fix and clock step, and the legs change only with their live times.
-const routeByLegs = new WeakMap();
+const MAX_CACHED_ROUTE_COUNT = 8;
+
+const haveSameGeometry = (legs, otherLegs) =>
+  legs.length === otherLegs.length && legs.every(({ geometry }, index) => geometry === otherLegs[index].geometry);
+
+// Guidance is recomputed on every fix and clock step, and live times replace the legs without changing their route.
+const getRoute = lruMemoize(buildRoute, { maxSize: MAX_CACHED_ROUTE_COUNT, equalityCheck: haveSameGeometry });
 
 /** @returns {Guidance} */
 export function computeGuidance({ trip, isStarted, anchor = null, fix = null, now }) {
   const { legs } = trip.itinerary;
-  if (!routeByLegs.has(legs)) routeByLegs.set(legs, buildRoute(legs));
-  const route = routeByLegs.get(legs);
+  const route = getRoute(legs);
   const progress = computeProgress({ legs, route, anchor, fix, now });
   return { trip, isStarted, route, progress, disruption: findDisruption(legs, progress, now), now };
+}
+
+/** A trip that has only a reminder stays at its first step: nothing says that the rider has left. */
+export function computeReminderGuidance(trip, now) {
+  return computeGuidance({ trip, isStarted: false, now: Math.min(now, toEpochMs(trip.itinerary.departAt) - 1) });
 }

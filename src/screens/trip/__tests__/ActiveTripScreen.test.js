@@ -17,7 +17,13 @@ import {
 import { LeaveReminderButton } from '../../../components/trip/LeaveReminderButton';
 import { StartTripButton } from '../../../components/trip/StartTripButton';
 import { erasePersonalState } from '../../../store/storedState';
-import { selectActiveTrip, selectReminders, tripStarted, tripStatusReceived } from '../../../store/tripsSlice';
+import {
+  reminderAdded,
+  selectActiveTrip,
+  selectReminders,
+  tripStarted,
+  tripStatusReceived,
+} from '../../../store/tripsSlice';
 import { createTrip } from '../../../utils/trip/trip';
 
 const TRIP = createTrip(TWO_RIDE_ITINERARY, PLAN_REQUEST);
@@ -178,6 +184,12 @@ describe('a leave reminder', () => {
     const app = await addReminder();
     await receiveFirstRideStatus(app, { isCancelled: true });
     expect(app.platform.notifications.getShown()).toMatchObject([{ title: 'Bus A is cancelled' }]);
+  });
+
+  test('still says to leave after its departure time, in the banner', async () => {
+    await renderApp({ actions: [reminderAdded(TRIP)] });
+    await setClock('08:10');
+    expect(await screen.findByRole('button', { name: /Leave now/ })).toBeOnTheScreen();
   });
 
   test('is removed by a second press', async () => {
