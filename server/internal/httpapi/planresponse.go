@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"mimosa/server/internal/api"
+	"mimosa/server/internal/bundle"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/planning"
 	"mimosa/server/internal/realtime"
@@ -84,13 +85,9 @@ func setRideFields(converted *api.Leg, snapshot *realtime.Snapshot, leg *plannin
 	tt, ride := snapshot.Timetable, leg.Ride
 	pattern := tt.GetPattern(ride.Trip)
 	line := &tt.Lines[pattern.Line]
-	network := &tt.Networks[line.Network]
 
-	converted.LineID, converted.Network = &line.ID, new(toAPINetworkSummary(network))
-	converted.Line = &api.Line{
-		ID: line.ID, NetworkID: network.ID, ShortName: line.ShortName, LongName: line.LongName,
-		Mode: api.TransitMode(line.Mode.String()), Colour: line.Colour, TextColour: line.TextColour,
-	}
+	converted.LineID, converted.Network = &line.ID, new(toAPINetworkSummary(&tt.Networks[line.Network]))
+	converted.Line = new(bundle.ToLine(tt, *line))
 	converted.TripID, converted.ServiceDate = &tt.Trips[ride.Trip].ID, new(ride.Date.String())
 	converted.Headsign = new(pattern.GetHeadsign(ride.FromCall))
 	converted.From.CallIndex, converted.To.CallIndex = &ride.FromCall, &ride.ToCall

@@ -88,7 +88,8 @@ func (q *query) buildRideLeg(routed routing.Ride) Leg {
 	}
 	for callIndex := routed.FromCall + 1; callIndex < routed.ToCall; callIndex++ {
 		expected := q.getExpectedCall(routed.Trip, update, callIndex)
-		ride.IntermediateCalls = append(ride.IntermediateCalls, IntermediateCall{pattern.Calls[callIndex].Stop, toInstant(expected.Arrival), expected.IsSkipped})
+		call := IntermediateCall{pattern.Calls[callIndex].Stop, toInstant(expected.Arrival), expected.IsSkipped}
+		ride.IntermediateCalls = append(ride.IntermediateCalls, call)
 	}
 
 	distances := q.planner.shapeDistances[pattern.Shape]

@@ -78,8 +78,10 @@ func (s *costSearch) run(options costOptions) []result {
 	links := s.ends[s.direction].links
 	for index := range links {
 		link := &links[index]
-		until := min(s.latestStart+link.seconds, s.getLatestBoarding(0, link.node))
-		s.boardTrips(&connection{node: link.node, from: s.earliestStart + link.seconds, until: until, cost: link.cost, previous: alighting{boarding: noIndex}, link: link})
+		s.boardTrips(&connection{
+			node: link.node, from: s.earliestStart + link.seconds, until: min(s.latestStart+link.seconds, s.getLatestBoarding(0, link.node)),
+			cost: link.cost, link: link, previous: alighting{boarding: noIndex},
+		})
 	}
 	nextBoarding := 0
 	for rideCount := 1; nextBoarding < len(s.boardings); rideCount++ {
