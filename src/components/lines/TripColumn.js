@@ -38,7 +38,7 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHead
           {time === null ? placeholder : formatTime(time)}
         </Text>
         {time >= dayEnd && (
-          <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.note}>
+          <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={[styles.note, styles.dayOffset]}>
             +1
           </Text>
         )}
@@ -69,4 +69,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   time: { ...TYPOGRAPHY.callout, color: colors.text, fontVariant: ['tabular-nums'] },
   nextTime: { fontFamily: FONTS.bold, color: colors.primary },
   note: { ...TYPOGRAPHY.footnote, color: colors.textSecondary },
+  dayOffset: { position: 'absolute', bottom: 0, lineHeight: 14 },
 }));

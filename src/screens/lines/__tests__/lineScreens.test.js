@@ -78,7 +78,7 @@ describe('Lines', () => {
       act(() => connectivity.setOnline(true));
       expect(await screen.findByPlaceholderText('Line number or name')).toBeOnTheScreen();
     } finally {
-      await fakeApi.close();
+      await act(() => fakeApi.close());
     }
   });
 });
