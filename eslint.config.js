@@ -68,6 +68,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['dev/testing/**', ...JEST_FILES], languageOptions: { globals: globals.jest } },
+  // This benchmark installs minotor from its own package.json, which `npm ci` does not read.
+  { files: ['bench/minotor/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^minotor'] }] } },
   // Playwright fixtures receive a callback named `use`, and declare "no dependency" with an empty pattern.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

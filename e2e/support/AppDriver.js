@@ -4,13 +4,15 @@ export class AppDriver {
   #previewUrl;
   #feeds;
   #server;
+  #apiGate;
 
   /** `server` is null when the page talks to the fake API. */
-  constructor({ page, previewUrl, apiUrl, feeds, server, pageGuard, translate }) {
+  constructor({ page, previewUrl, apiUrl, apiGate, feeds, server, pageGuard, translate }) {
     this.#page = page;
     this.#previewUrl = previewUrl;
     this.#feeds = feeds;
     this.#server = server;
+    this.#apiGate = apiGate;
     this.apiUrl = apiUrl;
     this.t = translate;
     this.expectConsoleError = pageGuard.expectError;
@@ -43,12 +45,15 @@ export class AppDriver {
   /** Moves the feeds, the server and the page to `time`. Moving forward fires the page's timers that fall due. */
   async setTime(time) {
     const timeMs = new Date(time).getTime();
-    const elapsedMs = timeMs - this.#feeds.getNow();
-    this.#feeds.setTime(timeMs);
-    await this.#server?.setTime(timeMs);
-    await this.pollFeeds();
-    if (elapsedMs > 0) await this.#page.clock.fastForward(elapsedMs);
-    else await this.#page.clock.setSystemTime(timeMs);
+    // The app corrects its clock from each response, so none may arrive while the clocks disagree.
+    await this.#apiGate.runWhileClosed(async () => {
+      const elapsedMs = timeMs - this.#feeds.getNow();
+      this.#feeds.setTime(timeMs);
+      await this.#server?.setTime(timeMs);
+      await this.pollFeeds();
+      if (elapsedMs > 0) await this.#page.clock.fastForward(elapsedMs);
+      else await this.#page.clock.setSystemTime(timeMs);
+    });
   }
 
   async advanceClock(durationMs) {

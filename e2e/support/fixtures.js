@@ -9,6 +9,7 @@ import { startFeeds } from '../../dev/feeds';
 import { startHttpServer } from '../../dev/lib/httpServer';
 import { findPostgresUrl } from '../../dev/lib/postgres';
 import { buildRealRegionFile } from '../../dev/lib/realRegion';
+import { ApiGate } from './ApiGate';
 import { AppDriver } from './AppDriver';
 import { watchPage } from './pageGuard';
 import { PREVIEW_BUILD_DIRECTORY } from './runDirectory';
@@ -129,11 +130,14 @@ export const test = base.extend({
       },
     });
     await page.clock.install({ time: startTime });
+    const apiGate = new ApiGate();
+    await apiGate.install(page, apiUrl);
 
     const app = new AppDriver({
       page,
       previewUrl,
       apiUrl,
+      apiGate,
       feeds,
       server,
       pageGuard,
@@ -142,6 +146,7 @@ export const test = base.extend({
     await app.setTime(startTime);
     await use(app);
 
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.context().unrouteAll({ behavior: 'ignoreErrors' });
     expect(pageGuard.listProblems(), 'console errors and remote requests').toEqual([]);
   },

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import addFormats from 'ajv-formats';
 import Ajv from 'ajv/dist/2020';
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 import YAML from 'yaml';
 
 import { DEFAULT_RESPONSES, startFakeApi } from '..';
@@ -23,7 +23,7 @@ let client;
 
 beforeEach(async () => {
   fakeApi = await startFakeApi();
-  client = axios.create({ baseURL: fakeApi.url, adapter: 'http', validateStatus: null });
+  client = createHttpClient({ baseURL: fakeApi.url, adapter: 'http', validateStatus: null });
 });
 
 afterEach(() => fakeApi.close());
