@@ -1,5 +1,6 @@
 import { choosePlace, getItineraryCards, openPlan, submitSearch } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
+import { waitForMap } from '../support/timetableScreens';
 
 const OPTIONS = { startTime: '2026-12-01T07:21:00+01:00' };
 
@@ -16,5 +17,5 @@ defineScene('real-results', OPTIONS, ({ page, app }) => searchCommute(page, app)
 defineScene('real-itinerary', OPTIONS, async ({ page, app }) => {
   await searchCommute(page, app);
   await getItineraryCards(page).first().click();
-  await expect(page.locator('[data-map-idle="true"]:visible').last()).toBeVisible({ timeout: 30_000 });
+  await waitForMap(page);
 });

@@ -9,7 +9,7 @@ import {
   toStopPlace,
 } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
-import { pushScreen } from '../support/timetableScreens';
+import { pushScreen, waitForMap } from '../support/timetableScreens';
 
 const MY_LOCATION = { isMyLocation: true };
 const IN_GRASSE = { lat: 43.6572, lon: 6.9243 };
@@ -29,8 +29,6 @@ const RIDER = {
 };
 
 const expectText = (page, app, key) => expect(page.getByText(app.t(key)).last()).toBeVisible();
-const waitForMap = (page) =>
-  expect(page.locator('[data-map-idle="true"]:visible').last()).toBeVisible({ timeout: 30_000 });
 const getPlace = (feeds, networkId, name) => toStopPlace(feeds.getStop(networkId, name));
 const getCommute = (feeds) => ({ origin: MY_LOCATION, destination: getPlace(feeds, 'envibus', 'Saint-Philippe') });
 const getStopCommute = (feeds) => ({

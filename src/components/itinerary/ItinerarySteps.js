@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectPreferences } from '../../store/preferencesSlice';
 import { buildSteps } from '../../utils/itinerary/steps';
+import { BikeStep } from './BikeStep';
 import { getAccessTag } from './itineraryTags';
 import { RideStep } from './RideStep';
 import { StepRow } from './StepRow';
@@ -30,6 +31,7 @@ export function ItinerarySteps({ itinerary, request, onLegPress }) {
         };
         const key = `${step.legIndex} ${step.kind}`;
         if (step.kind === 'ride') return <RideStep key={key} {...stepProps} />;
+        if (step.kind === 'bike') return <BikeStep key={key} {...stepProps} />;
         return (
           <StreetStep key={key} {...stepProps}>
             {step.transfer && <TransferWarning transfer={step.transfer} itinerary={itinerary} request={request} />}

@@ -9,18 +9,8 @@ import { describeLeg } from '../../utils/itinerary/itineraryText';
 import { AppText, Icon, MODE_ICONS } from '../common';
 import { StepRow } from './StepRow';
 
-/** Says where to take and leave the bike, with the counts at the time of the search. */
-function describeBikeStations({ from, to }, t) {
-  const emptySlots = to.bikeStation?.emptySlots;
-  return [
-    from.bikeStation && t('bike.take', { count: from.bikeStation.freeBikes }),
-    to.bikeStation &&
-      t(emptySlots === null ? 'bike.leaveInZone' : 'bike.leave', { name: to.name, count: emptySlots ?? undefined }),
-  ].filter(Boolean);
-}
-
-/** A step outside any vehicle: a walk, a bike leg, or a change at one stop. */
-export function StreetStep({ step, isStepFreeSearch, accessTag, onPress, children }) {
+/** A step outside any vehicle: a walk, a bike leg, or a change at one stop. `notes` are further lines. */
+export function StreetStep({ step, isStepFreeSearch, accessTag, notes = [], onPress, children }) {
   const { t } = useTranslation('itinerary');
   const format = useFormat();
   const { colors } = useTheme();
@@ -31,7 +21,6 @@ export function StreetStep({ step, isStepFreeSearch, accessTag, onPress, childre
     transfer?.waitMin > 0
       ? t('transfer.thenWait', { movement, duration: format.formatDuration(transfer.waitMin) })
       : movement;
-  const notes = kind === 'bike' ? describeBikeStations(leg, t) : [];
   const isUnverified = kind === 'walk' && isStepFreeSearch && !leg.followsStreets;
 
   const summary = (

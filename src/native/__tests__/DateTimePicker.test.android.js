@@ -8,6 +8,8 @@ import { DateTimePicker } from '../DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({ open: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({ open: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
 const INITIAL_TIME = Date.parse('2026-12-01T08:00:00+01:00');
 const PICKED_DATE = Date.parse('2026-12-03T08:00:00+01:00');

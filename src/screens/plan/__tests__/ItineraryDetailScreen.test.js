@@ -136,6 +136,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a bike leg says when its station has emptied since the search', async () => {
+  const station = { id: 'port', freeBikes: 4, emptySlots: 2 };
+  const endpoint = { name: 'Port', bikeStation: station };
+  setResponse('GET /bikes', { body: { stations: [{ ...station, freeBikes: 0 }] } });
+  await openItinerary([buildWalk('08:10', '08:20', { mode: 'bike', from: endpoint, to: endpoint })]);
+
+  expect(await screen.findByText('No bike left here')).toBeOnTheScreen();
+});
+
 describe('with step-free on', () => {
   test('marks each stop whose access is unknown', async () => {
     await openItinerary([RIDE], STEP_FREE);
