@@ -124,6 +124,7 @@ func (r *Router) FindJourneys(request *Request) []Journey {
 		return nil
 	}
 	s := r.searches.Get().(*search)
-	defer r.searches.Put(s)
-	return s.findJourneys(request)
+	journeys := s.findJourneys(request)
+	r.searches.Put(s) // Not deferred: a search that panics leaves labels behind.
+	return journeys
 }
