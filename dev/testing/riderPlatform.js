@@ -1,4 +1,3 @@
-/* global afterAll, beforeAll, beforeEach */
 import { startFakeApi } from '../fake-api';
 import { buildBundle } from './buildBundle';
 import { toStorageItems } from './riderData';

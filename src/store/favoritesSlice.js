@@ -55,7 +55,7 @@ function isFavorite(value) {
 /** @type {import('./persistence/records').RecordSchema} */
 export const favoritesRecord = { name: 'favorites', version: 1, isValidItem: isFavorite };
 
-export const { favoriteRemoved, favoriteRenamed, favoriteMoved } = favoritesSlice.actions;
+export const { favoriteRenamed, favoriteMoved } = favoritesSlice.actions;
 export const { selectFavorites } = favoritesSlice.selectors;
 
 export const selectFavoritesByKind = createSelector([selectFavorites], (favorites) =>
@@ -83,7 +83,7 @@ export function addFavorite(fields) {
 export function removeFavorite(id) {
   return (dispatch, getState) => {
     const index = selectFavorites(getState()).findIndex((favorite) => favorite.id === id);
-    dispatch(favoriteRemoved(id));
+    dispatch(favoritesSlice.actions.favoriteRemoved(id));
     return index;
   };
 }

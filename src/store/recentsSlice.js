@@ -12,7 +12,6 @@ export const recentsSlice = createSlice({
       const otherSearches = recents.filter((recent) => !hasSameEndpoints(recent, search));
       return [search, ...otherSearches].slice(0, MAX_RECENT_COUNT);
     },
-    recentRemoved: (recents, { payload: id }) => recents.filter((recent) => recent.id !== id),
     recentsCleared: () => [],
   },
   selectors: {
@@ -27,7 +26,7 @@ export const recentsRecord = {
   isValidItem: (recent) => typeof recent?.id === 'string' && isPlace(recent.origin) && isPlace(recent.destination),
 };
 
-export const { recentRemoved, recentsCleared } = recentsSlice.actions;
+export const { recentsCleared } = recentsSlice.actions;
 export const { selectRecents } = recentsSlice.selectors;
 
 /** Moves a search to the top of the recent searches. */

@@ -44,8 +44,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingRight: SPACING.xl,
+    paddingRight: SPACING.md,
     backgroundColor: colors.error,
   },
-  hint: { alignItems: 'center', gap: 2 },
+  hint: { minWidth: 64, alignItems: 'center', gap: 2 },
 }));

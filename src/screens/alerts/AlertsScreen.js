@@ -58,6 +58,7 @@ export function AlertsScreen() {
       ) : (
         <ScreenScrollView refreshControl={refreshControl}>
           <StaleAlertsBanner />
+          <MissingFeedNotice networkIds={filter.networkIds} />
           {data ? (
             <NoAlertsState
               filter={filter}
@@ -67,7 +68,6 @@ export function AlertsScreen() {
           ) : (
             <UnloadedAlertsState />
           )}
-          <MissingFeedNotice networkIds={filter.networkIds} />
         </ScreenScrollView>
       )}
     </Screen>
