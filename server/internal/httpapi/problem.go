@@ -35,12 +35,3 @@ func abortWithProblem(c *gin.Context, problem api.Problem) {
 	c.Header("Content-Type", "application/problem+json")
 	c.AbortWithStatusJSON(problem.Status, problem)
 }
-
-// bindJSON decodes the request body into target. When it returns false, it has written a problem.
-func bindJSON(c *gin.Context, target any) bool {
-	if err := c.ShouldBindJSON(target); err != nil {
-		writeFieldProblem(c, "body", err.Error())
-		return false
-	}
-	return true
-}

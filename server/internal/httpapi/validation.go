@@ -10,7 +10,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"mimosa/server/internal/api"
 )
@@ -39,16 +38,15 @@ func newRequestValidator() (gin.HandlerFunc, error) {
 	// For a 3.1 document, kin-openapi compiles each schema again on every request and reports no
 	// field path. Its 3.0 validator has neither fault and knows every keyword that requests use.
 	document.OpenAPI = "3.0.3"
-	options := &openapi3filter.Options{SchemaValidationOptions: []openapi3.SchemaValidationOption{
-		openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
-	}}
+	options := &openapi3filter.Options{ExcludeRequestBody: true}
 	return func(c *gin.Context) {
-		input := &openapi3filter.RequestValidationInput{
-			Request: c.Request,
-			Route:   findRoute(document, c.Request.Method, c.FullPath()),
-			Options: options,
+		route := findRoute(document, c.Request.Method, c.FullPath())
+		input := &openapi3filter.RequestValidationInput{Request: c.Request, Route: route, Options: options}
+		err := openapi3filter.ValidateRequest(c.Request.Context(), input)
+		if body := route.Operation.RequestBody; err == nil && body != nil {
+			err = validateBody(c.Request, body.Value.GetMediaType(gin.MIMEJSON).Schema.Value)
 		}
-		if err := openapi3filter.ValidateRequest(c.Request.Context(), input); err != nil {
+		if err != nil {
 			writeValidationProblem(c, err)
 		}
 	}, nil
