@@ -125,6 +125,17 @@ func (p *PointIndex) FindWithin(center Point, radiusM float64) iter.Seq2[int, fl
 	}
 }
 
+// FindInBox yields the index of each point in box, in no particular order.
+func (p *PointIndex) FindInBox(box BoundingBox) iter.Seq[int] {
+	return func(yield func(int) bool) {
+		for index := range p.grid.FindCandidates(box) {
+			if box.Contains(p.points[index]) && !yield(index) {
+				return
+			}
+		}
+	}
+}
+
 // FindNearest returns the index of the point nearest to center, if one is within radiusM.
 func (p *PointIndex) FindNearest(center Point, radiusM float64) (nearestIndex int, isFound bool) {
 	nearestM := math.Inf(1)

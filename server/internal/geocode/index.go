@@ -1,11 +1,7 @@
 // Package geocode completes addresses, localities and named places as a rider types them.
 package geocode
 
-import (
-	"sort"
-
-	"mimosa/server/internal/geo"
-)
+import "mimosa/server/internal/geo"
 
 // Kind is the type of a Result. The values are those of the API.
 type Kind string
@@ -68,18 +64,4 @@ type Index struct {
 	postings   [][]int32
 	// communeWords has the words of the communes' names, and their postcodes.
 	communeWords map[string]bool
-}
-
-// FindLocality returns the commune of the address nearest to point, or "" if none is within 2 km.
-func (ix *Index) FindLocality(point geo.Point) string {
-	if ix == nil {
-		return ""
-	}
-	for _, radiusM := range []float64{60, 400, 2000} {
-		if house, isFound := ix.houseIndex.FindNearest(point, radiusM); isFound {
-			street := sort.Search(ix.streetCount, func(index int) bool { return ix.documents[index].endHouse > int32(house) })
-			return ix.documents[street].locality
-		}
-	}
-	return ""
 }

@@ -146,11 +146,10 @@ func mergeDuplicates(places []osm.Place) (merged []osm.Place) {
 func (b *indexBuilder) addPlace(place osm.Place) {
 	traits := traitsByCategory[place.Category]
 	d := document{name: place.Name, kind: traits.kind, point: place.Point, prominence: traits.prominence}
-	commune := b.index.FindLocality(place.Point)
 	if place.Category != osm.CategoryTown {
-		d.locality = cmp.Or(commune, place.City)
+		d.locality = cmp.Or(b.index.FindLocality(place.Point), place.City)
 	}
-	b.addDocument(d, place.Aliases, commune+" "+place.City)
+	b.addDocument(d, place.Aliases, b.index.findNearestCommune(place.Point)+" "+place.City)
 }
 
 func (b *indexBuilder) addDocument(d document, aliases, context string) {

@@ -29,7 +29,7 @@ const (
 type Result struct {
 	// Name includes the house number of an address.
 	Name string
-	// Locality is the commune. It is empty for a commune itself, and where no address is near.
+	// Locality is the commune. It is empty for a commune itself, and where it is uncertain.
 	Locality string
 	Kind     Kind
 	Point    geo.Point
