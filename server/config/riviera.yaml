@@ -44,7 +44,6 @@ networks:
     alertsFeedUrl: https://proxy.transport.data.gouv.fr/resource/sncf-gtfs-rt-service-alerts
     # The national feed also has TGV, OUIGO and Intercités. Only its stop ids tell them apart.
     tripStopIdPrefixes: ["StopPoint:OCETrain TER", "StopPoint:OCECar"]
-    busStopIdPrefixes: ["StopPoint:OCECar"]
     lineNamePrefix: "TER "
     ticketing:
       appName: SNCF Connect

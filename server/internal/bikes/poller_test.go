@@ -237,6 +237,14 @@ func TestStatusExpiresAfterTenMinutes(t *testing.T) {
 	}
 }
 
+func TestAgeCountsFromThePollNotFromLastUpdated(t *testing.T) {
+	status := fmt.Sprintf(`{"last_updated": %d, "data": {"stations": [%s]}}`, pollTime.Add(-6*time.Hour).Unix(), dockStatus)
+	stations := pollFeeds(t, newPoller(t, newFeed(dockInformation, dockStatus).with("station_status", status))).Stations
+	if !stations[0].CanRent(pollTime) {
+		t.Error("a station that was polled now cannot rent")
+	}
+}
+
 func TestEveryRealCaptureLoads(t *testing.T) {
 	// The captures are served locally, so gbfs.json must not keep its publisher's addresses.
 	publisherDirectory := regexp.MustCompile(`https?://[^"]*/`)

@@ -84,8 +84,8 @@ func Run(ctx context.Context, arguments []string, environment Environment) int {
 	return exitSuccess
 }
 
-func runMigrate(_ context.Context, config service.Config, environment Environment) error {
-	if err := postgres.Migrate(config.DatabaseURL); err != nil {
+func runMigrate(ctx context.Context, config service.Config, environment Environment) error {
+	if err := postgres.Migrate(ctx, config.DatabaseURL); err != nil {
 		return err
 	}
 	fmt.Fprintln(environment.Stdout, "The database is up to date.")

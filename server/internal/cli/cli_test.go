@@ -1,10 +1,13 @@
 package cli
 
 import (
+	"net"
 	"os"
 	"path/filepath"
 	"testing"
+	"time"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/postgres/postgrestest"
 )
 
@@ -38,4 +41,20 @@ func TestImportOfBadFeedFails(t *testing.T) {
 	}
 	d.writeRegion(feedPath, "")
 	d.expectCommand("import", exitFailure, "HTML")
+}
+
+func TestInterruptEndsMigrationThatWaitsForTheDatabase(t *testing.T) {
+	silentDatabase, err := net.Listen("tcp", "127.0.0.1:0")
+	expect.NoError(t, err)
+	defer silentDatabase.Close()
+	command := (&deployment{t: t, databaseURL: "postgres://" + silentDatabase.Addr().String(), startTime: "2027-03-02T07:50:00Z"}).newCommand("migrate")
+	expect.NoError(t, command.Start())
+	connection, err := silentDatabase.Accept()
+	expect.NoError(t, err)
+	defer connection.Close()
+	defer time.AfterFunc(20*time.Second, func() { _ = command.Process.Kill() }).Stop()
+
+	expect.NoError(t, command.Process.Signal(os.Interrupt))
+
+	expect.ErrorText(t, command.Wait(), "exit status 1")
 }

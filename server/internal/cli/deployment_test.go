@@ -16,6 +16,7 @@ import (
 	"testing"
 	"time"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/gtfs/gtfstest"
 	"mimosa/server/internal/postgres/postgrestest"
 )
@@ -133,7 +134,7 @@ func (d *deployment) startReplica() *replica {
 func (d *deployment) startReadyReplica() *replica {
 	d.t.Helper()
 	r := d.startReplica()
-	waitUntil(d.t, "the replica is ready", func() bool { return r.get("/readyz").status == http.StatusOK })
+	expect.WaitUntil(d.t, "the replica is ready", func() bool { return r.get("/readyz").status == http.StatusOK })
 	return r
 }
 
@@ -165,14 +166,5 @@ func expectReply(t testing.TB, actual reply, expectedStatus int, expectedText st
 	t.Helper()
 	if actual.status != expectedStatus || !strings.Contains(actual.body, expectedText) {
 		t.Errorf("reply = %d %s, expected %d with %q", actual.status, actual.body, expectedStatus, expectedText)
-	}
-}
-
-func waitUntil(t testing.TB, description string, isDone func() bool) {
-	t.Helper()
-	for deadline := time.Now().Add(time.Minute); !isDone(); time.Sleep(5 * time.Millisecond) {
-		if time.Now().After(deadline) {
-			t.Fatalf("timed out waiting until %s", description)
-		}
 	}
 }

@@ -11,6 +11,7 @@ import (
 	"testing"
 	"time"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/postgres/postgrestest"
 	"mimosa/server/internal/realtime/realtimetest"
 )
@@ -41,7 +42,7 @@ func serveFeeds(t *testing.T) string {
 }
 
 func waitForDelay(t *testing.T, r *replica) {
-	waitUntil(t, "the delay changes the plan", func() bool { return strings.Contains(r.post("/plan", planBody).body, delayedArrival) })
+	expect.WaitUntil(t, "the delay changes the plan", func() bool { return strings.Contains(r.post("/plan", planBody).body, delayedArrival) })
 }
 
 func TestServeBecomesReadyAfterFirstImport(t *testing.T) {
@@ -51,7 +52,7 @@ func TestServeBecomesReadyAfterFirstImport(t *testing.T) {
 
 	d.importFeeds()
 
-	waitUntil(t, "a plan succeeds", func() bool { return strings.Contains(r.post("/plan", planBody).body, onTimeArrival) })
+	expect.WaitUntil(t, "a plan succeeds", func() bool { return strings.Contains(r.post("/plan", planBody).body, onTimeArrival) })
 }
 
 func TestReplicasServeTheSameVersion(t *testing.T) {
@@ -97,7 +98,7 @@ func TestWritesResumeAfterDatabaseOutage(t *testing.T) {
 
 	endOutage()
 
-	waitUntil(t, "a write succeeds", func() bool { return r.post("/deletion-requests", deletionBody).status == http.StatusAccepted })
+	expect.WaitUntil(t, "a write succeeds", func() bool { return r.post("/deletion-requests", deletionBody).status == http.StatusAccepted })
 }
 
 func TestEndpointsWorkWhileRedisIsDown(t *testing.T) {
@@ -138,7 +139,7 @@ func TestSIGTERMLetsRunningRequestFinish(t *testing.T) {
 	if err := r.command.Process.Signal(syscall.SIGTERM); err != nil {
 		t.Fatal(err)
 	}
-	waitUntil(t, "new connections are refused", func() bool { return r.get("/healthz").status == 0 })
+	expect.WaitUntil(t, "new connections are refused", func() bool { return r.get("/healthz").status == 0 })
 
 	expectReply(t, finishRequest(), http.StatusOK, onTimeArrival)
 	if err := r.command.Wait(); err != nil {

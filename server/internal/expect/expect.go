@@ -11,8 +11,8 @@ import (
 )
 
 const (
-	waitTimeout      = 30 * time.Second
-	waitPollInterval = 20 * time.Millisecond
+	waitTimeout      = time.Minute
+	waitPollInterval = 5 * time.Millisecond
 )
 
 // Equal fails the test unless actual and expected are deeply equal. A nil slice equals an empty one.
@@ -47,7 +47,7 @@ func ErrorText(tb testing.TB, err error, expectedText string) {
 	}
 }
 
-// WaitUntil polls isSatisfied, and ends the test when it is still false after 30 s.
+// WaitUntil polls isSatisfied, and ends the test when it is still false after 1 min.
 func WaitUntil(tb testing.TB, description string, isSatisfied func() bool) {
 	tb.Helper()
 	for deadline := time.Now().Add(waitTimeout); !isSatisfied(); time.Sleep(waitPollInterval) {

@@ -168,6 +168,18 @@ func TestFeedPastALimitIsRefused(t *testing.T) {
 	}
 }
 
+func TestRowLimitIsInclusive(t *testing.T) {
+	stops := newTable("stops.txt", strings.NewReader(joinRows("stop_id", "A", "B")))
+	stops.rowCount = maxRowCount - 1
+	var stopIDs []string
+	err := stops.readAll(t.Context(), nil, func(row *table) error {
+		stopIDs = append(stopIDs, row.get("stop_id"))
+		return nil
+	})
+	expect.Equal(t, stopIDs, []string{"A"})
+	expect.ErrorText(t, err, "stops.txt exceeds the limit of 10000000 rows")
+}
+
 func TestArchiveThatExpandsPastTheLimitIsRefusedUnread(t *testing.T) {
 	var archive bytes.Buffer
 	writer := zip.NewWriter(&archive)

@@ -2,6 +2,7 @@ package gtfs
 
 import (
 	"cmp"
+	"fmt"
 
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/timetable"
@@ -13,6 +14,9 @@ const (
 	locationTypeStation  = 1
 	maxLocationType      = 4
 )
+
+// maxStopIDBytes keeps a platform's id within the size of a PostgreSQL index entry.
+const maxStopIDBytes = 500
 
 type stopRow struct {
 	id           string
@@ -46,6 +50,9 @@ func (p *parser) parseStop(t *table) error {
 	}
 	if stop.id == "" || p.stops[stop.id] != nil {
 		fields.setError("stop_id", "is blank or a duplicate")
+	}
+	if len(stop.id) > maxStopIDBytes {
+		fields.setError("stop_id", fmt.Sprintf("is longer than %d bytes", maxStopIDBytes))
 	}
 	if fields.err != nil {
 		return skippedRowError{fields.err}

@@ -2,6 +2,7 @@ package jobs
 
 import (
 	"bytes"
+	"crypto/rand"
 	"net/http"
 	"os"
 	"os/exec"
@@ -27,6 +28,17 @@ func TestImportReportsEachNetwork(t *testing.T) {
 		"a: imported 6 stops and platforms, 1 lines, 1 trips (0 invalid, 0 excluded), valid from 2027-01-01 to 2027-12-31\n"+
 		"b: imported 6 stops and platforms, 1 lines, 1 trips (1 invalid, 0 excluded), valid from 2027-01-01 to 2027-12-31\n"+
 		`  warning: trips.txt row 3: route_id "R9" is not in routes.txt; trip "T2" dropped`+"\n")
+}
+
+func TestOversizedStopIDDoesNotFailTheOtherNetwork(t *testing.T) {
+	importer := newImporter(t, postgrestest.NewDatabaseURL(t))
+	var stopID string
+	for range 200 {
+		stopID += rand.Text() // PostgreSQL would compress a repeated character to fit its index.
+	}
+	setFeed(t, importer, 0, gtfstest.NewFeed().Replace("B,", stopID+","))
+	expect.ErrorText(t, runImport(t, importer).Sources[0].Err, "is longer than 500 bytes")
+	expect.Equal(t, getStartHours(loadDataset(t, importer), 10), map[string]int32{"b:T1": 8})
 }
 
 func TestImportSendsRequestHeadersAndPrintsNoKey(t *testing.T) {

@@ -37,7 +37,8 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 func (s *Store) Close() { s.pool.Close() }
 
 // Migrate applies the migrations that the database lacks. Several processes can call it at once.
-func Migrate(databaseURL string) error {
+// ctx cancels only the connection, since an interrupted migration would need a manual repair.
+func Migrate(ctx context.Context, databaseURL string) error {
 	// ParseConfig removes the pool_* parameters, which the server would refuse.
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
@@ -45,6 +46,9 @@ func Migrate(databaseURL string) error {
 	}
 	database := stdlib.OpenDB(*config.ConnConfig)
 	defer database.Close()
+	if err := database.PingContext(ctx); err != nil {
+		return fmt.Errorf("connect to the database: %w", err)
+	}
 	if err := applyMigrations(database); err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("migrate database: %w", err)
 	}

@@ -40,7 +40,7 @@ func TestMigrateKeepsTheDataOfAMigratedDatabase(t *testing.T) {
 	databaseURL := postgrestest.NewDatabaseURL(t)
 	store := postgrestest.OpenStore(t, databaseURL)
 	expect.NoError(t, beginImport(t, store).Save(t.Context(), newImport(testfeeds.ReadFixture(t, "a", gtfstest.NewFeed()))))
-	expect.NoError(t, postgres.Migrate(databaseURL))
+	expect.NoError(t, postgres.Migrate(t.Context(), databaseURL))
 	expect.Equal(t, len(loadSnapshot(t, store).Feeds), 1)
 }
 

@@ -24,14 +24,14 @@ type alertMatcher struct {
 
 func (m *alertMatcher) matchAlerts(message *gtfsrt.FeedMessage) ([]*Alert, Report) {
 	var alerts []*Alert
-	report := Report{}
+	report, isListed := Report{}, map[string]bool{}
 	for _, entity := range message.GetEntity() {
 		if entity.GetAlert() == nil || entity.GetIsDeleted() {
 			continue
 		}
 		alert, outcome := m.matchAlert(entity)
-		if outcome == Matched && !slices.ContainsFunc(alerts, func(other *Alert) bool { return other.ID == alert.ID }) {
-			alerts = append(alerts, alert)
+		if outcome == Matched && !isListed[alert.ID] {
+			alerts, isListed[alert.ID] = append(alerts, alert), true
 		}
 		report[outcome]++
 	}

@@ -18,6 +18,8 @@ const (
 	EstimateLifetime = 120 * time.Second
 	// maxFeedAge is the age of a header or vehicle timestamp above which the data is stale.
 	maxFeedAge = 5 * time.Minute
+	// maxTimestamp is the start of the year 9999, in Unix seconds.
+	maxTimestamp = 253370764800
 )
 
 // FeedKind is what a feed publishes.
@@ -51,7 +53,13 @@ func decodeFeed(kind FeedKind, body []byte, now time.Time) (*gtfsrt.FeedMessage,
 		return nil, errors.New("incrementality is DIFFERENTIAL; only FULL_DATASET is supported")
 	}
 	// Publishers stamp an alerts feed when it changes, so an old one is still current.
-	if kind != AlertsFeed && isStale(header.GetTimestamp(), now) {
+	if kind == AlertsFeed {
+		return message, nil
+	}
+	if header.GetTimestamp() >= maxTimestamp {
+		return nil, fmt.Errorf("header timestamp %d is not in Unix seconds", header.GetTimestamp())
+	}
+	if isStale(header.GetTimestamp(), now) {
 		return nil, fmt.Errorf("header timestamp %s is more than %s old",
 			toTime(header.GetTimestamp()).UTC().Format(time.RFC3339), maxFeedAge)
 	}
@@ -66,7 +74,6 @@ func isStale(timestamp uint64, now time.Time) bool {
 // toTime converts Unix seconds. It returns the zero time for an absent timestamp and for one past
 // the year 9998, which publishers use for "never" and which RFC 3339 cannot hold in every zone.
 func toTime(timestamp uint64) time.Time {
-	const maxTimestamp = 253370764800
 	if timestamp == 0 || timestamp >= maxTimestamp {
 		return time.Time{}
 	}

@@ -48,6 +48,7 @@ func TestRefusedBodyKeepsPreviousMessage(t *testing.T) {
 	for expectedCause, body := range map[string][]byte{
 		"no GTFS-realtime header":     {},
 		"not a GTFS-realtime message": []byte("<html>Service unavailable</html>"),
+		"is not in Unix seconds":      realtimetest.EncodeFeed(t, time.Unix(pollTime.UnixMilli(), 0)),
 		"more than 5m0s old":          realtimetest.EncodeFeed(t, pollTime.Add(-5*time.Minute)),
 	} {
 		t.Run(expectedCause, func(t *testing.T) {

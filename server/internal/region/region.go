@@ -20,6 +20,9 @@ import (
 
 const defaultImportSchedule = "30 3 * * *"
 
+// defaultBusStopIDPrefixes marks the coaches that SNCF publishes under rail routes.
+var defaultBusStopIDPrefixes = []string{"StopPoint:OCECar"}
+
 // Region is a validated region file.
 type Region struct {
 	Location    *time.Location  `yaml:"-"`

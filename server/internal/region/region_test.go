@@ -30,9 +30,10 @@ func TestMinimalRegionIsRead(t *testing.T) {
 	region := parseRegion(t, minimalRegion)
 	expect.Equal(t, region.Location.String(), "Europe/Paris")
 	expect.Equal(t, region.BoundingBox, geo.BoundingBox{West: 6.6, South: 43.4, East: 7.45, North: 44})
-	expect.Equal(t, region.Networks, []Network{
-		{ID: "palmbus", Name: "Palm Bus", Area: "Côte d'Azur", Colour: "#0277BD", GTFSFeedURL: "https://feeds.example/gtfs.zip"},
-	})
+	expect.Equal(t, region.Networks, []Network{{
+		ID: "palmbus", Name: "Palm Bus", Area: "Côte d'Azur", Colour: "#0277BD", GTFSFeedURL: "https://feeds.example/gtfs.zip",
+		BusStopIDPrefixes: defaultBusStopIDPrefixes,
+	}})
 }
 
 func TestProductionRegionIsValid(t *testing.T) {
@@ -96,4 +97,12 @@ func FuzzParse(f *testing.F) {
 			t.Errorf("accepted an incomplete region: %+v", region)
 		}
 	})
+}
+
+func TestSNCFCoachesAreBusesByDefault(t *testing.T) {
+	expect.Equal(t, parseRegion(t, minimalRegion).Networks[0].BusStopIDPrefixes, []string{"StopPoint:OCECar"})
+}
+
+func TestEmptyBusStopIDPrefixesReplaceTheDefault(t *testing.T) {
+	expect.Equal(t, parseRegion(t, minimalRegion+"    busStopIdPrefixes: []\n").Networks[0].BusStopIDPrefixes, nil)
 }

@@ -116,6 +116,9 @@ func (v *validator) checkNetwork(prefix string, network *Network) {
 	v.resolveAddress(prefix+"rtFeedUrl", &network.RTFeedURL)
 	v.resolveAddress(prefix+"alertsFeedUrl", &network.AlertsFeedURL)
 	v.resolveAddress(prefix+"vehiclesFeedUrl", &network.VehiclesFeedURL)
+	if network.BusStopIDPrefixes == nil {
+		network.BusStopIDPrefixes = defaultBusStopIDPrefixes
+	}
 	v.checkWebAddress(prefix+"ticketing.webUrl", network.Ticketing.WebURL)
 	for name, value := range network.RequestHeaders {
 		key := prefix + "requestHeaders." + name

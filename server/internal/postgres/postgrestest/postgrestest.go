@@ -21,7 +21,7 @@ const defaultServerURL = "postgres://localhost:5432/postgres"
 func NewDatabaseURL(tb testing.TB) string {
 	tb.Helper()
 	databaseURL := NewEmptyDatabaseURL(tb)
-	if err := postgres.Migrate(databaseURL); err != nil {
+	if err := postgres.Migrate(tb.Context(), databaseURL); err != nil {
 		tb.Fatal(err)
 	}
 	return databaseURL
