@@ -3,8 +3,6 @@ package osm
 import (
 	"strconv"
 	"strings"
-
-	"github.com/paulmach/osm"
 )
 
 // Access is a set of the movements that a way or node allows.
@@ -55,9 +53,9 @@ var defaultAccessByHighway = map[string]Access{
 }
 
 // parseWayAccess returns the movements that a way's tags allow; zero when it is not a street.
-func parseWayAccess(tags osm.Tags) Access {
-	highway := tags.Find("highway")
-	if highway == "" && tags.Find("railway") == "platform" {
+func parseWayAccess(tags tagList) Access {
+	highway := tags.findValue("highway")
+	if highway == "" && tags.findValue("railway") == "platform" {
 		highway = "platform"
 	}
 	access, isStreet := defaultAccessByHighway[highway]
@@ -67,18 +65,18 @@ func parseWayAccess(tags osm.Tags) Access {
 	if isExpressway(highway, tags) {
 		access = 0
 	}
-	if isDenied(tags.Find("access")) {
+	if isDenied(tags.findValue("access")) {
 		access = 0
 	}
 	access = applyModeTags(access, tags)
 
 	if highway == "steps" {
 		access &^= accessBike
-		if tags.Find("ramp:wheelchair") != "yes" {
+		if tags.findValue("ramp:wheelchair") != "yes" {
 			access &^= AccessStepFree
 		}
 	}
-	switch tags.Find("sac_scale") {
+	switch tags.findValue("sac_scale") {
 	case "", "strolling", "hiking":
 	case "mountain_hiking":
 		access &= AccessWalk
@@ -89,11 +87,11 @@ func parseWayAccess(tags osm.Tags) Access {
 }
 
 // parseBlockedAccess returns the movements that a node's tags deny.
-func parseBlockedAccess(tags osm.Tags) Access {
+func parseBlockedAccess(tags tagList) Access {
 	access := accessAll
-	switch tags.Find("barrier") {
+	switch tags.findValue("barrier") {
 	case "":
-		if tags.Find("highway") == "steps" {
+		if tags.findValue("highway") == "steps" {
 			return AccessStepFree
 		}
 		// On any other node, such as a shop or a crossing, access tags do not describe the way.
@@ -103,13 +101,13 @@ func parseBlockedAccess(tags osm.Tags) Access {
 	case "stile", "turnstile", "full-height_turnstile", "kissing_gate", "step":
 		access = AccessWalk
 	case "kerb":
-		if tags.Find("kerb") == "raised" {
+		if tags.findValue("kerb") == "raised" {
 			access &^= AccessStepFree
 		}
 	}
 	// A barrier stops only those whom it physically stops: foot=yes does not remove a stile's step.
 	physicalAccess := access
-	if isDenied(tags.Find("access")) || tags.Find("locked") == "yes" {
+	if isDenied(tags.findValue("access")) || tags.findValue("locked") == "yes" {
 		access = 0
 	}
 	access = applyModeTags(access, tags)
@@ -120,13 +118,13 @@ func parseBlockedAccess(tags osm.Tags) Access {
 }
 
 // applyModeTags applies the tags for one mode, which override the general access tag.
-func applyModeTags(access Access, tags osm.Tags) Access {
-	access = applyModeTag(access, accessFoot, tags.Find("foot"))
-	if isDenied(tags.Find("vehicle")) {
+func applyModeTags(access Access, tags tagList) Access {
+	access = applyModeTag(access, accessFoot, tags.findValue("foot"))
+	if isDenied(tags.findValue("vehicle")) {
 		access &^= accessBike
 	}
-	access = applyModeTag(access, accessBike, tags.Find("bicycle"))
-	if tags.Find("wheelchair") == "no" {
+	access = applyModeTag(access, accessBike, tags.findValue("bicycle"))
+	if tags.findValue("wheelchair") == "no" {
 		access &^= AccessStepFree
 	}
 	return access
@@ -158,20 +156,20 @@ func isGranted(value string) bool {
 	return false
 }
 
-func isExpressway(highway string, tags osm.Tags) bool {
-	if tags.Find("motorroad") == "yes" {
+func isExpressway(highway string, tags tagList) bool {
+	if tags.findValue("motorroad") == "yes" {
 		return true
 	}
-	speedKmh, err := strconv.Atoi(tags.Find("maxspeed"))
+	speedKmh, err := strconv.Atoi(tags.findValue("maxspeed"))
 	return strings.HasPrefix(highway, "trunk") && err == nil && speedKmh >= minExpresswaySpeedKmh
 }
 
 // findForbiddenBikeDirection returns the direction that a one-way rule closes to bikes, or zero.
-func findForbiddenBikeDirection(tags osm.Tags) Access {
-	oneway := tags.Find("oneway:bicycle")
+func findForbiddenBikeDirection(tags tagList) Access {
+	oneway := tags.findValue("oneway:bicycle")
 	if oneway == "" && !hasContraflowCycleway(tags) {
-		oneway = tags.Find("oneway")
-		if junction := tags.Find("junction"); oneway == "" && (junction == "roundabout" || junction == "circular") {
+		oneway = tags.findValue("oneway")
+		if junction := tags.findValue("junction"); oneway == "" && (junction == "roundabout" || junction == "circular") {
 			oneway = "yes"
 		}
 	}
@@ -184,13 +182,13 @@ func findForbiddenBikeDirection(tags osm.Tags) Access {
 	return 0
 }
 
-func hasContraflowCycleway(tags osm.Tags) bool {
+func hasContraflowCycleway(tags tagList) bool {
 	for _, tag := range tags {
-		if !strings.HasPrefix(tag.Key, "cycleway") {
+		if !strings.HasPrefix(tag.key, "cycleway") {
 			continue
 		}
-		isContraflow := strings.HasSuffix(tag.Key, ":oneway") && (tag.Value == "-1" || tag.Value == "no")
-		if isContraflow || strings.HasPrefix(tag.Value, "opposite") {
+		isContraflow := strings.HasSuffix(tag.key, ":oneway") && (tag.value == "-1" || tag.value == "no")
+		if isContraflow || strings.HasPrefix(tag.value, "opposite") {
 			return true
 		}
 	}

@@ -3,15 +3,13 @@ package osm
 import (
 	"strings"
 	"testing"
-
-	"github.com/paulmach/osm"
 )
 
-func parseTags(text string) osm.Tags {
-	var tags osm.Tags
-	for tag := range strings.SplitSeq(text, ",") {
-		key, value, _ := strings.Cut(tag, "=")
-		tags = append(tags, osm.Tag{Key: key, Value: value})
+func parseTags(text string) tagList {
+	var tags tagList
+	for pair := range strings.SplitSeq(text, ",") {
+		key, value, _ := strings.Cut(pair, "=")
+		tags = append(tags, tag{key: key, value: value})
 	}
 	return tags
 }

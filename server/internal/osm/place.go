@@ -5,8 +5,6 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"github.com/paulmach/osm"
-
 	"mimosa/server/internal/geo"
 )
 
@@ -76,34 +74,34 @@ var placeRules = []struct {
 }
 
 // keywordsByTag has the words by which riders look for a type of place, whatever its name.
-var keywordsByTag = map[osm.Tag]string{
-	{Key: "aeroway", Value: "aerodrome"}:    "aéroport airport",
-	{Key: "amenity", Value: "cinema"}:       "cinéma",
-	{Key: "amenity", Value: "clinic"}:       "clinique",
-	{Key: "amenity", Value: "hospital"}:     "hôpital hospital",
-	{Key: "amenity", Value: "library"}:      "bibliothèque médiathèque library",
-	{Key: "amenity", Value: "pharmacy"}:     "pharmacie pharmacy",
-	{Key: "amenity", Value: "school"}:       "école school",
-	{Key: "amenity", Value: "townhall"}:     "mairie hôtel de ville",
-	{Key: "amenity", Value: "university"}:   "université university",
-	{Key: "leisure", Value: "beach_resort"}: "plage beach",
-	{Key: "natural", Value: "beach"}:        "plage beach",
-	{Key: "tourism", Value: "hotel"}:        "hôtel",
-	{Key: "tourism", Value: "museum"}:       "musée museum",
+var keywordsByTag = map[tag]string{
+	{key: "aeroway", value: "aerodrome"}:    "aéroport airport",
+	{key: "amenity", value: "cinema"}:       "cinéma",
+	{key: "amenity", value: "clinic"}:       "clinique",
+	{key: "amenity", value: "hospital"}:     "hôpital hospital",
+	{key: "amenity", value: "library"}:      "bibliothèque médiathèque library",
+	{key: "amenity", value: "pharmacy"}:     "pharmacie pharmacy",
+	{key: "amenity", value: "school"}:       "école school",
+	{key: "amenity", value: "townhall"}:     "mairie hôtel de ville",
+	{key: "amenity", value: "university"}:   "université university",
+	{key: "leisure", value: "beach_resort"}: "plage beach",
+	{key: "natural", value: "beach"}:        "plage beach",
+	{key: "tourism", value: "hotel"}:        "hôtel",
+	{key: "tourism", value: "museum"}:       "musée museum",
 }
 
 // parsePlace returns the place that tags describe, without its point.
-func parsePlace(tags osm.Tags) (place Place, isPlace bool) {
-	name := strings.TrimSpace(tags.Find("name"))
+func parsePlace(tags tagList) (place Place, isPlace bool) {
+	name := strings.TrimSpace(tags.findValue("name"))
 	// A name of one or two characters, such as a building's letter, identifies nothing.
 	if length := utf8.RuneCountInString(name); length < 3 || length > maxNameLength || !utf8.ValidString(name) {
 		return Place{}, false
 	}
 	for _, rule := range placeRules {
-		if value := tags.Find(rule.key); value != "" && (rule.values == nil || slices.Contains(rule.values, value)) {
-			keywords := keywordsByTag[osm.Tag{Key: rule.key, Value: value}]
-			aliases := strings.TrimSpace(strings.Join([]string{keywords, tags.Find("short_name"), tags.Find("alt_name")}, " "))
-			return Place{Name: name, Aliases: aliases, City: tags.Find("addr:city"), Category: rule.category}, true
+		if value := tags.findValue(rule.key); value != "" && (rule.values == nil || slices.Contains(rule.values, value)) {
+			keywords := keywordsByTag[tag{key: rule.key, value: value}]
+			aliases := strings.TrimSpace(strings.Join([]string{keywords, tags.findValue("short_name"), tags.findValue("alt_name")}, " "))
+			return Place{Name: name, Aliases: aliases, City: tags.findValue("addr:city"), Category: rule.category}, true
 		}
 	}
 	return Place{}, false

@@ -17,6 +17,13 @@ var (
 	newPoint = osmtest.NewPoint
 	street   = osmtest.NewWay("highway=residential", newPoint(0, 0), newPoint(100, 0), newPoint(200, 0), newPoint(300, 0))
 	square   = []geo.Point{newPoint(0, 0), newPoint(100, 0), newPoint(100, 100), newPoint(0, 100), newPoint(0, 0)}
+
+	completeFile = osmtest.File{
+		Bounds:        &osmtest.World,
+		Ways:          []osmtest.Way{street},
+		NodeTags:      map[geo.Point]string{newPoint(100, 0): "barrier=gate"},
+		Multipolygons: []osmtest.Way{osmtest.NewWay("shop=mall,name=Cap", square...)},
+	}
 )
 
 func listBoundaryFlags(extract *osm.Extract, way osm.Way) (flags []bool) {
@@ -97,6 +104,22 @@ func TestReadRejectsAFileTruncatedAtAnyByte(t *testing.T) {
 	}
 }
 
+func TestReadSurvivesAnyMalformedByteInABlockWithAValidChecksum(t *testing.T) {
+	valid, errorCount := completeFile.EncodeBlock(), 0
+	for position := range valid {
+		for _, value := range []byte{0x00, 0x0a, 0x7f, 0xff} {
+			block := slices.Clone(valid)
+			block[position] = value
+			if _, err := osm.Read(t.Context(), bytes.NewReader(completeFile.EncodeWithBlock(block)), osmtest.World); err != nil {
+				errorCount++
+			}
+		}
+	}
+	if errorCount == 0 {
+		t.Error("accepted every malformed block")
+	}
+}
+
 func TestReadStopsWhenCancelled(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
@@ -111,6 +134,16 @@ func FuzzRead(f *testing.F) {
 	f.Fuzz(func(t *testing.T, content []byte) {
 		if extract, err := osm.Read(t.Context(), bytes.NewReader(content), osmtest.World); err == nil && len(extract.Ways) == 0 {
 			t.Error("accepted a file without streets")
+		}
+	})
+}
+
+func FuzzReadBlock(f *testing.F) {
+	f.Add(completeFile.EncodeBlock())
+	f.Fuzz(func(t *testing.T, block []byte) {
+		extract, err := osm.Read(t.Context(), bytes.NewReader(completeFile.EncodeWithBlock(block)), osmtest.World)
+		if err == nil && len(extract.Ways) == 0 {
+			t.Error("accepted a block without streets")
 		}
 	})
 }

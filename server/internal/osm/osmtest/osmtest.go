@@ -59,8 +59,17 @@ func (f File) Read(t testing.TB) *osm.Extract {
 	return extract
 }
 
-// Encode returns the file in the PBF format. The field numbers are those of osmformat.proto.
-func (f File) Encode() []byte {
+// Encode returns the file in the PBF format.
+func (f File) Encode() []byte { return f.EncodeWithBlock(f.EncodeBlock()) }
+
+// EncodeWithBlock returns the file's header followed by block, with valid framing and checksums.
+func (f File) EncodeWithBlock(block []byte) []byte {
+	return append(encodeBlob("OSMHeader", f.encodeHeader()), encodeBlob("OSMData", block)...)
+}
+
+// EncodeBlock returns the file's elements as one uncompressed block. The field numbers are those of
+// osmformat.proto.
+func (f File) EncodeBlock() []byte {
 	encoder := blockEncoder{stringTable: appendBytes(nil, 1, nil), stringCount: 1, nodeIDs: map[geo.Point]int64{}}
 	var ways, relations []byte
 	for index, way := range f.Ways {
@@ -77,7 +86,7 @@ func (f File) Encode() []byte {
 	for _, group := range [][]byte{nodes, ways, relations} {
 		block = appendBytes(block, 2, group)
 	}
-	return append(encodeBlob("OSMHeader", f.encodeHeader()), encodeBlob("OSMData", block)...)
+	return block
 }
 
 func (f File) encodeHeader() []byte {
