@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
-import { SORT_ORDERS } from '../../utils/plan/sortItineraries';
 import { Chip, ChipRow } from '../common';
 
-export function SortChips({ value, onChange }) {
+export function SortChips({ sortOrders, value, onChange }) {
   const { t } = useTranslation('plan');
   return (
     <ChipRow role="radiogroup" aria-label={t('sort.label')} style={styles.row}>
-      {SORT_ORDERS.map((sortOrder) => (
+      {sortOrders.map((sortOrder) => (
         <Chip
           key={sortOrder}
           role="radio"

@@ -13,13 +13,16 @@ import { SortChips } from '../../components/results/SortChips';
 import { usePlanQuery } from '../../hooks/plan/usePlanQuery';
 import { usePlanRequest } from '../../hooks/plan/usePlanRequest';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { listSortOrders } from '../../utils/plan/sortItineraries';
 
 /** Plans `route.params.search`. */
 export function ResultsScreen({ route, navigation }) {
   const { search } = route.params;
   const { t } = useTranslation('plan');
   const isOnline = useIsOnline();
-  const [sortOrder, setSortOrder] = useState('fastest');
+  const sortOrders = listSortOrders(search.timeMode);
+  const [chosenSortOrder, setSortOrder] = useState(null);
+  const sortOrder = sortOrders.includes(chosenSortOrder) ? chosenSortOrder : sortOrders[0];
   const { request, locationFailure, refreshPosition } = usePlanRequest(search);
 
   // A cursor is valid only for the request that returned it, and a change of preference changes the request.
@@ -68,7 +71,9 @@ export function ResultsScreen({ route, navigation }) {
   return (
     <Screen>
       <ResultsHeader search={search} />
-      {(isLoading || plan?.itineraries.length > 0) && <SortChips value={sortOrder} onChange={setSortOrder} />}
+      {(isLoading || plan?.itineraries.length > 0) && (
+        <SortChips sortOrders={sortOrders} value={sortOrder} onChange={setSortOrder} />
+      )}
       <ScreenScrollView key={cursor} refreshControl={<RefreshIndicator onRefresh={refreshResults} />}>
         {renderContent()}
       </ScreenScrollView>

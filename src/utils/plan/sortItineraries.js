@@ -4,12 +4,20 @@ const getArrival = (itinerary) => toEpochMs(itinerary.arriveAt);
 const getDuration = (itinerary) => itinerary.durationMin;
 
 const SORT_KEYS = {
+  soonest: [getArrival, getDuration],
+  latest: [(itinerary) => -toEpochMs(itinerary.departAt), getDuration],
   fastest: [getDuration, getArrival],
   fewestTransfers: [(itinerary) => itinerary.transfers, getDuration, getArrival],
   leastWalking: [(itinerary) => itinerary.walkMin, getDuration, getArrival],
 };
 
-export const SORT_ORDERS = Object.keys(SORT_KEYS);
+/**
+ * Lists the sort orders of a time mode, the default first. The default is by time: the fastest itinerary often leaves
+ * hours away from the time that the rider asked for.
+ */
+export function listSortOrders(timeMode) {
+  return [timeMode === 'arriveBy' ? 'latest' : 'soonest', 'fastest', 'fewestTransfers', 'leastWalking'];
+}
 
 /**
  * Returns a sorted copy. In every order, the day nearest to the search comes first: later days are last, or earlier

@@ -50,6 +50,14 @@ describe('itineraries', () => {
     expect(listTimeRanges()).toEqual(['08:11 – 09:20', '08:30 – 09:00']);
   });
 
+  test('start with the first to arrive, even when a later one is faster', async () => {
+    setPlan([buildItinerary(buildRide('X', '10:00', '10:20')), DIRECT]);
+    await openResults();
+    await findCards();
+
+    expect(listTimeRanges()).toEqual(['08:11 – 09:20', '10:00 – 10:20']);
+  });
+
   test('are marked as departed when their first ride has gone', async () => {
     setPlan([DIRECT]);
     await openResults();

@@ -22,6 +22,8 @@ function sortNames(sortOrder, timeMode) {
 }
 
 test.each([
+  ['soonest', ['quick', 'direct', 'quickLater', 'tomorrow']],
+  ['latest', ['quickLater', 'quick', 'direct', 'tomorrow']],
   ['fastest', ['quick', 'quickLater', 'direct', 'tomorrow']],
   ['fewestTransfers', ['direct', 'quick', 'quickLater', 'tomorrow']],
   ['leastWalking', ['quick', 'direct', 'quickLater', 'tomorrow']],
