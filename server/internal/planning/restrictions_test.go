@@ -59,6 +59,16 @@ func TestMinimumNoticeSkipsToALaterRide(t *testing.T) {
 	f.expectItineraries(f.departAt("A", "B", "07:30"), "PAD A 10:00 B 10:10")
 }
 
+func TestArriveByOnAReservedLineEndsAtTheFirstBookableRide(t *testing.T) {
+	f := newFixture(t, `
+		booking PAD notice=2h
+		trip PAD: A 08:00 booking=PAD, B 08:10
+		trip PAD: A 10:00 booking=PAD, B 10:10`)
+	f.live.Now = timetabletest.ParseInstant("07:30")
+	f.expectItineraries(f.arriveBy("A", "B", "10:30"), "PAD A 10:00 B 10:10")
+	f.expectReason(f.arriveBy("A", "B", "10:00"), NoService)
+}
+
 func TestReservedRideKeepsThePageAtFive(t *testing.T) {
 	f := newFixture(t, newFrequentLine()+"booking PAD\ntrip PAD: A 07:56 booking=PAD, B 07:59")
 	result := f.departAt("A", "B", "07:55")

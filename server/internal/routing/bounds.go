@@ -183,13 +183,20 @@ func (s *boundSearch) rideTrip(round int, group *tripGroup, t *trip, boardedAt, 
 		if s.opposite != nil && !s.opposite.canBoardBy(maxRides-round, c.node, -time) {
 			continue
 		}
-		if time < alightTimes[c.node] && c.alighting >= s.minPermission && s.isUsable[c.node] {
+		if time < alightTimes[c.node] && s.canAlight(c, time) {
 			if alightTimes[c.node] == previousTimes[c.node] {
 				s.alightNodes = append(s.alightNodes, c.node)
 			}
 			alightTimes[c.node] = time
 		}
 	}
+}
+
+// canAlight applies the booking deadline to a backward search, which alights where the rider boards.
+// scanGroup applies it to a forward one. The two directions must allow the same journeys.
+func (s *boundSearch) canAlight(c call, time int32) bool {
+	return c.alighting >= s.minPermission && s.isUsable[c.node] &&
+		(c.alighting == unrestricted || s.orientation == forward || -time >= s.firstBookable)
 }
 
 // rideToEnd rides a trip to its last call, and then stays on board. The later trips of the group

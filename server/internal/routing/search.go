@@ -12,8 +12,8 @@ const (
 	startSlackSeconds         = 30 * 60
 	endSlackSeconds           = 12 * 60
 	fewerRidesEndSlackSeconds = 30 * 60
-	// maxStepsAfterFirstJourney bounds the work when the filters drop most journeys.
-	maxStepsAfterFirstJourney = 16
+	// maxSteps bounds the work when the rules or the filters drop most journeys.
+	maxSteps = 20
 )
 
 // search holds the memory of one search, which a Router reuses.
@@ -52,17 +52,14 @@ func (s *search) findJourneys(request *Request) []Journey {
 			selection.add(s.costs.buildJourney(r))
 		}
 	}
-	start, stepCount := firstStart, 0
-	for start <= s.latestStart && stepCount <= maxStepsAfterFirstJourney && !selection.isFull(start) {
+	start := firstStart
+	for stepCount := 0; stepCount < maxSteps && start <= s.latestStart && !selection.isFull(start); stepCount++ {
 		current, isFound := s.findBounds(start)
 		if !isFound {
 			break
 		}
 		addResults(s.findAlternatives(start, current))
 		lowerBound, start = min(lowerBound, current.earliestEnd), current.lastStart+1
-		if bestEnd != unreached {
-			stepCount++
-		}
 	}
 	if lowerBound < bestEnd {
 		addResults(s.findExactEarliest(firstStart, min(bestEnd-1, s.latestEnd)))
@@ -79,7 +76,7 @@ func (s *search) findBounds(start int32) (found step, isFound bool) {
 	lastStart := -s.fromTarget.run(boundOptions{
 		orientation: s.direction.reverse(), startTimes: startAt(-earliestEnd), limit: -start, isLimitShrinking: true, opposite: s.fromSource,
 	})
-	return step{earliestEnd: earliestEnd, lastStart: max(start, lastStart)}, true
+	return step{earliestEnd: earliestEnd, lastStart: lastStart}, true
 }
 
 // findAlternatives returns the best journeys that are about as fast as the fastest of a step.
