@@ -29,7 +29,7 @@ export function TripActions({ guidance: { trip, progress } }) {
   }
 
   if (progress.phase === 'arrived') {
-    return <Button label={t('common:actions.done')} icon={Check} onPress={endTrip} style={styles.done} />;
+    return <Button label={t('finish')} icon={Check} onPress={endTrip} style={styles.done} />;
   }
 
   const confirmEnd = () => setOpenModal('end');

@@ -39,7 +39,7 @@ export function TripGuide({ guidance }) {
         <MapPanel onLayout={measurePanel}>
           <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {disruption && <DisruptionCard guidance={guidance} />}
-            <TripStep guidance={guidance} isCompact={disruption !== null} />
+            <TripStep guidance={guidance} />
             {progress.phase !== 'arrived' && <TripCaveats progress={progress} />}
           </ScrollView>
           <TripActions guidance={guidance} />

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocation } from '../../hooks/location/useLocation';
+import { MINUTE_MS } from '../../config/constants';
 import { useFittedCamera } from '../../hooks/map/useFittedCamera';
 import { useMapCamera } from '../../hooks/map/useMapCamera';
 import { useMapPalette } from '../../hooks/map/useMapPalette';
@@ -12,25 +12,27 @@ import { createItineraryOverlay } from '../../utils/map/routeOverlays';
 import { BaseMap } from '../map/BaseMap';
 import { RecenterButton } from '../map/RecenterButton';
 
+const SHOWN_FIX_MAX_AGE_MS = MINUTE_MS;
+
 /** How much of the current leg is in view ahead of the rider. */
 const LOOK_AHEAD_M = { walk: 1000, bike: 1500, bus: 1500, train: 6000 };
 
 /** The itinerary, framed on the rider and the stretch ahead until the rider moves the map. */
-export function TripMap({ guidance: { trip, route, progress }, padding }) {
+export function TripMap({ guidance: { trip, route, progress, fix, now }, padding }) {
   const { t } = useTranslation('map');
   const palette = useMapPalette();
-  const { position } = useLocation();
   const { legs } = trip.itinerary;
   const { phase, legIndex, point, remainingM } = progress;
+  const hasArrived = phase === 'arrived';
   const { mode } = legs[legIndex];
 
   // On foot the rider needs their true position, even off the route. On a vehicle, the point on the route is steadier.
   const vehicleMode = phase === 'riding' ? mode : undefined;
-  const { lat, lon } = (!vehicleMode && position) || point;
+  const { lat, lon } = !vehicleMode && fix && now - fix.time < SHOWN_FIX_MAX_AGE_MS ? fix : point;
   const routeOverlay = useMemo(() => createItineraryOverlay(legs, palette), [legs, palette]);
   const riderOverlay = useMemo(
-    () => createRiderOverlay({ lat, lon }, palette, vehicleMode),
-    [lat, lon, palette, vehicleMode],
+    () => createRiderOverlay(hasArrived ? null : { lat, lon }, palette, vehicleMode),
+    [hasArrived, lat, lon, palette, vehicleMode],
   );
   const overlays = useMemo(() => [routeOverlay, riderOverlay], [routeOverlay, riderOverlay]);
 

@@ -11,12 +11,14 @@ import { RideStatus } from './RideStatus';
 
 const DETAIL_ICONS = { ...MODE_ICONS, stop: MapPin };
 
-/** The one thing to do now, and what comes next. `isCompact` leaves room for a disruption above it. */
-export function TripStep({ guidance, isCompact }) {
+/** The one thing to do now, and what comes next. Under a disruption it is compact, or absent if its ride is cancelled. */
+export function TripStep({ guidance }) {
   const translator = useTripTranslator();
   const isLargeText = useIsLargeText();
   const { title, details, ride, fraction } = describeStep(guidance, translator);
   const isOnBoard = guidance.progress.phase === 'riding';
+  const isCompact = guidance.disruption !== null;
+  if (isCompact && ride?.cancellation) return null;
 
   function renderDetail(detail, index) {
     const time = translator.format.formatTime(detail.time);
@@ -42,7 +44,7 @@ export function TripStep({ guidance, isCompact }) {
 
   return (
     <View style={styles.step}>
-      {ride && !ride.cancellation && <RideStatus ride={ride} isOnBoard={isOnBoard} now={guidance.now} />}
+      {ride && <RideStatus ride={ride} isOnBoard={isOnBoard} now={guidance.now} />}
       <AppText
         role="heading"
         aria-live="polite"

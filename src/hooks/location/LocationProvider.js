@@ -5,8 +5,10 @@ import { fetchPosition } from '../../services/positionService';
 import { useIsAppActive } from '../useIsAppActive';
 import { usePlatform } from '../usePlatform';
 
-/** After a longer time in the background, the previous position is no longer shown as the rider's. */
+/** An older fix is dropped on a return to the foreground, and when a request finds no new one. */
 const SHOWN_FIX_MAX_AGE_MS = 5 * MINUTE_MS;
+
+const isRecent = ({ timestamp }) => Date.now() - timestamp <= SHOWN_FIX_MAX_AGE_MS;
 
 export const LocationContext = createContext(null);
 
@@ -44,9 +46,8 @@ export function LocationProvider({ children }) {
     if (newAccess.status !== 'granted') return { failure: newAccess.status === 'off' ? 'off' : 'denied' };
 
     const newPosition = await fetchPosition(location);
-    if (!newPosition) return { failure: 'noFix' };
-    setPosition(newPosition);
-    return { position: newPosition };
+    setPosition((previous) => newPosition ?? (previous && isRecent(previous) ? previous : null));
+    return newPosition ? { position: newPosition } : { failure: 'noFix' };
   }, [location]);
 
   const value = useMemo(

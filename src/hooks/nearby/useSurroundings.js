@@ -22,7 +22,7 @@ function useDebouncedPosition(position) {
   return debouncedPosition;
 }
 
-/** Requests a position while `isEnabled`. `hasFailed` stays true until `retry` is called. */
+/** Requests a position each time that `isEnabled` becomes true. `hasFailed` stays true until `retry` is called. */
 function useFirstFix(isEnabled) {
   const { requestPosition } = useLocation();
   const [hasFailed, setHasFailed] = useState(false);
@@ -40,7 +40,7 @@ export function useSurroundings() {
   const isScreenActive = useIsScreenActive();
   const { status: accessStatus, position: latestPosition } = useLocation();
   usePositionWatch(isScreenActive);
-  const firstFix = useFirstFix(isScreenActive && accessStatus === 'granted' && !latestPosition);
+  const firstFix = useFirstFix(isScreenActive && accessStatus === 'granted');
   const position = useDebouncedPosition(latestPosition);
 
   const timetable = useTimetable();

@@ -13,6 +13,7 @@ import { TimetableBanner } from '../../components/timetable/TimetableBanner';
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { useSurroundings } from '../../hooks/nearby/useSurroundings';
 import { useBackAction } from '../../hooks/useBackAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { createThemedStyles } from '../../hooks/useTheme';
 
@@ -20,6 +21,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 const SHEET_FRACTIONS = [0.2, 0.48, 1];
 const SNAP_POINTS = SHEET_FRACTIONS.map((fraction) => `${fraction * 100}%`);
 const DEFAULT_SHEET_INDEX = 1;
+const FULL_SHEET_INDEX = 2;
 
 export function AroundMeScreen() {
   const { t } = useTranslation('nearby');
@@ -27,6 +29,7 @@ export function AroundMeScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const surroundings = useSurroundings();
+  const isLargeText = useIsLargeText();
   const mapRef = useRef(null);
   const sheetRef = useRef(null);
   const searchRef = useRef(null);
@@ -40,6 +43,9 @@ export function AroundMeScreen() {
   const [sheetIndex, setSheetIndex] = useState(DEFAULT_SHEET_INDEX);
   const sheetFraction = SHEET_FRACTIONS[Math.min(sheetIndex, DEFAULT_SHEET_INDEX)];
   const padding = { top: headerHeight, bottom: (screenHeight - headerHeight) * sheetFraction };
+
+  // With large text, the button under an explanation would be out of sight.
+  const needsFullSheet = isLargeText && !['loading', 'noTimetable', 'ready'].includes(surroundings.status);
 
   const openStop = useCallback((stopId) => navigation.navigate('StopDepartures', { stopId }), [navigation]);
   const handlePlacePress = useCallback(
@@ -58,7 +64,8 @@ export function AroundMeScreen() {
           ref={searchRef}
           value={query}
           onChangeText={setQuery}
-          placeholder={t('search')}
+          aria-label={t('search')}
+          placeholder={t(isLargeText ? 'searchShort' : 'search')}
           style={styles.search}
         />
         <SettingsButton />
@@ -68,7 +75,7 @@ export function AroundMeScreen() {
         <NearbyMap ref={mapRef} surroundings={surroundings} padding={padding} onStopPress={openStop} />
         <MapSheet
           ref={sheetRef}
-          index={DEFAULT_SHEET_INDEX}
+          index={needsFullSheet ? FULL_SHEET_INDEX : DEFAULT_SHEET_INDEX}
           snapPoints={SNAP_POINTS}
           topInset={headerHeight}
           onChange={setSheetIndex}

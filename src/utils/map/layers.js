@@ -9,8 +9,8 @@ export function createMarkerLayer(id, filter, layout) {
   return { id, type: 'symbol', filter, layout: { 'icon-allow-overlap': true, ...layout } };
 }
 
-/** Builds a layer with each feature's `name`, `offsetEm` away from its point. `anchorLayout` picks the side. */
-export function createNameLayer(id, filter, { offsetEm, anchorLayout }, palette) {
+/** Builds a layer with each feature's `name`. `layout` places it. */
+export function createNameLayer(id, filter, layout, palette) {
   return {
     id,
     type: 'symbol',
@@ -20,9 +20,8 @@ export function createNameLayer(id, filter, { offsetEm, anchorLayout }, palette)
       'text-font': MAP_FONT,
       'text-size': 12,
       'text-max-width': 9,
-      'text-radial-offset': offsetEm,
       'text-justify': 'auto',
-      ...anchorLayout,
+      ...layout,
     },
     paint: createLabelPaint(palette.strongLabel, palette),
   };

@@ -24,7 +24,12 @@ function createRouteLayers(palette) {
     paint,
   });
   const createName = (id, kind, offsetEm) =>
-    createNameLayer(id, filterByKind(kind), { offsetEm, anchorLayout: { 'text-anchor': ['get', 'anchor'] } }, palette);
+    createNameLayer(
+      id,
+      filterByKind(kind),
+      { 'text-anchor': ['get', 'anchor'], 'text-radial-offset': offsetEm },
+      palette,
+    );
   const stopColors = { color: palette.stopFill, strokeColor: palette.stopStroke };
 
   return [

@@ -1,13 +1,18 @@
 import { FIRST_LABEL_LAYER_ID, MAP_FONT } from '../../config/map/basemapStyle';
 import { createCircleFeature, createFeatureCollection, createPointFeature } from '../geo/geometry';
-import { createDotLayer, createMarkerLayer, createNameLayer } from './layers';
+import { createDotLayer, createNameLayer } from './layers';
 
 const IS_CLUSTER = ['has', 'point_count'];
 const IS_SINGLE = ['!', IS_CLUSTER];
 const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
-const NAME_PLACEMENT = {
-  offsetEm: 1.95,
-  anchorLayout: { 'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']] },
+// The marker is always drawn, and its name wherever there is room.
+const STOP_LAYOUT = {
+  'icon-image': ['get', 'mode'],
+  'icon-allow-overlap': true,
+  'icon-padding': 0,
+  'text-optional': true,
+  'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']],
+  'text-radial-offset': 1.6,
 };
 const LANDMARK_MIN_ZOOM = 13;
 
@@ -20,8 +25,7 @@ export function createStopOverlay(stops, palette, onFeaturePress) {
     ),
     clusterOptions: CLUSTER_OPTIONS,
     layers: [
-      { ...createNameLayer('stop-names', IS_SINGLE, NAME_PLACEMENT, palette), minzoom: 12 },
-      createMarkerLayer('stop-markers', IS_SINGLE, { 'icon-image': ['get', 'mode'], 'icon-padding': 0 }),
+      createNameLayer('stop-markers', IS_SINGLE, STOP_LAYOUT, palette),
       createDotLayer('stop-clusters', IS_CLUSTER, {
         radius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],
         color: palette.cluster,

@@ -87,9 +87,7 @@ function describeMoving({ leg, nextRide, progress, now }, translator) {
 
 function describeWaiting({ plannedLeg: ride, now }, translator) {
   const { t } = translator;
-  const title = ride.cancellation
-    ? t('step.atStop', { stop: ride.from.name })
-    : describeCountdown('step.wait', ride.start, now, { ride: getRideName(ride, translator) }, translator);
+  const title = describeCountdown('step.wait', ride.start, now, { ride: getRideName(ride, translator) }, translator);
   const alighting = {
     icon: 'stop',
     title: t('step.getOffAt', { stop: ride.to.name }),

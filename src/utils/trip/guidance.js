@@ -12,6 +12,7 @@ import { buildRoute } from './route';
  * @property {import('./route').RouteSection[]} route
  * @property {import('./computeProgress').Progress} progress
  * @property {import('./findDisruption').Disruption | null} disruption
+ * @property {{lat: number, lon: number, time: number} | null} fix The latest position, on or off the route.
  * @property {number} now
  */
 
@@ -28,7 +29,7 @@ export function computeGuidance({ trip, isStarted, anchor = null, fix = null, no
   const { legs } = trip.itinerary;
   const route = getRoute(legs);
   const progress = computeProgress({ legs, route, anchor, fix, now });
-  return { trip, isStarted, route, progress, disruption: findDisruption(legs, progress, now), now };
+  return { trip, isStarted, route, progress, disruption: findDisruption(legs, progress, now), fix, now };
 }
 
 /** A trip that has only a reminder stays at its first step: nothing says that the rider has left. */

@@ -43,6 +43,14 @@ test.each([
   expect(await requestPosition()).toEqual({ failure });
 });
 
+test('drops a fix older than 5 minutes when a request finds no new one', async () => {
+  const position = { ...CANNES, timestamp: Date.now() - 6 * 60_000 };
+  const { location, result, requestPosition } = await renderLocation({ permission: 'granted', position });
+  location.update({ position: null });
+  await requestPosition();
+  expect(result.current.position).toBeNull();
+});
+
 test('stops the watch in the background', async () => {
   const { location } = await renderLocation({ permission: 'granted' }, true);
   await waitFor(() => expect(location.getState().watcherCount).toBe(1));

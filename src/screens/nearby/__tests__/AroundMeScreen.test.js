@@ -98,6 +98,7 @@ test('finds a stop by name when location is denied', async () => {
   const { navigationRef } = await openAroundMe({ permission: 'denied' });
   fireEvent.changeText(await screen.findByPlaceholderText('Search a stop'), 'tulip');
   await pressButton(/Tulipes/);
+  await screen.findByRole('button', { name: 'Go here' });
   expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { stopId: 'envibus:Tulipes' } });
 });
 
@@ -117,6 +118,7 @@ test('stops the watch when a stop is opened from the map', async () => {
   const { location, navigationRef } = await openAroundMe();
   await screen.findByText('Inria');
   await pressMapStop({ properties: { stopId: 'envibus:Inria' } });
+  await screen.findByRole('button', { name: 'Go here' });
   expect(navigationRef.getCurrentRoute().name).toBe('StopDepartures');
   expect(location.getState().watcherCount).toBe(0);
 });

@@ -131,6 +131,12 @@ describe('a started trip', () => {
     expect(screen.getByText(/as soon as you’re back online/)).toBeOnTheScreen();
   });
 
+  test('no longer says to leave for a cancelled ride', async () => {
+    await receiveFirstRideStatus(await startTrip(), { isCancelled: true });
+    expect(await screen.findByText('Bus A is cancelled')).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: /^Leave/ })).toBeNull();
+  });
+
   test('warns that notifications are off', async () => {
     await startTrip({ notifications: createNotifications({ permission: 'denied' }) });
     expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
