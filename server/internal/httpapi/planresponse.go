@@ -97,7 +97,7 @@ func setRideFields(converted *api.Leg, snapshot *realtime.Snapshot, leg *plannin
 	converted.MinTransferSec = toNilIfZero(ride.MinTransferSeconds)
 	converted.BookingRule = toAPIBookingRule(tt, ride.BookingRule)
 	converted.AlertIds = snapshot.FindRideAlerts(realtime.Ride{
-		Trip: ride.Trip, FromCall: ride.FromCall, ToCall: ride.ToCall, Start: leg.Start, End: leg.End,
+		Trip: ride.Trip, Date: ride.Date, FromCall: ride.FromCall, ToCall: ride.ToCall, Start: leg.Start, End: leg.End,
 	})
 	converted.IntermediateStops = make([]api.IntermediateStop, len(ride.IntermediateCalls))
 	for index, call := range ride.IntermediateCalls {
