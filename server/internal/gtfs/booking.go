@@ -73,37 +73,45 @@ func (b *builder) addBookingRule(route *routeRow, serviceType uint8, ruleID stri
 }
 
 // inferBookingRule serves the calls that name no rule. It returns the rule that the region file gives
-// the route's agency, else the feed's common rule, else the agency's contact details.
+// the route's agency, else what the feed's rules have in common, completed by the agency's contact details.
 func (b *builder) inferBookingRule(route *routeRow) timetable.BookingRule {
 	if rule, isFound := b.rows.bookingRules[b.options.Network.BookingRuleIDsByAgency[route.agencyID]]; isFound {
-		return rule
-	}
-	if rule, isFound := findCommonRule(b.rows.bookingRules); isFound {
 		return rule
 	}
 	agency := b.rows.agencies[route.agencyID]
 	if len(b.rows.agencies) == 1 {
 		agency = b.rows.agencies[getSortedKeys(b.rows.agencies)[0]]
 	}
-	return timetable.BookingRule{PhoneNumber: agency.phoneNumber, URL: filterWebAddress(agency.url)}
+	rule := b.commonBookingRule
+	rule.PhoneNumber, rule.URL = cmp.Or(rule.PhoneNumber, agency.phoneNumber), cmp.Or(rule.URL, filterWebAddress(agency.url))
+	return rule
 }
 
-// findCommonRule joins the messages of a few rules that differ in nothing else.
-func findCommonRule(rules map[string]timetable.BookingRule) (timetable.BookingRule, bool) {
-	if len(rules) == 0 || len(rules) > maxJoinedRuleCount {
-		return timetable.BookingRule{}, false
-	}
-	var common timetable.BookingRule
-	var messages []string
-	for index, id := range getSortedKeys(rules) {
+// findCommonRule returns the deadline, the phone number and the URL on which all rules agree. It joins
+// the messages of a few rules that differ in nothing else.
+func findCommonRule(rules map[string]timetable.BookingRule) timetable.BookingRule {
+	var deadlines []timetable.BookingRule
+	var messages, phoneNumbers, urls []string
+	for _, id := range getSortedKeys(rules) {
 		rule := rules[id]
-		messages = append(messages, rule.Message)
-		rule.Message = ""
-		if index > 0 && rule != common {
-			return timetable.BookingRule{}, false
-		}
-		common = rule
+		messages, phoneNumbers, urls = append(messages, rule.Message), append(phoneNumbers, rule.PhoneNumber), append(urls, rule.URL)
+		rule.Message, rule.PhoneNumber, rule.URL = "", "", ""
+		deadlines = append(deadlines, rule)
 	}
-	common.Message = strings.Join(slices.Compact(messages), "\n\n")
-	return common, true
+	common, hasOneDeadline := findCommonValue(deadlines)
+	phoneNumber, hasOnePhoneNumber := findCommonValue(phoneNumbers)
+	url, hasOneURL := findCommonValue(urls)
+	common.PhoneNumber, common.URL = phoneNumber, url
+	if messages = slices.Compact(messages); hasOneDeadline && hasOnePhoneNumber && hasOneURL && len(messages) <= maxJoinedRuleCount {
+		common.Message = strings.Join(messages, "\n\n")
+	}
+	return common
+}
+
+// findCommonValue returns the zero value unless values are all equal.
+func findCommonValue[Value comparable](values []Value) (common Value, isFound bool) {
+	if distinct := slices.Compact(values); len(distinct) == 1 {
+		return distinct[0], true
+	}
+	return common, false
 }

@@ -35,6 +35,7 @@ type builder struct {
 
 	parentlessPlatforms []timetable.StopIndex
 	serviceDateCount    int
+	commonBookingRule   timetable.BookingRule
 }
 
 func buildSchedule(ctx context.Context, rows *feedRows, options Options, feed *Feed) error {
@@ -54,6 +55,8 @@ func buildSchedule(ctx context.Context, rows *feedRows, options Options, feed *F
 		patternIndexes: map[string]timetable.PatternIndex{},
 		profileIndexes: map[string]int32{},
 		shapeFits:      map[string]shapeFit{},
+
+		commonBookingRule: findCommonRule(rows.bookingRules),
 	}
 	for _, id := range getSortedKeys(rows.trips) {
 		if ctx.Err() != nil {

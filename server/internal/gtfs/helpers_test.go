@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/gtfs/gtfstest"
 	"mimosa/server/internal/region"
@@ -18,9 +19,7 @@ const stopTimesHeader = "trip_id,arrival_time,departure_time,stop_id,stop_sequen
 func newOptions(tb testing.TB) Options {
 	tb.Helper()
 	location, err := time.LoadLocation("Europe/Paris")
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return Options{
 		Network:     region.Network{ID: "n", Name: "Network", Colour: "#123456"},
 		Location:    location,
@@ -39,9 +38,7 @@ func readFeed(tb testing.TB, files gtfstest.Feed, overrides ...func(*Options)) *
 		override(&options)
 	}
 	feed, err := readArchive(tb, files.Zip(tb), options)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return feed
 }
 

@@ -118,6 +118,8 @@ func TestBookingRule(t *testing.T) {
 		return timetable.BookingRule{Message: message, PhoneNumber: "0411", URL: "https://book.example", HasLastDay: true, LastDay: 1, LastTime: 16 * 3600}
 	}
 	agencyContact := timetable.BookingRule{PhoneNumber: "0400000000", URL: "https://transit.example"}
+	agencyContactWithDeadline := agencyContact
+	agencyContactWithDeadline.HasLastDay, agencyContactWithDeadline.LastDay, agencyContactWithDeadline.LastTime = true, 1, 16*3600
 	for name, test := range map[string]struct {
 		rules, callRuleID, agencyRuleID string
 		expected                        timetable.BookingRule
@@ -126,6 +128,7 @@ func TestBookingRule(t *testing.T) {
 		"named by the region file": {joinRows(header, eastRow, westRow), "", "WEST", newPriorDayRule("West")},
 		"the only one":             {joinRows(header, eastRow), "", "", newPriorDayRule("East")},
 		"common to all":            {joinRows(header, eastRow, westRow), "", "", newPriorDayRule("East\n\nWest")},
+		"common deadline only":     {joinRows(header, eastRow, "NORTH,2,1,16:00:00,,North,0433,"), "", "", agencyContactWithDeadline},
 		"ambiguous":                {joinRows(header, eastRow, sameDayRow), "", "", agencyContact},
 		"absent":                   {"", "", "", agencyContact},
 	} {

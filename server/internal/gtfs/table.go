@@ -31,7 +31,8 @@ type table struct {
 	rowCount  int
 }
 
-// readTable calls readRow for each row of file. A nil or empty file has no rows.
+// readTable calls readRow for each row of file. A nil or empty file has no rows, and a file without
+// rows needs no column.
 func readTable(ctx context.Context, file *zip.File, requiredColumns []string, readRow func(*table) error) error {
 	if file == nil {
 		return nil
@@ -54,7 +55,7 @@ func readTable(ctx context.Context, file *zip.File, requiredColumns []string, re
 
 // readAll returns io.EOF when it succeeds.
 func (t *table) readAll(ctx context.Context, requiredColumns []string, readRow func(*table) error) error {
-	if err := t.readHeader(requiredColumns); err != nil {
+	if err := t.readHeader(); err != nil {
 		return err
 	}
 	for {
@@ -63,6 +64,11 @@ func (t *table) readAll(ctx context.Context, requiredColumns []string, readRow f
 		}
 		if err := t.advance(); err != nil {
 			return err
+		}
+		if t.rowCount == 0 {
+			if err := t.checkColumns(requiredColumns); err != nil {
+				return err
+			}
 		}
 		if t.rowCount++; t.rowCount > maxRowCount {
 			return fmt.Errorf("%s exceeds the limit of %d rows", t.fileName, maxRowCount)
@@ -96,7 +102,7 @@ func (r nulRejectingReader) Read(buffer []byte) (int, error) {
 	return byteCount, err
 }
 
-func (t *table) readHeader(requiredColumns []string) error {
+func (t *table) readHeader() error {
 	if err := t.advance(); err != nil {
 		return err
 	}
@@ -106,10 +112,14 @@ func (t *table) readHeader(requiredColumns []string) error {
 		}
 		t.header = append(t.header, strings.ToLower(strings.TrimSpace(name)))
 	}
+	return nil
+}
+
+func (t *table) checkColumns(requiredColumns []string) error {
 	for _, name := range requiredColumns {
 		if !slices.Contains(t.header, name) {
 			return fmt.Errorf("%s: required column %s is missing from the comma-separated header %.120q",
-				t.fileName, name, strings.Join(t.row, ","))
+				t.fileName, name, strings.Join(t.header, ","))
 		}
 	}
 	return nil

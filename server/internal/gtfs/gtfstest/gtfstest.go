@@ -10,6 +10,8 @@ import (
 	"slices"
 	"strings"
 	"testing"
+
+	"mimosa/server/internal/expect"
 )
 
 // Feed maps each file name to its content.
@@ -112,13 +114,9 @@ func (f Feed) Zip(tb testing.TB) []byte {
 		if err == nil {
 			_, err = file.Write([]byte(f[name]))
 		}
-		if err != nil {
-			tb.Fatal(err)
-		}
+		expect.NoError(tb, err)
 	}
-	if err := writer.Close(); err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, writer.Close())
 	return archive.Bytes()
 }
 
@@ -126,8 +124,6 @@ func (f Feed) Zip(tb testing.TB) []byte {
 func (f Feed) WriteFile(tb testing.TB) string {
 	tb.Helper()
 	path := filepath.Join(tb.TempDir(), "gtfs.zip")
-	if err := os.WriteFile(path, f.Zip(tb), 0o600); err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, os.WriteFile(path, f.Zip(tb), 0o600))
 	return path
 }
