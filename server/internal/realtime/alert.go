@@ -27,6 +27,9 @@ type Period struct {
 
 func (p Period) endsAfter(instant time.Time) bool { return p.End.IsZero() || p.End.After(instant) }
 
+// anyDate is the date of a trip descriptor without start_date.
+const anyDate timetable.Date = 0
+
 // Alert is a disruption or notice of one network. One that names no line, stop or trip concerns
 // the whole network.
 type Alert struct {
@@ -43,6 +46,8 @@ type Alert struct {
 	URL           Translations
 	// Periods is not empty, and is ordered by Start.
 	Periods []Period
+	// datedTrips has each of Trips with the date that its selector names, or with anyDate.
+	datedTrips []timetable.DatedTrip
 	// Fingerprint is a hash of the other fields.
 	Fingerprint uint64
 }
@@ -66,6 +71,7 @@ func (a *Alert) findPeriod(now time.Time) (Period, bool) {
 // Ride is a part of one trip, between two of its calls.
 type Ride struct {
 	Trip             timetable.TripIndex
+	Date             timetable.Date
 	FromCall, ToCall int
 	Start, End       time.Time
 }
@@ -77,7 +83,10 @@ func (a *Alert) affectsRide(tt *timetable.Timetable, ride Ride) bool {
 		return false
 	}
 	pattern := tt.GetPattern(ride.Trip)
-	return slices.Contains(a.Lines, pattern.Line) || slices.Contains(a.Trips, ride.Trip) ||
+	isRidden := func(trip timetable.DatedTrip) bool {
+		return trip.Trip == ride.Trip && (trip.Date == anyDate || trip.Date == ride.Date)
+	}
+	return slices.Contains(a.Lines, pattern.Line) || slices.ContainsFunc(a.datedTrips, isRidden) ||
 		a.affectsPlatform(tt, pattern.Calls[ride.FromCall].Stop) || a.affectsPlatform(tt, pattern.Calls[ride.ToCall].Stop)
 }
 

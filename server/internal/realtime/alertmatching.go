@@ -83,6 +83,10 @@ func (m *alertMatcher) addSelector(alert *Alert, selector *gtfsrt.EntitySelector
 			return false
 		}
 		alert.Trips = append(alert.Trips, trips...)
+		date := parseStartDate(selector.GetTrip())
+		for _, trip := range trips {
+			alert.datedTrips = append(alert.datedTrips, timetable.DatedTrip{Trip: trip, Date: date})
+		}
 	case routeID != "":
 		line, isKnown := m.timetable.FindLine(m.qualifyID(routeID))
 		if !isKnown {

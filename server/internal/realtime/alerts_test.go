@@ -3,6 +3,7 @@ package realtime_test
 import (
 	"fmt"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -44,7 +45,9 @@ func formatPeriod(start, end string) string {
 func listAffectedTrips(snapshot *realtime.Snapshot) []string {
 	var tripIDs []string
 	for index, trip := range snapshot.Timetable.Trips {
-		ride := realtime.Ride{Trip: timetable.TripIndex(index), ToCall: 2, Start: pollTime, End: timetabletest.ParseInstant("08:20")}
+		ride := realtime.Ride{
+			Trip: timetable.TripIndex(index), Date: timetabletest.Date, ToCall: 2, Start: pollTime, End: timetabletest.ParseInstant("08:20"),
+		}
 		if len(snapshot.FindRideAlerts(ride)) > 0 {
 			tripIDs = append(tripIDs, trip.ID)
 		}
@@ -69,6 +72,15 @@ func TestSelectorDecidesAffectedRides(t *testing.T) {
 				t.Errorf("affected trips = %q, expected %q", actual, expected)
 			}
 		})
+	}
+}
+
+func TestSelectorWithStartDateAffectsOnlyThatRun(t *testing.T) {
+	for date, expectedCount := range map[timetable.Date]int{timetabletest.Date: 1, timetabletest.Date - 1: 0} {
+		selector := fmt.Sprintf(`informed_entity {trip {trip_id: "late" start_date: %q}}`, strings.ReplaceAll(date.String(), "-", ""))
+		if actual := listAffectedTrips(publishAlert(t, selector+alertHeader)); len(actual) != expectedCount {
+			t.Errorf("start_date %s: affected trips = %q, expected %d", date, actual, expectedCount)
+		}
 	}
 }
 

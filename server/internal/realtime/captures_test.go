@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/realtime"
 	"mimosa/server/internal/realtime/realtimetest"
 	"mimosa/server/internal/testfeeds"
@@ -46,9 +47,7 @@ var captures = []capture{
 
 func readCapture(t testing.TB, path string) []byte {
 	body, err := os.ReadFile(testfeeds.GetPath(t, "realtime/"+path))
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return body
 }
 

@@ -39,13 +39,22 @@ func (m *matcher) matchTrip(descriptor *gtfsrt.TripDescriptor) (timetable.DatedT
 	}
 
 	trip, isRunning := m.findNearestRun(tripID)
-	if startDate, err := time.Parse("20060102", descriptor.GetStartDate()); err == nil {
-		trip, isRunning = m.timetable.FindDatedTrip(tripID, timetable.NewDate(startDate.Date()))
+	if date := parseStartDate(descriptor); date != anyDate {
+		trip, isRunning = m.timetable.FindDatedTrip(tripID, date)
 	}
 	if !isRunning {
 		return timetable.DatedTrip{}, NotRunning
 	}
 	return trip, Matched
+}
+
+// parseStartDate returns anyDate when descriptor has no valid start_date.
+func parseStartDate(descriptor *gtfsrt.TripDescriptor) timetable.Date {
+	startDate, err := time.Parse("20060102", descriptor.GetStartDate())
+	if err != nil {
+		return anyDate
+	}
+	return timetable.NewDate(startDate.Date())
 }
 
 // getFrequencySuffix returns the id suffix of the frequency-based trip that starts at startTime.

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/realtime"
 	"mimosa/server/internal/realtime/realtimetest"
 	"mimosa/server/internal/timetable/timetabletest"
@@ -74,9 +75,7 @@ func TestExpiryAffectsOnlyItsNetwork(t *testing.T) {
 	feeds.Publish(realtime.TripUpdatesFeed, pollTime, delayedTrip)
 	nextPollTime := pollTime.Add(time.Minute)
 	secondFeed := realtime.Feed{Network: 1, Kind: realtime.TripUpdatesFeed}
-	if err := feeds.Store.Accept(secondFeed, realtimetest.EncodeFeed(t, nextPollTime, delayedTrip), nextPollTime); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, feeds.Store.Accept(secondFeed, realtimetest.EncodeFeed(t, nextPollTime, delayedTrip), nextPollTime))
 
 	snapshot := feeds.GetSnapshot(pollTime.Add(realtime.EstimateLifetime))
 

@@ -11,6 +11,7 @@ import (
 	"google.golang.org/protobuf/encoding/prototext"
 	"google.golang.org/protobuf/proto"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/realtime"
 	"mimosa/server/internal/timetable"
 	"mimosa/server/internal/timetable/timetabletest"
@@ -26,13 +27,9 @@ func EncodeFeed(t testing.TB, timestamp time.Time, entities ...string) []byte {
 		fmt.Fprintf(&text, ` entity {id: "%d" %s}`, index+1, entity)
 	}
 	message := &gtfsrt.FeedMessage{}
-	if err := (prototext.UnmarshalOptions{AllowPartial: true}).Unmarshal([]byte(text.String()), message); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, (prototext.UnmarshalOptions{AllowPartial: true}).Unmarshal([]byte(text.String()), message))
 	body, err := proto.MarshalOptions{AllowPartial: true}.Marshal(message)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return body
 }
 
@@ -73,8 +70,6 @@ func (f *Feeds) Publish(kind realtime.FeedKind, now time.Time, entities ...strin
 func (f *Feeds) PublishBody(kind realtime.FeedKind, now time.Time, body []byte) realtime.Report {
 	f.t.Helper()
 	feed := realtime.Feed{Kind: kind}
-	if err := f.Store.Accept(feed, body, now); err != nil {
-		f.t.Fatal(err)
-	}
+	expect.NoError(f.t, f.Store.Accept(feed, body, now))
 	return f.Store.GetStatuses()[feed].Report
 }
