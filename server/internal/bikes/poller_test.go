@@ -14,6 +14,7 @@ import (
 	"github.com/google/go-cmp/cmp"
 
 	"mimosa/server/internal/bikes"
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/testfeeds"
 )
@@ -73,9 +74,7 @@ func newPoller(t *testing.T, feeds ...feed) *bikes.Poller {
 func pollFeeds(t *testing.T, poller *bikes.Poller) *bikes.Snapshot {
 	t.Helper()
 	for _, task := range poller.ListTasks(time.Minute) {
-		if err := task.Run(t.Context()); err != nil {
-			t.Fatal(err)
-		}
+		expect.NoError(t, task.Run(t.Context()))
 	}
 	return poller.Snapshot()
 }
@@ -184,9 +183,7 @@ func writeLocalFeed(t *testing.T) (address, discovery string) {
 	discovery = fmt.Sprintf(`{"data": {"feeds": [{"name": "station_information", "url": "%s/station_information.json"},
 		{"name": "station_status", "url": "%[1]s/station_status.json"}]}}`, address)
 	for name, content := range newFeed(dockInformation, dockStatus).with("gbfs", discovery) {
-		if err := os.WriteFile(filepath.Join(directory, name+".json"), []byte(content), 0o600); err != nil {
-			t.Fatal(err)
-		}
+		expect.NoError(t, os.WriteFile(filepath.Join(directory, name+".json"), []byte(content), 0o600))
 	}
 	return address, discovery
 }
@@ -251,15 +248,11 @@ func TestEveryRealCaptureLoads(t *testing.T) {
 	type totals struct{ stationCount, bikeCount int }
 	for capture, expected := range map[string]totals{"velib-v1": {11, 216}, "vlille-v2.3": {8, 28}, "naolib-v3.0": {2, 4}} {
 		paths, err := filepath.Glob(testfeeds.GetPath(t, "gbfs/"+capture+"/*.json"))
-		if err != nil {
-			t.Fatal(err)
-		}
+		expect.NoError(t, err)
 		f := feed{}
 		for _, path := range paths {
 			content, err := os.ReadFile(path)
-			if err != nil {
-				t.Fatal(err)
-			}
+			expect.NoError(t, err)
 			f[strings.TrimSuffix(filepath.Base(path), ".json")] = publisherDirectory.ReplaceAllString(string(content), "")
 		}
 		var actual totals

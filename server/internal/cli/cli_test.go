@@ -36,9 +36,7 @@ func TestImportWithoutRegionNamesTheVariable(t *testing.T) {
 
 func TestImportOfBadFeedFails(t *testing.T) {
 	d, feedPath := newDeployment(t, ""), filepath.Join(t.TempDir(), "feed.zip")
-	if err := os.WriteFile(feedPath, []byte("<!DOCTYPE html><html>Maintenance</html>"), 0o600); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, os.WriteFile(feedPath, []byte("<!DOCTYPE html><html>Maintenance</html>"), 0o600))
 	d.writeRegion(feedPath, "")
 	d.expectCommand("import", exitFailure, "HTML")
 }

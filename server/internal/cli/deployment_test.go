@@ -63,9 +63,7 @@ func (d *deployment) writeRegion(feedPath, networkOptions string) {
 
 func (d *deployment) writeRegionFile(sources string) {
 	content := "timezone: Europe/Paris\nboundingBox: [6.6, 43.4, 7.45, 43.95]\n" + sources
-	if err := os.WriteFile(d.regionPath, []byte(content), 0o600); err != nil {
-		d.t.Fatal(err)
-	}
+	expect.NoError(d.t, os.WriteFile(d.regionPath, []byte(content), 0o600))
 }
 
 func (d *deployment) newCommand(arguments ...string) *exec.Cmd {
@@ -108,9 +106,7 @@ func (d *deployment) startReplica() *replica {
 	if err == nil {
 		err = r.command.Start()
 	}
-	if err != nil {
-		d.t.Fatal(err)
-	}
+	expect.NoError(d.t, err)
 	d.t.Cleanup(func() {
 		_ = r.command.Process.Signal(syscall.SIGTERM)
 		_ = r.command.Wait()

@@ -119,9 +119,7 @@ func startPlanRequest(t *testing.T, r *replica) (finish func() reply) {
 	isWaiting, result := make(chan struct{}), make(chan reply, 1)
 	ctx := httptrace.WithClientTrace(t.Context(), &httptrace.ClientTrace{Got100Continue: func() { close(isWaiting) }})
 	request, err := http.NewRequestWithContext(ctx, http.MethodPost, r.url+"/plan", bodyReader)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	request.Header = http.Header{"Content-Type": {"application/json"}, "Expect": {"100-continue"}}
 	go func() { result <- readReply(http.DefaultClient.Do(request)) }()
 	<-isWaiting
@@ -136,9 +134,7 @@ func TestSIGTERMLetsRunningRequestFinish(t *testing.T) {
 	_, r := startImportedReplica(t, "")
 	finishRequest := startPlanRequest(t, r)
 
-	if err := r.command.Process.Signal(syscall.SIGTERM); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, r.command.Process.Signal(syscall.SIGTERM))
 	expect.WaitUntil(t, "new connections are refused", func() bool { return r.get("/healthz").status == 0 })
 
 	expectReply(t, finishRequest(), http.StatusOK, onTimeArrival)

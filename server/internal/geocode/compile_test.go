@@ -7,6 +7,7 @@ import (
 	"strings"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geocode"
 )
 
@@ -17,18 +18,14 @@ func compress(t testing.TB, text string) string {
 	if _, err := writer.Write([]byte(text)); err != nil {
 		t.Fatal(err)
 	}
-	if err := writer.Close(); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, writer.Close())
 	return compressed.String()
 }
 
 func compileAddresses(t *testing.T, file string) ([]byte, geocode.AddressReport) {
 	t.Helper()
 	data, report, err := geocode.CompileAddresses(strings.NewReader(file), region)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return data, report
 }
 
@@ -112,9 +109,7 @@ func FuzzCompileAddresses(f *testing.F) {
 			return
 		}
 		index, err := geocode.Load(data, nil)
-		if err != nil {
-			t.Fatal(err)
-		}
+		expect.NoError(t, err)
 		index.Search("4 bis croisette", nil)
 	})
 }

@@ -11,6 +11,7 @@ import (
 	"strings"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/geocode"
 	"mimosa/server/internal/latency"
@@ -30,18 +31,12 @@ type riderQuery struct {
 func readRealAddressFile(tb testing.TB) string {
 	tb.Helper()
 	file, err := os.Open(testfeeds.GetPath(tb, "map/adresses-06.csv.gz"))
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	defer file.Close()
 	decompressed, err := gzip.NewReader(file)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	content, err := io.ReadAll(decompressed)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return string(content)
 }
 
@@ -50,9 +45,7 @@ func generateQueries(tb testing.TB, addressFile string) (queries []riderQuery) {
 	reader := csv.NewReader(strings.NewReader(addressFile))
 	reader.Comma = ';'
 	records, err := reader.ReadAll()
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	random := rand.New(rand.NewPCG(7, 8))
 	for len(queries) < queryCount {
 		record := records[1+random.IntN(len(records)-1)]

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/geocode"
 	"mimosa/server/internal/osm"
@@ -43,17 +44,11 @@ var places = []osm.Place{
 func loadIndex(t testing.TB, addressFile string) *geocode.Index {
 	t.Helper()
 	addressData, _, err := geocode.CompileAddresses(strings.NewReader(addressFile), region)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	placeData, err := geocode.CompilePlaces(places)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	index, err := geocode.Load(addressData, placeData)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return index
 }
 
@@ -163,13 +158,9 @@ func TestMisspeltWordIsNotSplitIntoFragments(t *testing.T) {
 
 func TestIndexWithoutAddressesFindsPlaces(t *testing.T) {
 	placeData, err := geocode.CompilePlaces(places)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	index, err := geocode.Load(nil, placeData)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	expectFirstLabel(t, index.Search("salis", nil), "La Salis")
 }
 
@@ -181,9 +172,7 @@ func TestLoadReadsStoredFormatVersion1(t *testing.T) {
 		t.Fatal(addressErr, placeErr)
 	}
 	stored, err := geocode.Load(addressData, placeData)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	current := loadIndex(t, addressHeader+addressRows)
 	for _, query := range []string{"4 bis croisette 06400", "plage", "grasse", "carnot"} {
 		if actual, expected := stored.Search(query, nil), current.Search(query, nil); !slices.Equal(actual, expected) {

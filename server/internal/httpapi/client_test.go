@@ -14,6 +14,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 
 	"mimosa/server/internal/api"
+	"mimosa/server/internal/expect"
 )
 
 var getTestDocument = sync.OnceValues(api.GetSpec)
@@ -34,9 +35,7 @@ func newTestClient(t testing.TB, handlers api.ServerInterface, overrides ...func
 		override(&options)
 	}
 	router, err := NewRouter(handlers, options)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return &testClient{t, router}
 }
 
@@ -49,9 +48,7 @@ func (c *testClient) get(target string) *httptest.ResponseRecorder {
 func (c *testClient) post(target string, body any) *httptest.ResponseRecorder {
 	c.t.Helper()
 	encoded, err := json.Marshal(body)
-	if err != nil {
-		c.t.Fatal(err)
-	}
+	expect.NoError(c.t, err)
 	if text, isText := body.(string); isText {
 		encoded = []byte(text)
 	}
@@ -71,9 +68,7 @@ func (c *testClient) do(request *http.Request) *httptest.ResponseRecorder {
 func (c *testClient) checkConformance(request *http.Request, response *httptest.ResponseRecorder) {
 	c.t.Helper()
 	document, err := getTestDocument()
-	if err != nil {
-		c.t.Fatal(err)
-	}
+	expect.NoError(c.t, err)
 	if pathItem := document.Paths.Value(request.URL.Path); pathItem == nil || pathItem.GetOperation(request.Method) == nil {
 		return
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/go-cmp/cmp"
 
 	"mimosa/server/internal/api"
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/geocode"
 )
@@ -17,13 +18,9 @@ func loadCarnotIndex(t *testing.T) *geocode.Index {
 	data, _, err := geocode.CompileAddresses(strings.NewReader(`numero;nom_voie;nom_commune;lon;lat
 20;Boulevard Carnot;Cannes;7.017;43.558
 20;Boulevard Carnot;Grasse;6.923;43.654`), geo.BoundingBox{West: 6.6, South: 43.4, East: 7.45, North: 43.95})
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	index, err := geocode.Load(data, nil)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return index
 }
 

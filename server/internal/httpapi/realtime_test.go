@@ -11,6 +11,7 @@ import (
 	"github.com/gorilla/websocket"
 
 	"mimosa/server/internal/api"
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/realtime"
 	"mimosa/server/internal/realtime/realtimetest"
 	"mimosa/server/internal/timetable"
@@ -59,23 +60,17 @@ func (f *realtimeFixture) startServer() string {
 
 func (f *realtimeFixture) subscribe(url string, subscription api.RealtimeSubscription) *websocket.Conn {
 	connection, response, err := websocket.DefaultDialer.Dial(url, nil)
-	if err != nil {
-		f.t.Fatal(err)
-	}
+	expect.NoError(f.t, err)
 	response.Body.Close()
 	f.t.Cleanup(func() { connection.Close() })
-	if err := connection.WriteJSON(subscription); err != nil {
-		f.t.Fatal(err)
-	}
+	expect.NoError(f.t, connection.WriteJSON(subscription))
 	return connection
 }
 
 func readSocketMessage(t testing.TB, connection *websocket.Conn) (message api.RealtimeMessage) {
 	t.Helper()
 	_ = connection.SetReadDeadline(time.Now().Add(30 * time.Second))
-	if err := connection.ReadJSON(&message); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, connection.ReadJSON(&message))
 	return message
 }
 

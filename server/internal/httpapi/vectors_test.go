@@ -11,6 +11,7 @@ import (
 
 	"mimosa/server/internal/api"
 	"mimosa/server/internal/bundle"
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/realtime"
 	"mimosa/server/internal/region"
 	"mimosa/server/internal/timetable"
@@ -86,9 +87,7 @@ type vectorCase struct {
 
 func listVectorDepartures(t *testing.T, tt *timetable.Timetable, stopID, nowText string) []vectorDeparture {
 	now, err := time.Parse(time.RFC3339, nowText)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	stop, _ := tt.FindStop(stopID)
 	departures := []vectorDeparture{}
 	for _, d := range listAPIDepartures(realtime.NewEmptySnapshot(tt), []timetable.StopIndex{stop}, now) {
@@ -126,9 +125,7 @@ func TestDepartureVectorsFileIsCurrent(t *testing.T) {
 	if err == nil && *shouldUpdateVectors {
 		err = os.WriteFile(departureVectorsPath, expected, 0o644)
 	}
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	if actual, err := os.ReadFile(departureVectorsPath); err != nil || !bytes.Equal(actual, expected) {
 		t.Errorf("%s is stale (read error: %v); run this test with -update-vectors", departureVectorsPath, err)
 	}

@@ -8,6 +8,7 @@ import (
 	"strings"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/osm"
 	"mimosa/server/internal/osm/osmtest"
@@ -36,9 +37,7 @@ func listBoundaryFlags(extract *osm.Extract, way osm.Way) (flags []bool) {
 func TestReadClipsAWayAtItsFirstNodeOutsideTheRegion(t *testing.T) {
 	region := geo.BoundPoints([]geo.Point{newPoint(-50, -50), newPoint(150, 50)})
 	extract, err := osm.Read(t.Context(), bytes.NewReader(osmtest.File{Ways: []osmtest.Way{street}}.Encode()), region)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	if actual, expected := listBoundaryFlags(extract, extract.Ways[0]), []bool{false, false, true}; !slices.Equal(actual, expected) {
 		t.Errorf("actual boundary flags %v, expected %v", actual, expected)
 	}

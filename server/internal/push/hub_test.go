@@ -11,6 +11,8 @@ import (
 	"time"
 
 	"github.com/gorilla/websocket"
+
+	"mimosa/server/internal/expect"
 )
 
 // testProtocol takes space-separated topic ids as a subscription, and renders "id=value".
@@ -69,9 +71,7 @@ func (h *testHub) dial() (*websocket.Conn, error) {
 
 func (h *testHub) connect(subscription string) *websocket.Conn {
 	connection, err := h.dial()
-	if err != nil {
-		h.t.Fatal(err)
-	}
+	expect.NoError(h.t, err)
 	h.t.Cleanup(func() { connection.Close() })
 	h.subscribe(connection, subscription)
 	return connection
@@ -79,9 +79,7 @@ func (h *testHub) connect(subscription string) *websocket.Conn {
 
 func (h *testHub) subscribe(connection *websocket.Conn, subscription string) {
 	err := errors.Join(connection.SetReadDeadline(time.Now().Add(30*time.Second)), connection.WriteMessage(websocket.TextMessage, []byte(subscription)))
-	if err != nil {
-		h.t.Fatal(err)
-	}
+	expect.NoError(h.t, err)
 }
 
 func (h *testHub) publishValue(id, value string) {

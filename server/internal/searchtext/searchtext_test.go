@@ -6,18 +6,15 @@ import (
 	"slices"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/searchtext"
 )
 
 func TestNormalizeMatchesSharedVectors(t *testing.T) {
 	content, err := os.ReadFile("../../../testdata/search-normalisation.json")
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	var vectors []struct{ Text, Expected string }
-	if err := json.Unmarshal(content, &vectors); err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, json.Unmarshal(content, &vectors))
 	for _, vector := range vectors {
 		if actual := searchtext.Normalize(vector.Text); actual != vector.Expected {
 			t.Errorf("Normalize(%q) = %q, expected %q", vector.Text, actual, vector.Expected)

@@ -4,6 +4,8 @@ import (
 	"strings"
 	"testing"
 	"time"
+
+	"mimosa/server/internal/expect"
 )
 
 func readTestConfig(variables map[string]string) (Config, error) {
@@ -12,9 +14,7 @@ func readTestConfig(variables map[string]string) (Config, error) {
 
 func TestConfigDefaults(t *testing.T) {
 	config, err := readTestConfig(map[string]string{"DATABASE_URL": "postgres:///mimosa"})
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	if config.HTTPAddress != "127.0.0.1:8080" || config.PollInterval != 15*time.Second || config.RateLimitPerMinute != 6000 {
 		t.Errorf("config = %+v", config)
 	}

@@ -5,6 +5,7 @@ import (
 	"os"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/osm/osmtest"
 	"mimosa/server/internal/streets"
@@ -175,30 +176,22 @@ func TestDirectStreetBesideTheBoundaryIsFollowed(t *testing.T) {
 func compileDetour(t *testing.T) []byte {
 	t.Helper()
 	data, err := streets.Compile(osmtest.File{Ways: []osmtest.Way{detour}}.Read(t))
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return data
 }
 
 func TestLoadReadsTheOutputOfCompile(t *testing.T) {
 	graph, err := streets.Load(compileDetour(t))
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	expectDistance(t, graph, west, east, streets.Walk, 800)
 }
 
 // The file is the graph of detour. When this test fails, raise FormatVersion.
 func TestLoadReadsStoredFormatVersion1(t *testing.T) {
 	data, err := os.ReadFile("testdata/graph-v1.bin")
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	graph, err := streets.Load(data)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	expectDistance(t, graph, west, east, streets.Bike, 800)
 }
 

@@ -6,6 +6,7 @@ import (
 	"slices"
 	"testing"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/osm"
 	"mimosa/server/internal/osm/osmtest"
@@ -21,14 +22,10 @@ const (
 func readExtract(tb testing.TB, relativePath string) *osm.Extract {
 	tb.Helper()
 	file, err := os.Open(testfeeds.GetPath(tb, relativePath))
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	defer file.Close()
 	extract, err := osm.Read(tb.Context(), file, osmtest.World)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return extract
 }
 

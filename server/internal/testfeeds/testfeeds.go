@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"mimosa/server/config"
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/gtfs"
 	"mimosa/server/internal/gtfs/gtfstest"
@@ -36,9 +37,7 @@ func GetPath(tb testing.TB, relativePath string) string {
 		tb.Skip("MIMOSA_TESTDATA_DIR is not set")
 	}
 	path, err := filepath.Abs(filepath.Join(directory, relativePath))
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return path
 }
 
@@ -47,9 +46,7 @@ func GetPath(tb testing.TB, relativePath string) string {
 func NewRivieraRegion(tb testing.TB, networkIDs ...string) *region.Region {
 	tb.Helper()
 	riviera, err := region.Parse(config.Riviera)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	if len(networkIDs) > 0 {
 		lignesAzur := region.Network{ID: "lignesazur", Name: "Lignes d'Azur", Area: "Nice", Colour: defaultColour}
 		riviera.Networks = slices.DeleteFunc(append(riviera.Networks, lignesAzur), func(network region.Network) bool {
@@ -96,9 +93,7 @@ func ReadFixture(tb testing.TB, networkID string, files gtfstest.Feed) *gtfs.Fee
 func newUnboundedOptions(tb testing.TB, networkID, timezone string) gtfs.Options {
 	tb.Helper()
 	location, err := time.LoadLocation(timezone)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return gtfs.Options{
 		Network:     region.Network{ID: networkID, Name: networkID, Colour: defaultColour},
 		Location:    location,
@@ -109,9 +104,7 @@ func newUnboundedOptions(tb testing.TB, networkID, timezone string) gtfs.Options
 func readFile(tb testing.TB, relativePath string) []byte {
 	tb.Helper()
 	content, err := os.ReadFile(GetPath(tb, relativePath))
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	return content
 }
 

@@ -12,6 +12,7 @@ import (
 
 	"google.golang.org/protobuf/encoding/protowire"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/osm"
 )
@@ -53,9 +54,7 @@ func NewWay(tags string, points ...geo.Point) Way {
 func (f File) Read(t testing.TB) *osm.Extract {
 	t.Helper()
 	extract, err := osm.Read(t.Context(), bytes.NewReader(f.Encode()), World)
-	if err != nil {
-		t.Fatal(err)
-	}
+	expect.NoError(t, err)
 	return extract
 }
 

@@ -12,6 +12,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/postgres"
 )
 
@@ -21,9 +22,7 @@ const defaultServerURL = "postgres://localhost:5432/postgres"
 func NewDatabaseURL(tb testing.TB) string {
 	tb.Helper()
 	databaseURL := NewEmptyDatabaseURL(tb)
-	if err := postgres.Migrate(tb.Context(), databaseURL); err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, postgres.Migrate(tb.Context(), databaseURL))
 	return databaseURL
 }
 
@@ -48,9 +47,7 @@ func NewStore(tb testing.TB) *postgres.Store {
 func OpenStore(tb testing.TB, databaseURL string) *postgres.Store {
 	tb.Helper()
 	store, err := postgres.Open(context.Background(), databaseURL)
-	if err != nil {
-		tb.Fatal(err)
-	}
+	expect.NoError(tb, err)
 	tb.Cleanup(store.Close)
 	return store
 }
