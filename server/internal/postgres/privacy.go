@@ -9,6 +9,9 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
+// maxReportCount bounds the disk space of reports, which any client can send.
+const maxReportCount = 20_000
+
 // DiagnosticReport is an error report that a rider chose to send.
 type DiagnosticReport struct {
 	InstallID  uuid.UUID
@@ -25,11 +28,15 @@ type DeletionRequest struct {
 	DeletedReportCount int
 }
 
-// AddDiagnosticReport stores a report.
+// AddDiagnosticReport stores a report, and deletes those that are not among the latest maxReportCount.
 func (s *Store) AddDiagnosticReport(ctx context.Context, report DiagnosticReport) error {
 	_, err := s.pool.Exec(ctx, `
-		INSERT INTO diagnostic_reports (install_id, error_name, stack, app_version, platform) VALUES ($1, $2, $3, $4, $5)`,
-		report.InstallID, report.ErrorName, report.Stack, report.AppVersion, report.Platform)
+		WITH added AS (
+			INSERT INTO diagnostic_reports (install_id, error_name, stack, app_version, platform)
+			VALUES ($1, $2, $3, $4, $5) RETURNING id
+		)
+		DELETE FROM diagnostic_reports WHERE id <= (SELECT id FROM added) - $6`,
+		report.InstallID, report.ErrorName, report.Stack, report.AppVersion, report.Platform, maxReportCount)
 	return wrapError("store the diagnostic report", err)
 }
 
