@@ -11,7 +11,6 @@ import (
 	"os/signal"
 	"syscall"
 	"time"
-	_ "time/tzdata" // The binary runs on hosts without a time zone database.
 
 	"mimosa/server/internal/jobs"
 	"mimosa/server/internal/postgres"

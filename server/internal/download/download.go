@@ -19,8 +19,8 @@ const (
 	userAgent        = "Mimosa"
 )
 
-// ErrTooLarge means that the content exceeds Request.MaxBytes.
-var ErrTooLarge = errors.New("content exceeds the size limit")
+// errTooLarge means that the content exceeds Request.MaxBytes.
+var errTooLarge = errors.New("content exceeds the size limit")
 
 // Request describes one download.
 type Request struct {
@@ -93,7 +93,7 @@ func copyContent(ctx context.Context, request Request, destination io.Writer) er
 	defer content.Close()
 	byteCount, err := io.Copy(destination, io.LimitReader(content, request.MaxBytes+1))
 	if byteCount > request.MaxBytes {
-		return fmt.Errorf("%w of %d bytes", ErrTooLarge, request.MaxBytes)
+		return fmt.Errorf("%w of %d bytes", errTooLarge, request.MaxBytes)
 	}
 	return err
 }

@@ -95,8 +95,8 @@ func TestBodyThatExpandsWithoutBoundIsRefused(t *testing.T) {
 			_, err = writer.Write(make([]byte, 1<<20))
 		}
 	})
-	if _, err := ReadAll(t.Context(), newRequest(address)); !errors.Is(err, ErrTooLarge) {
-		t.Errorf("error = %v, expected ErrTooLarge", err)
+	if _, err := ReadAll(t.Context(), newRequest(address)); !errors.Is(err, errTooLarge) {
+		t.Errorf("error = %v, expected errTooLarge", err)
 	}
 }
 
