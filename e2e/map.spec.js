@@ -71,11 +71,12 @@ test.describe('with location granted in Cannes', () => {
     await getPlaceField(page, app, 'destination').click();
     await page.getByRole('button', { name: 'Choose on the map' }).click();
 
-    // At street zoom, 200 px east and 90 px north is the offset from the Hôtel de Ville stop to the rider.
+    // At street zoom, the Hôtel de Ville stop is 200 px west and 90 px south of the rider.
     const { x, y } = await getMapCenter(page);
     await page.mouse.move(x - 100, y);
     await page.mouse.down();
     await page.mouse.move(x + 100, y - 90, { steps: 5 });
+    // A pause before the release prevents inertia.
     await page.waitForTimeout(300);
     await page.mouse.up();
     await expect(page.getByText('Near Hôtel de Ville')).toBeVisible();

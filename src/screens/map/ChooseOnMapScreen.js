@@ -10,7 +10,7 @@ import { CenterPin } from '../../components/map/CenterPin';
 import { ChosenPointPanel } from '../../components/map/ChosenPointPanel';
 import { RecenterButton } from '../../components/map/RecenterButton';
 import { OVERVIEW_CENTER, OVERVIEW_ZOOM, STREET_ZOOM } from '../../config/map/camera';
-import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { RADIUS, SCREEN_PADDING, SPACING } from '../../config/theme';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useMapPalette } from '../../hooks/map/useMapPalette';
 import { useRiderOverlay } from '../../hooks/map/useRiderOverlay';
@@ -23,8 +23,8 @@ import { createStopLandmarkOverlay } from '../../utils/map/stopOverlays';
 // Without padding, the centre that the map reports is the centre of its view, where the pin is.
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** The panel's rounded corners cover this much of the map. */
-const PANEL_OVERLAP = 24;
+/** The map continues behind the panel's rounded corners. */
+const PANEL_OVERLAP = RADIUS.sheet;
 
 const createCamera = (point, zoom) => ({ center: toLonLat(point), zoom, padding: NO_PADDING });
 

@@ -2,7 +2,7 @@ import { FIRST_LABEL_LAYER_ID, interpolateByZoom, ROUND_LINE_LAYOUT } from '../.
 import { getContrastRatio } from '../color';
 import { createFeatureCollection, createLineFeature, createPointFeature, toPoint } from '../geo/geometry';
 import { chooseLabelAnchors } from './labelAnchors';
-import { createDotLayer, createMarkerLayer, createNameLayer, filterByKind } from './layers';
+import { createDotLayer, createNameLayer, filterByKind } from './layers';
 
 const ROUTE_WIDTH = 5;
 const CASING_WIDTH = 8;
@@ -23,11 +23,11 @@ function createRouteLayers(palette) {
     layout: ROUND_LINE_LAYOUT,
     paint,
   });
-  const createName = (id, kind, offsetEm) =>
+  const createName = (id, kind, offsetEm, layout) =>
     createNameLayer(
       id,
       filterByKind(kind),
-      { 'text-anchor': ['get', 'anchor'], 'text-radial-offset': offsetEm },
+      { 'text-anchor': ['get', 'anchor'], 'text-radial-offset': offsetEm, ...layout },
       palette,
     );
   const stopColors = { color: palette.stopFill, strokeColor: palette.stopStroke };
@@ -54,8 +54,11 @@ function createRouteLayers(palette) {
     }),
     { ...createName('route-stop-names', 'stop', 0.9), minzoom: 12.5 },
     createName('route-key-stop-names', 'keyStop', 1.2),
-    createName('route-destination-name', 'destination', 1.8),
-    createMarkerLayer('route-destination', filterByKind('destination'), { 'icon-image': 'destination' }),
+    createName('route-destination', 'destination', 1.6, {
+      'icon-image': 'destination',
+      'icon-allow-overlap': true,
+      'text-optional': true,
+    }),
   ];
 }
 

@@ -1,18 +1,14 @@
 import { FIRST_LABEL_LAYER_ID, MAP_FONT } from '../../config/map/basemapStyle';
 import { createCircleFeature, createFeatureCollection, createPointFeature } from '../geo/geometry';
-import { createDotLayer, createNameLayer } from './layers';
+import { createDotLayer, createMarkerLayer, createNameLayer } from './layers';
 
 const IS_CLUSTER = ['has', 'point_count'];
 const IS_SINGLE = ['!', IS_CLUSTER];
 const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
-// The marker is always drawn, and its name wherever there is room.
-const STOP_LAYOUT = {
-  'icon-image': ['get', 'mode'],
-  'icon-allow-overlap': true,
-  'icon-padding': 0,
-  'text-optional': true,
+const NAME_LAYOUT = {
   'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']],
-  'text-radial-offset': 1.6,
+  'text-radial-offset': 1.9,
+  'text-padding': 0,
 };
 const LANDMARK_MIN_ZOOM = 13;
 
@@ -25,7 +21,9 @@ export function createStopOverlay(stops, palette, onFeaturePress) {
     ),
     clusterOptions: CLUSTER_OPTIONS,
     layers: [
-      createNameLayer('stop-markers', IS_SINGLE, STOP_LAYOUT, palette),
+      // Names are under the markers, in a layer of their own, so that they give way to every marker.
+      { ...createNameLayer('stop-names', IS_SINGLE, NAME_LAYOUT, palette), minzoom: 12 },
+      createMarkerLayer('stop-markers', IS_SINGLE, { 'icon-image': ['get', 'mode'], 'icon-padding': 0 }),
       createDotLayer('stop-clusters', IS_CLUSTER, {
         radius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],
         color: palette.cluster,
