@@ -1,3 +1,4 @@
+import bundle from '../../dev/fake-api/responses/bundle.json';
 import { defineScene, expect } from '../support/scenes';
 import { getDepartures, openLine, openLines, openStop, pushScreen, waitForMap } from '../support/timetableScreens';
 
@@ -26,6 +27,20 @@ defineScene('timetable-failed', {}, async ({ page, app }) => {
   await app.open();
   await openLinesTab(page, app);
   await expectText(page, app, 'timetable:network.title');
+});
+
+defineScene('timetable-storage-full', {}, async ({ page, app }) => {
+  await page.route(`${app.apiUrl}/timetable/bundle`, async (route) => {
+    await page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new Error('database or disk is full');
+      };
+    });
+    await route.fallback();
+  });
+  await app.open();
+  await openLinesTab(page, app);
+  await expectText(page, app, 'timetable:storageFull.title');
 });
 
 defineScene('lines', {}, async ({ page, app }) => {
@@ -112,6 +127,14 @@ defineScene('stop-expired-timetable', {}, async ({ page, app }) => {
   await expectText(page, app, 'timetable:noTimetable.title');
 });
 
+defineScene('stop-arrivals-only', { backend: 'fake' }, async ({ page, app, fakeApi }) => {
+  const patterns = bundle.patterns.map((pattern) => ({ ...pattern, noBoardingCalls: [...pattern.stopIndexes.keys()] }));
+  fakeApi.setResponse('GET /timetable/bundle', { body: { ...bundle, patterns } });
+  fakeApi.setResponse('GET /departures', { status: 500 });
+  await openStop(page, app, STOP_ID);
+  await expectText(page, app, 'departures:arrivalsOnly.title');
+});
+
 defineScene('stop-not-found', {}, async ({ page, app }) => {
   await openStop(page, app, 'palmbus:unknown');
   await expectText(page, app, 'departures:notFound.title');
@@ -121,6 +144,12 @@ defineScene('departure-detail', {}, async ({ page, app }) => {
   await openStop(page, app, STOP_ID);
   await getDepartures(page, app.t('common:status.live')).first().click();
   await waitForMap(page);
+});
+
+defineScene('departure-not-found', {}, async ({ page, app }) => {
+  await openLines(page, app);
+  await pushScreen(page, 'DepartureDetail', { tripId: 'palmbus:unknown', serviceDate: '2026-12-01', callIndex: 0 });
+  await expectText(page, app, 'departures:trip.notFound.title');
 });
 
 defineScene('departure-cancelled', {}, async ({ page, app }) => {

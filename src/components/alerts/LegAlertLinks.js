@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useAlertsByIds } from '../../hooks/alerts/useAlerts';
 import { useOpenAlert } from '../../hooks/alerts/useOpenAlert';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText, Icon, Touchable } from '../common';
 import { SEVERITY_STYLES } from './severityStyles';
 
@@ -12,7 +13,6 @@ import { SEVERITY_STYLES } from './severityStyles';
 export function LegAlertLinks({ alertIds }) {
   const { t } = useTranslation('alerts');
   const { colors } = useTheme();
-  const styles = useStyles();
   const openAlert = useOpenAlert();
   const alerts = useAlertsByIds(alertIds);
 
@@ -36,7 +36,7 @@ export function LegAlertLinks({ alertIds }) {
   });
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   link: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
@@ -49,4 +49,4 @@ const useStyles = createThemedStyles(() => ({
     borderRadius: RADIUS.banner,
   },
   header: { flexShrink: 1 },
-}));
+});

@@ -9,7 +9,7 @@ const MAX_FONT_SCALE = 2;
 const MAX_FONT_SCALES_BY_VARIANT = { largeTitle: 1.3, figure: 1.6, title: 1.7 };
 
 /** All text in the app. `color` is a colour token, `variant` a key of TYPOGRAPHY and `weight` a key of FONTS. */
-export function AppText({ variant = 'body', color = 'text', weight, align, tabular, style, ...textProps }) {
+export function AppText({ variant = 'body', color = 'text', weight, align, tabular, isStruck, style, ...textProps }) {
   const { colors } = useTheme();
   return (
     <Text
@@ -20,6 +20,7 @@ export function AppText({ variant = 'body', color = 'text', weight, align, tabul
         weight && { fontFamily: FONTS[weight] },
         align && { textAlign: align },
         tabular && styles.tabular,
+        isStruck && styles.struck,
         style,
       ]}
       {...textProps}
@@ -31,4 +32,5 @@ const variantStyles = StyleSheet.create(TYPOGRAPHY);
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
@@ -8,10 +9,11 @@ import { IconCircle } from './IconCircle';
 /** Explains why there is no content. `children` are the buttons that say what to do next. */
 export function EmptyState({ icon, tone = 'primary', title, message, children, style }) {
   const isLargeText = useIsLargeText();
+  useAnnouncement(title);
   return (
     <View style={[styles.container, isLargeText && styles.compactContainer, style]}>
       <IconCircle icon={icon} tone={tone} size={isLargeText ? 64 : 96} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>

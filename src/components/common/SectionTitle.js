@@ -22,7 +22,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.sm,
+    // In the 12 dp gaps of a screen, this leaves 16 dp above the title and 8 dp below it.
+    paddingTop: SPACING.xs,
+    marginBottom: -SPACING.xs,
   },
   title: { flexShrink: 1, letterSpacing: 0.7, textTransform: 'uppercase' },
 });

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
+import { HeaderBar } from './HeaderBar';
 
 /** The header of a pushed screen. `titleLabel` replaces `title` for screen readers. */
 export function StackHeader({ title, titleLabel, subtitle, leading, actions }) {
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <BackButton />
       {leading}
       <View style={styles.titles}>
@@ -21,17 +21,10 @@ export function StackHeader({ title, titleLabel, subtitle, leading, actions }) {
         ) : null}
       </View>
       {actions}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: SPACING.sm,
-  },
   titles: { flex: 1 },
 });

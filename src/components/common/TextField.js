@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 
 export function TextField({ label, error, style, ...inputProps }) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <AppText aria-hidden variant="label" color="textSecondary">

@@ -37,11 +37,7 @@ export const DepartureRow = memo(function DepartureRow({ departure, onPress }) {
     >
       {line && <LineBadge line={line} size="large" style={isLargeText && styles.stackedBadge} />}
       <View style={!isLargeText && styles.texts}>
-        <AppText
-          variant="headline"
-          color={isCancelled ? 'textSecondary' : 'text'}
-          style={isCancelled && styles.cancelled}
-        >
+        <AppText variant="headline" color={isCancelled ? 'textSecondary' : 'text'} isStruck={isCancelled}>
           {departure.headsign}
         </AppText>
         <DelayText departure={departure} />
@@ -74,5 +70,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.pressed },
   stackedBadge: { alignSelf: 'flex-start' },
   texts: { flex: 1 },
-  cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -6,9 +6,8 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { DEPARTED_GRACE_MS } from '../../utils/departures/mergeDepartures';
-import { AppText, Card } from '../common';
+import { AppText, Card, TimeStatus } from '../common';
 import { DelayText } from './DelayText';
-import { DepartureStatus } from './DepartureStatus';
 import { DepartureTime } from './DepartureTime';
 
 /** When the trip leaves the rider's stop, which is `call`. */
@@ -31,7 +30,7 @@ export function DepartureSummary({ call }) {
           <AppText variant="figure" color="textSecondary" tabular>
             {formatTime(call.expectedAt)}
           </AppText>
-          <DepartureStatus status={call.status} />
+          <TimeStatus status={call.status} />
         </View>
       ) : (
         <DepartureTime departure={call} isInline={isLargeText} />

@@ -3,10 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCountdown } from '../../hooks/departures/useCountdown';
 import { useFormat } from '../../hooks/useFormat';
-import { AppText } from '../common';
-import { DepartureStatus } from './DepartureStatus';
-
-const TIME_COLORS = { live: 'live', scheduled: 'text', cancelled: 'textSecondary' };
+import { AppText, TIME_COLORS, TimeStatus } from '../common';
 
 /** "14 min", "Now" or a clock time, above its status. With `isInline`, or in the small size, they share one line. */
 export function DepartureTime({ departure, size = 'large', isInline }) {
@@ -21,15 +18,15 @@ export function DepartureTime({ departure, size = 'large', isInline }) {
 
   return (
     <View style={isInline || isSmall ? styles.inline : styles.stacked}>
-      {isSmall && <DepartureStatus status={status} hasLiveLabel={false} />}
+      {isSmall && <TimeStatus status={status} hasLiveLabel={false} />}
       {laterDate && <AppText {...smallTextProps}>{formatDay(laterDate)}</AppText>}
       <AppText {...figureProps}>
-        <AppText {...figureProps} style={status === 'cancelled' && styles.cancelled}>
+        <AppText {...figureProps} isStruck={status === 'cancelled'}>
           {minutes === null ? formatTime(expectedAt) : minutes || t('now')}
         </AppText>
         {minutes > 0 && <AppText {...smallTextProps}> {t('minuteUnit')}</AppText>}
       </AppText>
-      {!isSmall && <DepartureStatus status={status} />}
+      {!isSmall && <TimeStatus status={status} />}
     </View>
   );
 }
@@ -37,5 +34,4 @@ export function DepartureTime({ departure, size = 'large', isInline }) {
 const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-end' },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  cancelled: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +30,6 @@ export function StopDepartures({ stop }) {
   const isLargeText = useIsLargeText();
   const { departuresByStopId, updatedAt, isError, refresh } = useDepartures([stop.id]);
   const departures = departuresByStopId[stop.id];
-  const lineIds = useMemo(() => stop.lines.map((line) => line.id), [stop]);
 
   function renderDepartures() {
     if (!departures) return isError ? <ErrorState onRetry={refresh} /> : <SkeletonRows />;
@@ -52,7 +50,7 @@ export function StopDepartures({ stop }) {
         <StopLines lines={stop.lines} />
         <OfflineBanner />
         <TimetableBanner />
-        <StopAlertBanners stopId={stop.id} lineIds={lineIds} />
+        <StopAlertBanners stopId={stop.id} />
         {renderDepartures()}
         {isLargeText && planButtons}
       </ScreenScrollView>

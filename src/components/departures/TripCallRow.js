@@ -5,10 +5,8 @@ import { SPACING } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getDepartureDelayMinutes } from '../../utils/departures/departure';
-import { AppText } from '../common';
+import { AppText, TIME_COLORS } from '../common';
 import { TimelineRow } from '../lines/TimelineRow';
-
-const TIME_COLORS = { live: 'live', scheduled: 'text', cancelled: 'textSecondary' };
 
 /** One `TripCall`. Other props go to `TimelineRow`. */
 export function TripCallRow({ call, isTripCancelled, ...timelineProps }) {
@@ -29,11 +27,11 @@ export function TripCallRow({ call, isTripCancelled, ...timelineProps }) {
   const times = (
     <View style={styles.times}>
       {delayMinutes !== 0 && (
-        <AppText variant="caption" color="textSecondary" tabular style={styles.struck}>
+        <AppText variant="caption" color="textSecondary" tabular isStruck>
           {formatTime(call.scheduledAt)}
         </AppText>
       )}
-      <AppText variant="headline" color={TIME_COLORS[call.status]} tabular style={isCancelled && styles.struck}>
+      <AppText variant="headline" color={TIME_COLORS[call.status]} tabular isStruck={isCancelled}>
         {formatTime(call.expectedAt)}
       </AppText>
     </View>
@@ -48,7 +46,7 @@ export function TripCallRow({ call, isTripCancelled, ...timelineProps }) {
         <AppText
           variant={isMajor ? 'headline' : 'body'}
           color={isCancelled ? 'textSecondary' : 'text'}
-          style={isCancelled && styles.struck}
+          isStruck={isCancelled}
         >
           {call.name}
         </AppText>
@@ -67,5 +65,4 @@ export function TripCallRow({ call, isTripCancelled, ...timelineProps }) {
 const styles = StyleSheet.create({
   texts: { flex: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  struck: { textDecorationLine: 'line-through' },
 });

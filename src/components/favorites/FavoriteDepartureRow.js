@@ -20,7 +20,8 @@ export const FavoriteDepartureRow = memo(function FavoriteDepartureRow({ departu
         <AppText
           variant="callout"
           numberOfLines={isLargeText ? 2 : 1}
-          style={[styles.headsign, departure.status === 'cancelled' && styles.cancelled]}
+          isStruck={departure.status === 'cancelled'}
+          style={styles.headsign}
         >
           {departure.headsign}
         </AppText>
@@ -37,5 +38,4 @@ const styles = StyleSheet.create({
   inlineDestination: { flex: 1 },
   badge: { minWidth: 40, alignItems: 'center' },
   headsign: { flex: 1 },
-  cancelled: { textDecorationLine: 'line-through' },
 });

@@ -44,7 +44,7 @@ export function FavoriteSummary({ favorite, description, commands, onPress }) {
           {subtitles.map((subtitle) => (
             <AppText
               key={subtitle}
-              numberOfLines={isLargeText ? undefined : 1}
+              numberOfLines={isLargeText ? undefined : 2}
               variant="caption"
               color={isNoLongerServed ? 'warning' : 'textSecondary'}
             >

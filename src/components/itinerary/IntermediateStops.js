@@ -36,7 +36,8 @@ export function IntermediateStops({ leg }) {
             <AppText
               variant="callout"
               color={stop.isSkipped ? 'textSecondary' : 'text'}
-              style={[styles.name, stop.isSkipped && styles.skipped]}
+              isStruck={stop.isSkipped}
+              style={styles.name}
             >
               {stop.name}
             </AppText>
@@ -62,5 +63,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   stop: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   name: { flex: 1 },
-  skipped: { textDecorationLine: 'line-through' },
 });

@@ -8,10 +8,15 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeBoardingPoint, describeLeg, describeRideStatus } from '../../utils/itinerary/itineraryText';
 import { getLegDelayMinutes } from '../../utils/itinerary/legs';
 import { LegAlertLinks } from '../alerts/LegAlertLinks';
-import { AppText, BookingNotice, LineBadge, LiveMarker } from '../common';
+import { AppText, BookingNotice, LineBadge } from '../common';
 import { IntermediateStops } from './IntermediateStops';
 import { getLastOfDayTag } from './itineraryTags';
 import { StepRow } from './StepRow';
+
+function getRideStatus({ cancellation, realtime }) {
+  if (cancellation) return 'cancelled';
+  return realtime ? 'live' : 'scheduled';
+}
 
 export function RideStep({ step: { leg }, accessTag, onPress }) {
   const { t } = useTranslation('itinerary');
@@ -20,40 +25,28 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
   const delayMinutes = leg.cancellation ? null : getLegDelayMinutes(leg);
   const boardingPoint = describeBoardingPoint(leg.from, t);
 
+  // A line called "TER C3" already names its network.
+  const directionKey = leg.line.shortName.startsWith(leg.network.name) ? 'headsign' : 'direction';
+
   const summary = (
     <>
       <View style={isLargeText ? styles.stackedLine : styles.line}>
         <LineBadge line={leg.line} mode={leg.mode} />
-        <AppText
-          variant="callout"
-          color="textSecondary"
-          style={[styles.direction, leg.cancellation && styles.cancelled]}
-        >
-          {t('direction', { network: leg.network.name, headsign: leg.headsign })}
+        <AppText variant="callout" color="textSecondary" isStruck={Boolean(leg.cancellation)} style={styles.direction}>
+          {t(directionKey, { network: leg.network.name, headsign: leg.headsign })}
         </AppText>
       </View>
-      <View style={styles.status}>
-        {delayMinutes !== null && <LiveMarker />}
-        {delayMinutes !== null && (
-          <AppText variant="caption" weight="medium" color={delayMinutes === 0 ? 'textSecondary' : 'error'}>
-            · {format.formatDelay(delayMinutes)}
-          </AppText>
-        )}
-        {delayMinutes === null && (
-          <AppText
-            variant="caption"
-            weight={leg.cancellation ? 'semiBold' : undefined}
-            color={leg.cancellation ? 'error' : 'textSecondary'}
-          >
-            {describeRideStatus(leg, t, format)}
-          </AppText>
-        )}
-        {boardingPoint && (
-          <AppText variant="caption" color="textSecondary">
-            · {boardingPoint}
-          </AppText>
-        )}
-      </View>
+      {(delayMinutes !== null || boardingPoint) && (
+        <AppText variant="caption" color="textSecondary">
+          {delayMinutes !== null && (
+            <AppText variant="caption" weight="medium" color={delayMinutes === 0 ? 'textSecondary' : 'error'}>
+              {format.formatDelay(delayMinutes)}
+            </AppText>
+          )}
+          {delayMinutes !== null && boardingPoint && ' · '}
+          {boardingPoint}
+        </AppText>
+      )}
     </>
   );
 
@@ -63,6 +56,7 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
       scheduledTime={delayMinutes ? leg.scheduledStart : undefined}
       name={leg.from.name}
       accessTag={leg.isInSeatTransfer ? null : accessTag}
+      status={getRideStatus(leg)}
       rail={{ kind: 'solid', color: leg.line.colour }}
       summary={summary}
       descriptions={[describeLeg(leg, t, format), describeRideStatus(leg, t, format), boardingPoint]}
@@ -83,6 +77,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stackedLine: { alignItems: 'flex-start' },
   direction: { flexShrink: 1 },
-  cancelled: { textDecorationLine: 'line-through' },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
 });

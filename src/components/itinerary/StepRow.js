@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { AppText, Icon, Tag, Touchable } from '../common';
+import { AppText, Icon, Tag, TimeStatus, Touchable } from '../common';
 import { StepRail } from './StepRail';
 import { TagRow } from './TagRow';
 
@@ -13,7 +13,7 @@ const WIDEST_TIME = '2026-01-01T10:00:00+01:00';
 
 /**
  * One row of the timeline. Everything but `children`, its controls and notices, is read out as one sentence, in which
- * `descriptions` stand for `summary`.
+ * `descriptions` stand for `status` and `summary`.
  * `scheduledTime` is shown struck through when a delay has replaced it.
  */
 export function StepRow({
@@ -21,6 +21,7 @@ export function StepRow({
   scheduledTime,
   name,
   accessTag,
+  status,
   rail,
   summary,
   tags = [],
@@ -45,7 +46,7 @@ export function StepRow({
         {formatTime(time)}
       </AppText>
       {scheduledTime && (
-        <AppText variant="caption" color="textSecondary" tabular style={styles.replacedTime}>
+        <AppText variant="caption" color="textSecondary" tabular isStruck>
           {formatTime(scheduledTime)}
         </AppText>
       )}
@@ -74,6 +75,11 @@ export function StepRow({
             ) : (
               accessTag && <Tag {...accessTag} />
             )}
+            {status && (
+              <View style={!isLargeText && styles.status}>
+                <TimeStatus status={status} />
+              </View>
+            )}
           </View>
           {summary}
           <TagRow tags={tags} />
@@ -89,12 +95,12 @@ const styles = StyleSheet.create({
   timeColumn: { alignItems: 'flex-start' },
   inlineTimes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   time: { paddingTop: 2 },
-  replacedTime: { textDecorationLine: 'line-through' },
   widthSample: { height: 0, opacity: 0 },
   content: { flex: 1, gap: SPACING.sm },
   spacedContent: { paddingBottom: SPACING.md },
   place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   name: { flexShrink: 1 },
+  status: { marginLeft: 'auto' },
   heading: { gap: SPACING.xs },
   target: { minHeight: TOUCH_TARGET },
 });

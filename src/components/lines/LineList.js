@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   filter: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xs },
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
   banner: { marginTop: SPACING.sm },
-  heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  heading: { paddingTop: SPACING.lg, marginBottom: SPACING.sm },
 });

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { SPACING } from '../../config/theme';
-import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice';
+import { preferencesChanged, selectPreferences, TRAVEL_MODES } from '../../store/preferencesSlice';
 import { Chip, MODE_ICONS, useToast } from '../common';
-
-const TRAVEL_MODES = ['bus', 'train', 'bike'];
 
 export function ModeChips({ modes, onChange }) {
   const { t } = useTranslation('plan');

@@ -48,7 +48,13 @@ export function RecentSearches({ onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: SCREEN_PADDING, paddingTop: 0 },
+  title: {
+    minHeight: TOUCH_TARGET,
+    alignContent: 'center',
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 0,
+    marginBottom: 0,
+  },
   clearButton: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
   emptyText: { paddingHorizontal: SCREEN_PADDING },
 });

@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { describeEffort, describeItinerary } from '../../utils/itinerary/itineraryText';
 import { getLegDelayMinutes, isRide } from '../../utils/itinerary/legs';
 import { getRegionDate } from '../../utils/regionTime';
-import { AppText, Card, LiveMarker } from '../common';
+import { AppText, Card, TimeStatus } from '../common';
 import { getDepartureTag, listConditionTags } from '../itinerary/itineraryTags';
 import { ItineraryTimes } from '../itinerary/ItineraryTimes';
 import { LegChain } from '../itinerary/LegChain';
@@ -64,12 +64,7 @@ export function ItineraryCard({ itinerary, searchDate, isHighlighted, arrivesFir
             {format.formatDelay(delayMinutes)}
           </AppText>
         )}
-        {isLive && <LiveMarker />}
-        {!isLive && rides.length > 0 && (
-          <AppText variant="caption" color="textSecondary">
-            {t('common:status.scheduled')}
-          </AppText>
-        )}
+        {rides.length > 0 && <TimeStatus status={isLive ? 'live' : 'scheduled'} />}
       </View>
       <TagRow tags={conditionTags} />
     </Card>

@@ -4,6 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 
 import { useFreshItineraries } from '../../hooks/itinerary/useFreshItineraries';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useClockValue } from '../../hooks/useNow';
@@ -22,6 +23,8 @@ export function ItineraryList({ plan, request, sortOrder, isFirstPage, onOpenPag
   const highlightedId = useClockValue((now) => itineraries.find((itinerary) => isCatchable(itinerary, now))?.id);
   const firstArrivalId = useClockValue((now) => findFirstArrival(itineraries, now)?.id);
   const today = useClockValue(getRegionDate);
+
+  useAnnouncement(t('results.found', { count: itineraries.length }));
 
   const searchDate = request.time ? getRegionDate(request.time) : today;
   const firstDeparture = Math.min(...itineraries.map((itinerary) => toEpochMs(itinerary.departAt)));

@@ -76,7 +76,7 @@ export function AlertsScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
-  sectionTitle: { paddingBottom: SPACING.sm },
+  sectionTitle: { marginBottom: SPACING.sm },
   filters: { marginBottom: SPACING.sm },
   notice: { marginBottom: SPACING.md },
   banner: { marginVertical: SPACING.xs },

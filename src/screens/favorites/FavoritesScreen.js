@@ -41,5 +41,11 @@ export function FavoritesScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
 });

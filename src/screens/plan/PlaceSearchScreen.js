@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
-import { BackButton, Screen, ScreenScrollView, SearchField } from '../../components/common';
+import { BackButton, HeaderBar, Screen, ScreenScrollView, SearchField } from '../../components/common';
 import { PlaceMatches } from '../../components/plan/PlaceMatches';
 import { PlaceShortcuts } from '../../components/plan/PlaceShortcuts';
-import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { usePlaceSelection } from '../../hooks/plan/usePlaceSelection';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
@@ -22,7 +21,7 @@ export function PlaceSearchScreen({ route }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Screen>
-        <View style={styles.header}>
+        <HeaderBar>
           <BackButton />
           <SearchField
             autoFocus
@@ -31,7 +30,7 @@ export function PlaceSearchScreen({ route }) {
             placeholder={isLargeText ? targetName : t('placeSearch.placeholder', { target: targetName })}
             style={styles.fill}
           />
-        </View>
+        </HeaderBar>
         <ScreenScrollView automaticallyAdjustKeyboardInsets={false}>
           {searchText ? (
             <PlaceMatches text={searchText} target={target} onSelect={selectPlace} />
@@ -46,11 +45,4 @@ export function PlaceSearchScreen({ route }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: SPACING.sm,
-  },
 });

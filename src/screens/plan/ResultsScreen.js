@@ -9,7 +9,7 @@ import { PlanFailureState } from '../../components/results/PlanFailureState';
 import { ResultsHeader } from '../../components/results/ResultsHeader';
 import { ResultsNotices } from '../../components/results/ResultsNotices';
 import { ResultsSkeleton } from '../../components/results/ResultsSkeleton';
-import { SortChips } from '../../components/results/SortChips';
+import { SortSelector } from '../../components/results/SortSelector';
 import { usePlanQuery } from '../../hooks/plan/usePlanQuery';
 import { usePlanRequest } from '../../hooks/plan/usePlanRequest';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -72,7 +72,7 @@ export function ResultsScreen({ route, navigation }) {
     <Screen>
       <ResultsHeader search={search} />
       {(isLoading || plan?.itineraries.length > 0) && (
-        <SortChips sortOrders={sortOrders} value={sortOrder} onChange={setSortOrder} />
+        <SortSelector sortOrders={sortOrders} value={sortOrder} onChange={setSortOrder} />
       )}
       <ScreenScrollView key={cursor} refreshControl={<RefreshIndicator onRefresh={refreshResults} />}>
         {renderContent()}

@@ -1,11 +1,9 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon, ListRow, RowGroup, Screen, ScreenScrollView, SectionTitle, StackHeader } from '../../components/common';
 import { TimetableBanner } from '../../components/timetable/TimetableBanner';
 import { BUNDLED_SOURCES } from '../../config/bundledSources';
-import { SPACING } from '../../config/theme';
 import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
@@ -29,7 +27,7 @@ export function DataSourcesScreen() {
   return (
     <Screen>
       <StackHeader title={t('dataSources.title')} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView>
         <TimetableBanner />
         {regionSources.length > 0 && (
           <>
@@ -45,7 +43,3 @@ export function DataSourcesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.sm },
-});

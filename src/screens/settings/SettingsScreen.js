@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <StackHeader title={t('common:settings')} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView>
         <StorageBanner />
         <SectionTitle title={t('sections.mobility')} />
         <MobilitySettings />
@@ -60,6 +60,5 @@ export function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm },
-  note: { paddingHorizontal: SPACING.xs },
+  note: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.xs },
 });

@@ -1,0 +1,15 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Makes the screen reader say `text` when it appears or changes, unless its screen is covered by another.
+ * `aria-live` works on Android only.
+ */
+export function useAnnouncement(text) {
+  // Undefined outside a screen.
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (text && (!navigation || navigation.isFocused())) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, navigation]);
+}
