@@ -44,12 +44,12 @@ export const AlertCard = memo(function AlertCard({ alert }) {
       </AppText>
       <View style={styles.footer}>
         <View style={styles.subjects}>
-          {lines.length > 0 && <LineBadgeList lines={lines} max={MAX_BADGE_COUNT} />}
+          {lines.length > 0 && <LineBadgeList lines={lines} max={MAX_BADGE_COUNT} style={styles.badges} />}
           <AppText variant="caption" color="textSecondary" style={styles.scope}>
             {scope}
           </AppText>
         </View>
-        <Icon icon={ChevronRight} color="textSecondary" size={16} />
+        <Icon icon={ChevronRight} color="control" size={16} />
       </View>
     </Card>
   );
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
   },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   subjects: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  badges: { paddingTop: 0 },
   scope: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { appendDistantYear } from '../../utils/alerts/alertPeriod';
+import { capitalizeText } from '../../utils/formatter';
 import { getRegionDate } from '../../utils/regionTime';
 import { ListRow, RowGroup } from '../common';
 
@@ -15,7 +16,8 @@ export function AlertPeriodRows({ alert }) {
 
   function describeTime(time) {
     const date = getRegionDate(time);
-    return t('detail.dateTime', { date: appendDistantYear(formatDate(date), date, today), time: formatTime(time) });
+    const dateText = capitalizeText(appendDistantYear(formatDate(date), date, today));
+    return t('detail.dateTime', { date: dateText, time: formatTime(time) });
   }
 
   return (

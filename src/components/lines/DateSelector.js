@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
+import { capitalizeText } from '../../utils/formatter';
 import { addDays, getRegionDate, getRegionTime } from '../../utils/regionTime';
 import { AppText, IconButton, Touchable } from '../common';
 
@@ -41,7 +42,7 @@ export function DateSelector({ network, date, onChange }) {
         style={styles.date}
       >
         <AppText variant="headline" align="center">
-          {dateText.charAt(0).toUpperCase() + dateText.slice(1)}
+          {capitalizeText(dateText)}
         </AppText>
       </Touchable>
       <IconButton

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { useLocation } from '../../hooks/location/useLocation';
@@ -9,7 +8,7 @@ import { useAddressSearch } from '../../hooks/plan/useAddressSearch';
 import { useStopSearch } from '../../hooks/timetable/useStopSearch';
 import { toStoredPlace } from '../../utils/places';
 import { toPlace } from '../../utils/timetable/stopPlace';
-import { Banner, Button, EmptyState, ListRow, RowGroup, SectionTitle, SkeletonRows } from '../common';
+import { Banner, Button, EmptyState, ListRow, OfflineBanner, RowGroup, SectionTitle, SkeletonRows } from '../common';
 import { StopRow } from '../timetable/StopRow';
 import { TimetableBanner } from '../timetable/TimetableBanner';
 import { getPlaceKindIcon } from './placeIcons';
@@ -55,9 +54,7 @@ export function PlaceMatches({ text, target, onSelect }) {
           ))}
         </RowGroup>
       )}
-      {addresses.status === 'offline' && (
-        <Banner tone="neutral" icon={WifiOff} title={t('placeSearch.addressesOffline')} />
-      )}
+      {addresses.status === 'offline' && <OfflineBanner message={t('placeSearch.addressesOffline')} />}
       {addresses.status === 'error' && (
         <Banner
           tone="neutral"
