@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { MINUTE_MS } from '../../config/constants';
-import { getNow } from '../../services/clock';
+import { toServerTime } from '../../services/clock';
 import { anchorSaved, selectActiveTrip } from '../../store/tripsSlice';
 import { toEpochMs } from '../../utils/regionTime';
 import { computeGuidance } from '../../utils/trip/guidance';
@@ -16,11 +16,7 @@ const WATCH_LEAD_MS = 30 * MINUTE_MS;
 /** Returns the latest position with its `time` on the server-corrected clock. */
 function useFix() {
   const { position } = useLocation();
-  return useMemo(() => position && { ...position, time: toCorrectedTime(position.timestamp) }, [position]);
-}
-
-function toCorrectedTime(phoneTime) {
-  return phoneTime - Date.now() + getNow();
+  return useMemo(() => position && { ...position, time: toServerTime(position.timestamp) }, [position]);
 }
 
 /** Stores the anchor at each stop and on leaving the foreground, rather than on every fix. */

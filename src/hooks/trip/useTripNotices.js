@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { createTripNotifier } from '../../services/trip/tripNotifier';
 import { listNotices } from '../../utils/trip/notices';
 import { describeNotice } from '../../utils/trip/tripText';
+import { useNotificationPermission } from '../settings/useNotificationPermission';
 import { usePlatform } from '../usePlatform';
 import { useTripTranslator } from './useTripTranslator';
 
@@ -12,6 +13,7 @@ const TRIP_URL = 'mimosa://trip';
 export function useTripNotices(guidances, now) {
   const platform = usePlatform();
   const translator = useTripTranslator();
+  const { permission, allowsExactAlarms } = useNotificationPermission();
   const [updateNotices] = useState(() => createTripNotifier(platform));
 
   useEffect(() => {
@@ -28,6 +30,7 @@ export function useTripNotices(guidances, now) {
           },
         })),
       ),
+      { permission, allowsExactAlarms },
     );
-  }, [guidances, now, translator, updateNotices]);
+  }, [guidances, now, translator, updateNotices, permission, allowsExactAlarms]);
 }

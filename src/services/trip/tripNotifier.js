@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../config/constants';
-import { getNow } from '../clock';
+import { getNow, toPhoneTime } from '../clock';
 
 /** A notice that the rider has had comes again when its time moves later by more than this. */
 const REPEAT_AFTER_SHIFT_MS = 3 * MINUTE_MS;
@@ -10,6 +10,7 @@ const ignoreFailure = () => {};
 /**
  * Keeps the system's notifications equal to a changing list of `{notification, time, isDue}`. Each one is scheduled
  * for `time`, so that it comes while the phone is locked, and is shown sooner when it becomes due in the open app.
+ * It is scheduled again when `permissions` change, because they decide whether and how precisely it is delivered.
  */
 export function createTripNotifier({ notifications, haptics }) {
   /** @type {Map<string, {time: number | null, content?: string, isDelivered: boolean}>} */
@@ -26,26 +27,25 @@ export function createTripNotifier({ notifications, haptics }) {
     if (time === null || state.time > getNow()) notifications.show(notification).catch(ignoreFailure);
   }
 
-  function schedule({ notification, time }) {
+  function schedule({ notification, time }, permissions) {
     const state = stateById.get(notification.id);
-    const content = JSON.stringify(notification);
+    const content = JSON.stringify([notification, permissions]);
     const isUnchanged = state?.isDelivered
       ? time - state.time <= REPEAT_AFTER_SHIFT_MS
       : state?.time === time && state.content === content;
     if (isUnchanged || time <= getNow()) return;
 
     stateById.set(notification.id, { time, content, isDelivered: false });
-    const phoneTime = time - getNow() + Date.now();
-    notifications.schedule(notification, phoneTime).catch(ignoreFailure);
+    notifications.schedule(notification, toPhoneTime(time)).catch(ignoreFailure);
   }
 
-  return function updateNotices(notices) {
+  return function updateNotices(notices, permissions) {
     const currentIds = new Set(notices.map(({ notification }) => notification.id));
     for (const id of stateById.keys()) {
       if (currentIds.has(id)) continue;
       stateById.delete(id);
       notifications.cancel(id).catch(ignoreFailure);
     }
-    notices.forEach((notice) => (notice.isDue ? deliver(notice) : schedule(notice)));
+    notices.forEach((notice) => (notice.isDue ? deliver(notice) : schedule(notice, permissions)));
   };
 }

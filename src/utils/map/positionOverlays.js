@@ -18,6 +18,11 @@ export function createRiderOverlay(point, palette, vehicleMode) {
         strokeColor: palette.markerRing,
         strokeWidth: 3,
       }),
+      // Labels avoid symbols but not circles, so an invisible symbol keeps them off the dot.
+      {
+        ...createMarkerLayer('rider-clearance', filterByKind('dot'), { 'icon-image': 'bus', 'icon-size': 0.5 }),
+        paint: { 'icon-opacity': 0 },
+      },
       createMarkerLayer('rider-vehicle', filterByKind('vehicle'), { 'icon-image': ['get', 'mode'] }),
     ],
   };

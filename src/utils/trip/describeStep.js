@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../config/constants';
+import { getCountdownMinutes } from '../departures/countdown';
+import { describePlatform } from '../itinerary/itineraryText';
 import { isRide } from '../itinerary/legs';
 import { getRegionDate, toEpochMs } from '../regionTime';
 import { getDestinationName, getRideName } from './tripText';
-
-const MAX_COUNTDOWN_MINUTES = 60;
 
 /**
  * @typedef {object} Step What the rider must do now.
@@ -15,9 +15,9 @@ const MAX_COUNTDOWN_MINUTES = 60;
 
 /** Words a countdown with the `now`, `in` or `at` key under `keyPrefix`. */
 function describeCountdown(keyPrefix, time, now, values, { t, format }) {
-  const minutes = Math.floor((toEpochMs(time) - now) / MINUTE_MS);
-  if (minutes < 1) return t(`${keyPrefix}.now`, values);
-  if (minutes <= MAX_COUNTDOWN_MINUTES)
+  const minutes = getCountdownMinutes(toEpochMs(time), now);
+  if (minutes === 0) return t(`${keyPrefix}.now`, values);
+  if (minutes !== null)
     return t(`${keyPrefix}.in`, { ...values, duration: format.formatDuration(minutes) });
 
   const date = getRegionDate(time);
@@ -27,9 +27,8 @@ function describeCountdown(keyPrefix, time, now, values, { t, format }) {
     : t('step.laterDay', { day: format.formatDay(date), time: clockTime });
 }
 
-function describeBoardingPoint({ from, network }, { t }) {
-  const platform = from.platform ? t('step.platform', { platform: from.platform }) : null;
-  return [network.name, from.name, platform].filter(Boolean).join(' · ');
+function describeBoardingPoint(ride, { t }) {
+  return [ride.network.name, ride.from.name, describePlatform(ride, t)].filter(Boolean).join(' · ');
 }
 
 function listRideDetails(ride, translator) {

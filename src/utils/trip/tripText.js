@@ -41,7 +41,9 @@ function describeLeaveNotice(legs, translator) {
 /** Returns the title and body of `notice`, one of the notices of `guidance`. */
 export function describeNotice(notice, { trip, progress, disruption }, translator) {
   const { t, format } = translator;
-  if (notice.kind === 'disruption') return describeDisruption(disruption, trip.itinerary.legs, translator);
+  // A reminder must not send the rider to a ride that no longer runs.
+  const isForCancelledRide = notice.kind === 'leave' && trip.itinerary.legs[disruption?.legIndex]?.cancellation;
+  if (notice.kind === 'disruption' || isForCancelledRide) return describeDisruption(disruption, trip.itinerary.legs, translator);
   if (notice.kind === 'leave') return describeLeaveNotice(progress.legs, translator);
 
   const ride = progress.legs[notice.legIndex];

@@ -192,6 +192,21 @@ describe('a leave reminder', () => {
     expect(app.platform.notifications.getShown()).toMatchObject([{ title: 'Bus A is cancelled' }]);
   });
 
+  test('repeats a cancellation at its time, instead of saying to leave', async () => {
+    const app = await addReminder();
+    await receiveFirstRideStatus(app, { isCancelled: true });
+    expect(listScheduled(app)).toEqual([['Bus A is cancelled', toTime('07:55')]]);
+  });
+
+  test('is scheduled again once exact alarms are allowed', async () => {
+    const notifications = createNotifications({ allowsExactAlarms: false });
+    await addReminder({ platform: { notifications } });
+    await setAppState('background');
+    await notifications.openAlarmSettings();
+    await setAppState('active');
+    expect(notifications.getScheduled()).toMatchObject([{ isExact: true }]);
+  });
+
   test('still says to leave after its departure time, in the banner', async () => {
     await renderApp({ actions: [reminderAdded(TRIP)] });
     await setClock('08:10');
