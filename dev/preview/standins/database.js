@@ -17,6 +17,7 @@ async function openFileStore() {
   return {
     readFile: (name) => waitForRequest(getStore('readonly').get(name)),
     writeFile: (name, bytes) => waitForRequest(getStore('readwrite').put(bytes, name)),
+    deleteFile: (name) => waitForRequest(getStore('readwrite').delete(name)),
   };
 }
 
@@ -29,7 +30,7 @@ async function loadSqlite() {
 }
 
 export async function openDatabase(name) {
-  const [{ oo1, capi, wasm }, { readFile, writeFile }] = await Promise.all([loadSqlite(), openFileStore()]);
+  const [{ oo1, capi, wasm }, { readFile, writeFile, deleteFile }] = await Promise.all([loadSqlite(), openFileStore()]);
   const connection = new oo1.DB();
   const bytes = await readFile(name);
   if (bytes) {
@@ -47,5 +48,9 @@ export async function openDatabase(name) {
     execute,
     executeScript: execute,
     query: async (sql, parameters) => connection.selectObjects(sql, toBindings(parameters)),
+    erase() {
+      connection.close();
+      return deleteFile(name);
+    },
   };
 }

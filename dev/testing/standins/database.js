@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -20,6 +21,11 @@ export function createOpenDatabase({ directory } = {}) {
       },
       async execute(sql, parameters = []) {
         connection.prepare(sql).run(toNamedParameters(parameters));
+      },
+      async erase() {
+        connections.delete(name);
+        connection.close();
+        if (directory) fs.rmSync(connection.name);
       },
     };
   };

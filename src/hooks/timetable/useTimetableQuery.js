@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useTimetable } from './useTimetable';
 
-/** Returns the React Query options of `read(timetable)`, a SQLite read whose result is fixed for each copy. */
+/** Returns the React Query options of `read(timetable)`, a SQLite read whose result is fixed for each version. */
 export function getTimetableQuery(timetable, key, read) {
   return {
-    queryKey: ['timetable', timetable?.copyId, ...key],
+    queryKey: ['timetable', timetable?.version, ...key],
     queryFn: () => read(timetable),
     enabled: timetable !== null,
     networkMode: 'always',

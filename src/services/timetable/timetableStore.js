@@ -3,6 +3,7 @@ import { isAxiosError } from 'axios';
 import { MINUTE_MS } from '../../config/constants';
 import { getNow } from '../clock';
 import { activateCopy, installBundle, readActiveCopy } from './copies';
+import { eraseOnCorruption } from './corruption';
 import { openTimetableDatabase } from './schema';
 
 const BUNDLE_TIMEOUT_MS = 3 * MINUTE_MS;
@@ -16,8 +17,10 @@ const BUNDLE_TIMEOUT_MS = 3 * MINUTE_MS;
  * @property {import('../api').components['schemas']['NetworkFreshness'][]} networkFreshness
  */
 
+const NO_COPY = { timetable: null, confirmedAt: null, networkFreshness: [] };
+
 /** @type {TimetableState} */
-const INITIAL_STATE = { timetable: null, phase: 'opening', failure: null, confirmedAt: null, networkFreshness: [] };
+const INITIAL_STATE = { ...NO_COPY, phase: 'opening', failure: null };
 
 function classifyFailure(error) {
   if (isAxiosError(error)) return 'network';
@@ -37,9 +40,15 @@ export function createTimetableStore(openDatabase) {
     listeners.forEach((listener) => listener());
   }
 
+  /** Without `confirmedAt` a check is due, and it installs into a new file. */
+  function forgetDatabase() {
+    database = null;
+    updateState(NO_COPY);
+  }
+
   async function loadInstalledCopy() {
     if (database) return;
-    database = await openTimetableDatabase(openDatabase);
+    database = await openTimetableDatabase(async (name) => eraseOnCorruption(await openDatabase(name), forgetDatabase));
     updateState(await readActiveCopy(database));
   }
 
