@@ -6,12 +6,23 @@ const OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
 
 const listeners = new Set();
 let offsetMs = 0;
+/** The phone's time of the response that last confirmed `offsetMs`. */
+let measuredAt = null;
 let timer = null;
 let unsubscribeFromAppActivity = null;
 
 /** Returns the current time in epoch milliseconds, corrected by the offset from the server's clock. */
 export function getNow() {
-  return Date.now() + offsetMs;
+  return toServerTime(Date.now());
+}
+
+/** Converts a time that was read from the phone's clock to the clock of `getNow`. */
+export function toServerTime(phoneTime) {
+  return phoneTime + offsetMs;
+}
+
+export function toPhoneTime(serverTime) {
+  return serverTime - offsetMs;
 }
 
 /** Returns `getNow()` rounded down to the second, so that it is stable during a render. */
@@ -25,12 +36,25 @@ export function getTickTime() {
  * phone's clock, so the offset changes only when it contradicts that interval: a slow response never shifts it.
  */
 export function synchronizeClock({ serverTime, sentAt, receivedAt }) {
+  measuredAt = receivedAt;
   const minimumOffsetMs = serverTime - receivedAt;
   const maximumOffsetMs = serverTime - sentAt;
   if (offsetMs < minimumOffsetMs - OFFSET_TOLERANCE_MS || offsetMs > maximumOffsetMs + OFFSET_TOLERANCE_MS) {
     offsetMs = Math.round((minimumOffsetMs + maximumOffsetMs) / 2);
     notifyListeners();
   }
+}
+
+/** @returns {{offsetMs: number, measuredAt: number} | null} Null until the offset has been measured or restored. */
+export function getClockMeasurement() {
+  return measuredAt === null ? null : { offsetMs, measuredAt };
+}
+
+/** Applies the measurement of an earlier launch, unless a response has already given a newer one. */
+export function restoreClockMeasurement(measurement) {
+  if (measuredAt !== null) return;
+  ({ offsetMs, measuredAt } = measurement);
+  notifyListeners();
 }
 
 /** Calls `listener` every second while the app is in the foreground. Returns the function that unsubscribes. */

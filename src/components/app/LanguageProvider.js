@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { FormatContext } from '../../hooks/useFormat';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePlatform } from '../../hooks/usePlatform';
 import { i18n, resolveLanguage } from '../../locales';
 import { selectLanguagePreference, selectTimeFormatPreference } from '../../store/preferencesSlice';
@@ -11,6 +12,8 @@ import { createFormatter } from '../../utils/formatter';
 /** Applies the language and time format preferences to translations and to `useFormat`. */
 export function LanguageProvider({ children }) {
   const { locale } = usePlatform();
+  // Renders again on return to the foreground: the phone's language and time format can change without a restart.
+  useIsAppActive();
   const language = resolveLanguage(useSelector(selectLanguagePreference), locale);
   const timeFormat = useSelector(selectTimeFormatPreference);
   const is24Hour = timeFormat === 'system' ? locale.uses24HourClock() : timeFormat === '24h';

@@ -3,6 +3,7 @@ import { useLayoutEffect, useState } from 'react';
 
 import { ApiContext } from '../../hooks/useApi';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useStoredClockOffset } from '../../hooks/useStoredClockOffset';
 import { createApiClient } from '../../services/apiClient';
 import { connectQueryManagers, createPersistOptions, createQueryClient } from '../../services/queryClient';
 
@@ -14,6 +15,7 @@ export function ServerDataProvider({ children }) {
   const [persistOptions] = useState(() => createPersistOptions(platform));
 
   useLayoutEffect(() => connectQueryManagers(platform), [platform]);
+  useStoredClockOffset();
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
