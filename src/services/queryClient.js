@@ -5,7 +5,7 @@ import { DAY_MS } from '../config/constants';
 import { subscribeToAppActivity } from './appActivity';
 
 export const QUERY_CACHE_KEY = 'mimosa.queryCache';
-const QUERY_CACHE_MAX_AGE_MS = 7 * DAY_MS;
+export const QUERY_CACHE_MAX_AGE_MS = 7 * DAY_MS;
 
 /** Retries once, except after a 4xx response, which the same request would get again. */
 function shouldRetry(failureCount, error) {
@@ -17,15 +17,23 @@ export function createQueryClient() {
   return new QueryClient({ defaultOptions: { queries: { retry: shouldRetry } } });
 }
 
-/** Only queries with `meta: { persist: true }` are stored, so that positions and search text never are. */
+/**
+ * Only a query with `meta: { persistForMs }` is stored, so that positions and search text never are. Garbage
+ * collection restarts at each launch, so without that limit the stored cache would only grow. The data of a query
+ * whose last refresh failed is stored too.
+ */
+function shouldPersistQuery({ meta, state }) {
+  if (!meta?.persistForMs || state.data === undefined) return false;
+  return Date.now() - state.dataUpdatedAt < meta.persistForMs;
+}
+
 export function createPersistOptions({ storage, appVersion }) {
   return {
     persister: createAsyncStoragePersister({ storage, key: QUERY_CACHE_KEY }),
     maxAge: QUERY_CACHE_MAX_AGE_MS,
     buster: appVersion,
     dehydrateOptions: {
-      // The data of a query whose last refresh failed is stored too.
-      shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
+      shouldDehydrateQuery: shouldPersistQuery,
       shouldDehydrateMutation: () => false,
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: QUERY_CACHE_MAX_AGE_MS } } },

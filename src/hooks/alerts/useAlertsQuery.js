@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '../../config/constants';
 import { fetchAlerts } from '../../services/alerts/alertService';
+import { QUERY_CACHE_MAX_AGE_MS } from '../../services/queryClient';
 import { useApi } from '../useApi';
 import { useIsScreenActive } from '../useIsScreenActive';
 
@@ -21,7 +22,7 @@ export function useAlertsQuery(options) {
     staleTime: REFRESH_INTERVAL_MS,
     refetchOnMount: false,
     retryOnMount: false,
-    meta: { persist: true },
+    meta: { persistForMs: QUERY_CACHE_MAX_AGE_MS },
     ...options,
   });
 }

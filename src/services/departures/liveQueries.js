@@ -1,24 +1,36 @@
 import { skipToken } from '@tanstack/react-query';
 
-import { SECOND_MS } from '../../config/constants';
+import { HOUR_MS, SECOND_MS } from '../../config/constants';
 import { parseDeparture } from '../../utils/departures/departure';
 import { DEPARTURE_WINDOW_MS, MAX_DEPARTURE_COUNT } from '../../utils/departures/mergeDepartures';
-import { getNow } from '../clock';
+import { getNow, toServerTime } from '../clock';
 
 // A failed request is not retried: the next one is at most 30 s away, and the screen shows scheduled times meanwhile.
 const POLLING_OPTIONS = { refetchInterval: 30 * SECOND_MS, staleTime: 5 * SECOND_MS, retry: false };
+const TRIP_STATUS_PERSISTENCE_MS = 6 * HOUR_MS;
 
 /**
  * Options of the cache entry that holds a stop's `DepartureResponse`. Polling and the socket both write to it.
  * It is persisted, so that a cancellation survives a restart without signal.
  */
 export function getDepartureResponseQuery(stopId) {
-  return { queryKey: ['departures', stopId], queryFn: skipToken, gcTime: DEPARTURE_WINDOW_MS, meta: { persist: true } };
+  return {
+    queryKey: ['departures', stopId],
+    queryFn: skipToken,
+    gcTime: DEPARTURE_WINDOW_MS,
+    meta: { persistForMs: DEPARTURE_WINDOW_MS },
+  };
 }
 
-export function storeDepartures(queryClient, stopId, departures) {
-  queryClient.setQueryData(getDepartureResponseQuery(stopId).queryKey, {
-    fetchedAt: getNow(),
+/** Stores the API's `departures` as of `fetchedAt`, unless the entry is newer: the socket can overtake a slow poll. */
+export function storeDepartures(queryClient, stopId, departures, fetchedAt) {
+  const { queryKey } = getDepartureResponseQuery(stopId);
+  const storedFetchedAt = queryClient.getQueryData(queryKey)?.fetchedAt;
+  // A time in the future was read before the clock was corrected.
+  if (storedFetchedAt > fetchedAt && storedFetchedAt <= getNow()) return;
+
+  queryClient.setQueryData(queryKey, {
+    fetchedAt,
     departures: departures.slice(0, MAX_DEPARTURE_COUNT).map(parseDeparture),
   });
 }
@@ -29,10 +41,12 @@ export function getDeparturePollingQuery(api, stopIds) {
     ...POLLING_OPTIONS,
     queryKey: ['departurePolling', stopIds],
     async queryFn({ client, signal }) {
+      // The system can suspend the app before it reads the response, so the time of arrival says nothing of its age.
+      const sentAt = Date.now();
       const { data } = await api.get('/departures', { params: { stopId: stopIds }, signal });
       for (const stopId of stopIds) {
         const isAtStop = (departure) => departure.parentStopId === stopId || departure.stopId === stopId;
-        storeDepartures(client, stopId, data.departures.filter(isAtStop));
+        storeDepartures(client, stopId, data.departures.filter(isAtStop), toServerTime(sentAt));
       }
       return null;
     },
@@ -44,7 +58,7 @@ export function getTripStatusQuery(api, tripId, serviceDate) {
     ...POLLING_OPTIONS,
     queryKey: ['tripStatus', tripId, serviceDate],
     queryFn: async ({ signal }) => (await api.get('/trip', { params: { tripId, serviceDate }, signal })).data,
-    meta: { persist: true },
+    meta: { persistForMs: TRIP_STATUS_PERSISTENCE_MS },
   };
 }
 

@@ -1,3 +1,4 @@
+import { getNow } from '../clock';
 import { storeDepartures, storeVehicles } from '../departures/liveQueries';
 
 /** One poll of a feed sends a message for each subscribed stop. Applying them together costs one render, not 50. */
@@ -8,9 +9,9 @@ export function createMessageHandler(queryClient) {
   let alertsVersion = null;
   const pendingMessages = [];
 
-  function applyMessage(message) {
+  function applyMessage({ message, arrivedAt }) {
     if (message.type === 'departures') {
-      storeDepartures(queryClient, message.stopId, message.departures ?? []);
+      storeDepartures(queryClient, message.stopId, message.departures ?? [], arrivedAt);
     } else if (message.type === 'vehicles') {
       storeVehicles(queryClient, message.lineId, message.vehicles ?? []);
     } else if (message.type === 'alerts' && message.alertsVersion !== alertsVersion) {
@@ -21,7 +22,7 @@ export function createMessageHandler(queryClient) {
   }
 
   return (message) => {
-    pendingMessages.push(message);
+    pendingMessages.push({ message, arrivedAt: getNow() });
     if (pendingMessages.length === 1) setTimeout(() => pendingMessages.splice(0).forEach(applyMessage), BATCH_DELAY_MS);
   };
 }

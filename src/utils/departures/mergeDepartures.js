@@ -12,7 +12,7 @@ export const DEPARTED_GRACE_MS = 30 * SECOND_MS;
  * The server's last answer for one stop.
  *
  * @typedef {object} DepartureResponse
- * @property {number} fetchedAt
+ * @property {number} fetchedAt When the request was sent, or the socket's message arrived.
  * @property {Departure[]} departures
  */
 
@@ -24,16 +24,18 @@ function expireEstimate(departure, now) {
   return { ...departure, status: 'scheduled', expectedAt: departure.scheduledAt };
 }
 
-/** Returns the time before which a scheduled departure that `response` omits has left early or has been removed. */
-function getCoverageEnd({ fetchedAt, departures }, now) {
-  if (!isEstimateFresh(fetchedAt, now)) return -Infinity;
+/**
+ * Returns the time before which a scheduled departure that `response` omits has left early or has been removed.
+ * Like a cancellation, and unlike an estimate, that does not expire.
+ */
+function getCoverageEnd({ fetchedAt, departures }) {
   if (departures.length >= MAX_DEPARTURE_COUNT) return departures.at(-1).expectedAt;
-  // The server's window started a little before the response arrived.
+  // The server's window can start a little before `fetchedAt`.
   return fetchedAt + DEPARTURE_WINDOW_MS - MINUTE_MS;
 }
 
 function applyResponse(scheduled, response, now) {
-  const coverageEnd = getCoverageEnd(response, now);
+  const coverageEnd = getCoverageEnd(response);
   const reportedKeys = new Set(response.departures.map(getMatchKey));
   return [
     ...response.departures.map((departure) => expireEstimate(departure, now)),
@@ -60,16 +62,12 @@ export function mergeDepartures(scheduled, response, now) {
 export function listChangeTimes(scheduled, response) {
   const reported = response?.departures ?? [];
   const estimates = reported.filter((departure) => departure.status === 'live');
-  const receiptTimes = [
-    ...estimates.map((departure) => departure.receivedAt),
-    ...(response ? [response.fetchedAt] : []),
-  ];
   const departureTimes = [
     ...[...scheduled, ...reported].map((departure) => departure.scheduledAt),
     ...estimates.map((departure) => departure.expectedAt),
   ];
   return [
-    ...receiptTimes.map((time) => time + LIVE_ESTIMATE_MAX_AGE_MS),
+    ...estimates.map(({ receivedAt }) => receivedAt + LIVE_ESTIMATE_MAX_AGE_MS),
     ...departureTimes.map((time) => time + DEPARTED_GRACE_MS + 1),
   ];
 }
