@@ -68,12 +68,15 @@ function toPermission({ authorizationStatus }) {
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
-/** Android 14 withholds the exact-alarm permission by default, and an exact alarm does not fire without it. */
-async function getAlarmType() {
+/** Android 14 withholds the exact-alarm permission by default. Notifee reports it as enabled on iOS. */
+async function getAllowsExactAlarms() {
   const settings = await notifee.getNotificationSettings();
-  return settings.android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+/** An exact alarm does not fire without its permission; an inexact one can be late. */
+async function getAlarmType() {
+  return (await getAllowsExactAlarms()) ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
 export const notifications = {
@@ -82,6 +85,11 @@ export const notifications = {
   requestPermission: async () => toPermission(await notifee.requestPermission()),
 
   openSettings: () => (Platform.OS === 'android' ? notifee.openNotificationSettings() : openSettings()),
+
+  getAllowsExactAlarms,
+
+  /** Opens Android's "Alarms & reminders" page, the only place where exact alarms can be allowed. */
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
   async show(notification) {
     await notifee.cancelTriggerNotification(notification.id);

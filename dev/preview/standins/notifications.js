@@ -1,7 +1,7 @@
 import { createNotifications } from '../../testing/standins/notifications';
 import { exposeToTests } from '../exposeToTests';
 
-/** A browser test can set `window.mimosaPreviewNotifications = { permission, initialUrl }` before the page loads. */
+/** A browser test can set the options as `window.mimosaPreviewNotifications` before the page loads. */
 export const notifications = createNotifications(window.mimosaPreviewNotifications);
 
 exposeToTests('notifications', notifications);

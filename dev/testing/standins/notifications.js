@@ -1,9 +1,10 @@
 /** An in-memory stand-in for src/native/notifications.js. The methods after `subscribeToTaps` are for tests. */
-export function createNotifications({ permission = 'undetermined', initialUrl = null } = {}) {
+export function createNotifications({ permission = 'undetermined', allowsExactAlarms = true, initialUrl = null } = {}) {
   const shown = [];
   const scheduled = new Map();
   const tapListeners = new Set();
   let currentPermission = permission;
+  let areAlarmsExact = allowsExactAlarms;
   let permissionAnswer = 'granted';
 
   async function show(notification) {
@@ -23,10 +24,15 @@ export function createNotifications({ permission = 'undetermined', initialUrl = 
       return currentPermission;
     },
     openSettings: async () => {},
+    getAllowsExactAlarms: async () => areAlarmsExact,
+    /** The rider allows exact alarms on the page that this opens. */
+    async openAlarmSettings() {
+      areAlarmsExact = true;
+    },
     show,
     async schedule(notification, timestampMs) {
       if (timestampMs <= Date.now()) await show(notification);
-      else scheduled.set(notification.id, { ...notification, timestampMs });
+      else scheduled.set(notification.id, { ...notification, timestampMs, isExact: areAlarmsExact });
     },
     cancel,
     async cancelAll() {

@@ -91,6 +91,11 @@ test.each([
   });
 });
 
+test('a disabled alarm setting withholds exact alarms on Android only', async () => {
+  const { notifications } = loadAdapter({ alarm: 0 });
+  expect(await notifications.getAllowsExactAlarms()).toBe(!isAndroid);
+});
+
 test('a past time shows the notification at once', async () => {
   const { notifications, nativeModule } = loadAdapter();
   await notifications.schedule(NOTIFICATION, Date.now() - 1);
