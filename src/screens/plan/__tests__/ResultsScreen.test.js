@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { setAppState } from '../../../../dev/testing/appState';
 import {
   buildItinerary,
   buildPlanResponse,
@@ -10,7 +11,7 @@ import {
 } from '../../../../dev/testing/buildItinerary';
 import { createConnectivity } from '../../../../dev/testing/standins/connectivity';
 import { createLocation } from '../../../../dev/testing/standins/location';
-import { PLAN_TIMEOUT_MS } from '../../../config/constants';
+import { MINUTE_MS, PLAN_TIMEOUT_MS } from '../../../config/constants';
 import { preferencesChanged } from '../../../store/preferencesSlice';
 import { findButton, getButton, HOME, OFFICE, setUpPlanTests } from './planTestSetup';
 
@@ -222,6 +223,20 @@ describe('failures', () => {
     act(() => connectivity.setOnline(true));
 
     expect(await findCards()).toHaveLength(1);
+  });
+
+  test('the position is read again on return to the app 10 minutes later', async () => {
+    const location = createLocation({ permission: 'granted' });
+    await openResults({ platform: { location } }, { origin: { isMyLocation: true } });
+    await findCards();
+
+    await setAppState('background');
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 10 * MINUTE_MS);
+    location.update({ position: { lat: 43.58, lon: 7.12 } });
+    await setAppState('active');
+    dateSpy.mockRestore();
+
+    await waitFor(() => expect(getLastPlanRequest().origin).toMatchObject({ lat: 43.58, lon: 7.12 }));
   });
 
   test('a denied location prompt leads to Plan with the destination kept', async () => {
