@@ -5,7 +5,7 @@ const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 const NO_BREAK_SPACE = '\u00A0';
 
 const padNumber = (number) => String(number).padStart(2, '0');
-const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Creates the functions that format times, dates and quantities. Times are in the region's time zone. */
 export function createFormatter({ t, language, is24Hour }) {

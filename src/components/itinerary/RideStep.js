@@ -23,7 +23,7 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
   const format = useFormat();
   const isLargeText = useIsLargeText();
   const delayMinutes = leg.cancellation ? null : getLegDelayMinutes(leg);
-  const boardingPoint = describeBoardingPoint(leg.from, t);
+  const boardingPoint = describeBoardingPoint(leg, t);
 
   // A line called "TER C3" already names its network.
   const directionKey = leg.line.shortName.startsWith(leg.network.name) ? 'headsign' : 'direction';

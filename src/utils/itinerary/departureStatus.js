@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../config/constants';
+import { getCountdownMinutes } from '../departures/countdown';
 import { sortByArrival } from '../plan/sortItineraries';
 import { toEpochMs } from '../regionTime';
 import { isRide } from './legs';
 
-const MAX_COUNTDOWN_MIN = 60;
 /** Walks are rounded up to whole minutes, so leaving this much later still reaches the first ride. */
 const LEAVE_TOLERANCE_MS = MINUTE_MS / 2;
 
@@ -25,8 +25,8 @@ export function getDepartureStatus(itinerary, now) {
   if (untilRideMs < 0) return { kind: 'departed' };
   if (untilLeavingMs < -LEAVE_TOLERANCE_MS) return { kind: 'late' };
 
-  const minutes = Math.max(0, Math.floor(untilLeavingMs / MINUTE_MS));
-  return minutes <= MAX_COUNTDOWN_MIN ? { kind: 'upcoming', minutes } : { kind: 'none' };
+  const minutes = getCountdownMinutes(toEpochMs(itinerary.departAt), now);
+  return minutes === null ? { kind: 'none' } : { kind: 'upcoming', minutes };
 }
 
 export function isCatchable(itinerary, now) {

@@ -30,10 +30,15 @@ export function describeLeg(leg, t, format) {
   return t('legs.ride', { mode, line: leg.line.shortName, network: leg.network.name, headsign: leg.headsign });
 }
 
-/** `Platform 2` or `Stop 1432`. Null when the feed gives neither. */
-export function describeBoardingPoint({ platform, code }, t) {
-  if (platform) return t('platform', { platform });
-  return code ? t('stopCode', { code }) : null;
+/** `Platform 2` for a train or `Stand B` for a bus. Null when the feed gives none. */
+export function describePlatform({ mode, from }, t) {
+  return from.platform ? t(`departures:platform.${mode}`, { name: from.platform }) : null;
+}
+
+/** The ride's platform, or else `Stop 1432`. Null when the feed gives neither. */
+export function describeBoardingPoint(ride, t) {
+  const { code } = ride.from;
+  return describePlatform(ride, t) ?? (code ? t('stopCode', { code }) : null);
 }
 
 /** `Live, 4 min late`, `Cancelled` or `scheduled` */

@@ -27,7 +27,7 @@ function openItinerary(legs, options) {
 test('reads out a ride with its time, stop, line, network and platform', async () => {
   await openItinerary([{ ...RIDE, from: { ...RIDE.from, platform: '2' } }]);
 
-  expect(await findButton('08:20, A start, Bus A (Envibus) to Valbonne, scheduled, Platform 2')).toBeOnTheScreen();
+  expect(await findButton('08:20, A start, Bus A (Envibus) to Valbonne, scheduled, Stand 2')).toBeOnTheScreen();
 });
 
 test('lists the intermediate stops on demand', async () => {
