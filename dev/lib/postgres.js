@@ -1,14 +1,16 @@
 const os = require('node:os');
 
-const { Client, escapeIdentifier } = require('pg');
+const { Client, defaults, escapeIdentifier } = require('pg');
 
 const CONNECTION_TIMEOUT_MS = 5000;
-const USER_NAME = encodeURIComponent(os.userInfo().username);
+
+// An address without a user means the system user, as in psql and the server. pg reads USER, which can be unset.
+defaults.user = os.userInfo().username;
 
 /** What a default installation accepts without a password: Homebrew's, Debian's, and one that trusts `postgres`. */
 const LOCAL_URLS = [
-  `postgres://${USER_NAME}@localhost:5432/postgres`,
-  `postgres://${USER_NAME}@localhost/postgres?host=/var/run/postgresql`,
+  'postgres://localhost:5432/postgres',
+  'postgres://localhost/postgres?host=/var/run/postgresql',
   'postgres://postgres@localhost:5432/postgres',
 ];
 
