@@ -32,6 +32,8 @@ export function createApiClient(apiUrl) {
 }
 
 function readServerTime(response) {
+  // The system's HTTP cache turns a 304 into the stored response, whose headers may be those of an earlier day.
+  if (response.headers.etag) return;
   const serverTime = Date.parse(response.headers['server-time']);
   if (Number.isFinite(serverTime)) {
     synchronizeClock({ serverTime, sentAt: response.config.sentAt, receivedAt: Date.now() });

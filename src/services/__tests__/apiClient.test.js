@@ -32,6 +32,15 @@ test.each([
   expect(Math.abs(getNow() - Date.parse(serverTime))).toBeLessThan(60_000);
 });
 
+test("ignores the Server-Time of a response that may come from the phone's HTTP cache", async () => {
+  const timeBeforeRequest = getNow();
+  fakeApi.setResponse('GET /timetable/version', { headers: { ETag: '"1"', 'Server-Time': '2020-01-01T12:00:00Z' } });
+
+  await api.get('/timetable/version');
+
+  expect(getNow()).toBeGreaterThanOrEqual(timeBeforeRequest);
+});
+
 test('reports a request without a response as a timeout', async () => {
   fakeApi.setResponse('GET /alerts', { hang: true });
 

@@ -17,7 +17,7 @@
 const RECORD_KEY_PREFIX = 'mimosa/';
 const BACKUP_KEY_PREFIX = 'mimosa/unreadable/';
 
-export function getRecordKey(schema) {
+function getRecordKey(schema) {
   return RECORD_KEY_PREFIX + schema.name;
 }
 
