@@ -11,6 +11,8 @@ import { FavoriteRow } from './FavoriteRow';
 /** The list's pan waits for vertical movement, which leaves horizontal movement to the row's swipe. */
 const DRAG_ACTIVATION_OFFSETS_DP = [-4, 4];
 const INITIAL_ROW_COUNT = 6;
+/** A nested list renders all of its rows. Small batches let a tap be handled between two of them. */
+const BATCH_ROW_COUNT = 3;
 
 /** The reorderable `favorites` of one `kind`. It must be inside a `ScrollViewContainer`. */
 export function FavoriteSection({ kind, favorites, onEdit }) {
@@ -32,6 +34,7 @@ export function FavoriteSection({ kind, favorites, onEdit }) {
           onReorder={({ from, to }) => dispatch(favoriteMoved({ id: favorites[from].id, toIndex: to }))}
           panGesture={panGesture}
           initialNumToRender={INITIAL_ROW_COUNT}
+          maxToRenderPerBatch={BATCH_ROW_COUNT}
           scrollEnabled={false}
         />
       </RowGroup>
