@@ -131,6 +131,7 @@ defineScene('stop-arrivals-only', { backend: 'fake' }, async ({ page, app, fakeA
   const patterns = bundle.patterns.map((pattern) => ({ ...pattern, noBoardingCalls: [...pattern.stopIndexes.keys()] }));
   fakeApi.setResponse('GET /timetable/bundle', { body: { ...bundle, patterns } });
   fakeApi.setResponse('GET /departures', { status: 500 });
+  fakeApi.setResponse('GET /alerts', { body: { alerts: [] } });
   await openStop(page, app, STOP_ID);
   await expectText(page, app, 'departures:arrivalsOnly.title');
 });

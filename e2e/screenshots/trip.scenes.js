@@ -85,6 +85,16 @@ defineScene('trip-reminders', OPTIONS, async (fixtures) => {
   await expect(page.getByText(app.t('trip:upcoming'))).toBeVisible();
 });
 
+defineScene('trip-inexact-alarms', OPTIONS, async (fixtures) => {
+  const { page, app } = fixtures;
+  await page.addInitScript(() => {
+    window.mimosaPreviewNotifications = { permission: 'granted', allowsExactAlarms: false };
+  });
+  await startTrip(fixtures);
+  await expect(page.getByText(app.t('trip:caveat.inexactAlarms'))).toBeVisible();
+  await waitForMaps(page);
+});
+
 defineScene('trip-none', {}, async ({ page, app }) => {
   await app.open();
   await page.getByRole('tab').first().waitFor();

@@ -12,7 +12,8 @@ export function UnloadedAlertsState() {
   const { isError, isFetching, refetch } = useAlertsQuery();
   const isOnline = useIsOnline();
 
-  if (!isOnline) return <EmptyState icon={WifiOff} title={t('offline.title')} message={t('offline.message')} />;
+  if (!isOnline)
+    return <EmptyState icon={WifiOff} tone="warning" title={t('offline.title')} message={t('offline.message')} />;
   if (isError && !isFetching) return <ErrorState title={t('error.title')} onRetry={() => refetch()} />;
   return <AlertSkeleton />;
 }

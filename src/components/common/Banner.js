@@ -28,7 +28,7 @@ export function Banner({ title, message, tone = 'warning', icon = TriangleAlert,
         ) : null}
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" color={foreground} style={styles.actionLabel}>
+            <AppText variant="label" color={tone === 'neutral' ? 'text' : foreground} style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Touchable>

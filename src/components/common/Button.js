@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '../../config/theme';
+import { SPACING } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,8 +15,13 @@ const VARIANTS = {
 };
 const DISABLED_COLORS = { foreground: 'control', background: 'fill' };
 
+/** A pill around one line of text, and a rounded rectangle around several. */
+const MAX_RADIUS = 30;
+
+/** With large text, the decorative `icon` is omitted. */
 export function Button({ label, variant = 'primary', icon, disabled, isLoading, style, ...touchableProps }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = disabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
@@ -25,7 +31,11 @@ export function Button({ label, variant = 'primary', icon, disabled, isLoading, 
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >
-      {isLoading ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}
+      {isLoading ? (
+        <ActivityIndicator color={colors[foreground]} />
+      ) : (
+        icon && !isLargeText && <Icon icon={icon} color={foreground} />
+      )}
       <AppText variant="headline" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>
@@ -42,7 +52,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: MAX_RADIUS,
   },
   label: { flexShrink: 1 },
 });

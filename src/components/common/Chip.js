@@ -53,5 +53,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  // The thicker border shows the selection without colour. The padding keeps the chip's size.
+  selected: {
+    paddingHorizontal: 13,
+    paddingVertical: SPACING.xs - 1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
 }));

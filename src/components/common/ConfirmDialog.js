@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../config/theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
@@ -9,14 +7,8 @@ export function ConfirmDialog({ confirmLabel, cancelLabel, isDestructive, onConf
   const { t } = useTranslation();
   return (
     <Dialog onClose={onClose} {...dialogProps}>
-      <View style={styles.actions}>
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
-        <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={onClose} />
-      </View>
+      <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+      <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={onClose} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm, paddingTop: SPACING.xs },
-});

@@ -5,15 +5,16 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { ModalFrame } from './ModalFrame';
 import { ModalHeading } from './ModalHeading';
 
+/** `children` are its buttons. They stay in view while a long message scrolls. */
 export function Dialog({ isVisible, title, message, onClose, children }) {
   const styles = useStyles();
   return (
     <ModalFrame isVisible={isVisible} label={title} onClose={onClose} style={styles.frame}>
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <ModalHeading title={title} message={message} />
-          {children}
         </ScrollView>
+        <View style={styles.actions}>{children}</View>
       </View>
     </ModalFrame>
   );
@@ -29,5 +30,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { padding: SPACING.xl, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.md },
 }));

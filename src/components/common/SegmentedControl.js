@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const TRACK_INSET = 3;
 
-/** Selects one of `options`, each `{value, label, detail?}`. The segments stack with large text. */
+/** Selects one of `options`, each `{value, label, detail?}`. The segments wrap with large text. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
   const { haptics } = usePlatform();
@@ -21,7 +21,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, !isLargeText && styles.horizontalTrack, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrappingTrack, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -31,7 +31,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-checked={isSelected}
             aria-label={option.detail ? `${option.label}, ${option.detail}` : option.label}
             onPress={() => selectOption(option)}
-            style={[styles.target, !isLargeText && styles.horizontalTarget]}
+            style={[styles.target, isLargeText ? styles.wrappingTarget : styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -56,10 +56,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  track: { borderRadius: RADIUS.banner, backgroundColor: colors.fill },
-  horizontalTrack: { flexDirection: 'row' },
+  track: { flexDirection: 'row', borderRadius: RADIUS.banner, backgroundColor: colors.fill },
+  wrappingTrack: { flexWrap: 'wrap' },
   target: { minHeight: TOUCH_TARGET, padding: TRACK_INSET },
-  horizontalTarget: { flex: 1 },
+  equalTarget: { flex: 1 },
+  wrappingTarget: { flexGrow: 1, minWidth: '40%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

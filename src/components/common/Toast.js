@@ -2,6 +2,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_PADDING, SPACING, TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -11,9 +12,13 @@ const BOTTOM_OFFSET = 84;
 
 export function Toast({ message, actionLabel, onAction }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Animated.View entering={FadeIn.duration(150)} style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.toast, isLargeText && styles.wrappingToast, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
       <AppText role="alert" color="onInverse" style={styles.message}>
         {message}
       </AppText>
@@ -34,7 +39,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     left: SCREEN_PADDING,
     right: SCREEN_PADDING,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.lg,
@@ -43,6 +47,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inverseSurface,
     ...shadows.floating,
   },
+  wrappingToast: { flexWrap: 'wrap', paddingVertical: SPACING.sm },
   message: { flexShrink: 1, paddingVertical: 13 },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, marginLeft: 'auto', justifyContent: 'center' },
 }));

@@ -33,7 +33,7 @@ export function StopLines({ lines }) {
 const TARGET_INSET = 3;
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+  list: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING, marginVertical: -SPACING.xs },
   content: { paddingHorizontal: SCREEN_PADDING - TARGET_INSET },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: TARGET_INSET },
   badge: { minWidth: TOUCH_TARGET - 2 * TARGET_INSET, minHeight: 28 },

@@ -2,15 +2,15 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePatternShapes } from '../../hooks/lines/usePatternShapes';
-import { Card } from '../common';
 import { LineMap } from '../map/LineMap';
+import { MapCard } from '../map/MapCard';
 
 /** A trip's route, with the rider's stop and the vehicle when its position is known. */
 export function TripMap({ pattern, callIndex, vehicle }) {
   const { data: shapes } = usePatternShapes([pattern]);
   const vehicles = useMemo(() => (vehicle ? [vehicle] : []), [vehicle]);
   return (
-    <Card style={styles.frame}>
+    <MapCard style={styles.frame}>
       {shapes && (
         <LineMap
           line={pattern.line}
@@ -20,10 +20,10 @@ export function TripMap({ pattern, callIndex, vehicle }) {
           highlightedStopId={pattern.stops[callIndex]?.id}
         />
       )}
-    </Card>
+    </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 220, padding: 0, overflow: 'hidden' },
+  frame: { height: 220 },
 });

@@ -76,7 +76,7 @@ export function StepRow({
               accessTag && <Tag {...accessTag} />
             )}
             {status && (
-              <View style={!isLargeText && styles.status}>
+              <View style={isLargeText ? styles.stackedStatus : styles.status}>
                 <TimeStatus status={status} />
               </View>
             )}
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   name: { flexShrink: 1 },
   status: { marginLeft: 'auto' },
+  stackedStatus: { width: '100%' },
   heading: { gap: SPACING.xs },
   target: { minHeight: TOUCH_TARGET },
 });

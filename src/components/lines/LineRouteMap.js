@@ -8,8 +8,9 @@ import { SPACING } from '../../config/theme';
 import { useLineVehicles } from '../../hooks/lines/useLineVehicles';
 import { usePatternShapes } from '../../hooks/lines/usePatternShapes';
 import { selectCoveringPatterns } from '../../utils/lines/patterns';
-import { Card, ErrorState, Tag } from '../common';
+import { ErrorState, Tag } from '../common';
 import { LineMap } from '../map/LineMap';
+import { MapCard } from '../map/MapCard';
 
 /** One direction of a line on the map, with its live vehicles. It fills the height that is left. */
 export function LineRouteMap({ line, direction, patterns, lineStops }) {
@@ -22,7 +23,7 @@ export function LineRouteMap({ line, direction, patterns, lineStops }) {
 
   if (isError) return <ErrorState onRetry={refetch} />;
   return (
-    <Card style={styles.frame}>
+    <MapCard style={styles.frame}>
       {shapes && <LineMap line={line} shapes={shapes} stops={stops} vehicles={vehicles} onStopPress={openStop} />}
       {vehicles.length > 0 && (
         <Tag
@@ -32,11 +33,11 @@ export function LineRouteMap({ line, direction, patterns, lineStops }) {
           style={styles.tag}
         />
       )}
-    </Card>
+    </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 300, marginBottom: -SPACING.md, padding: 0, overflow: 'hidden' },
+  frame: { flexGrow: 1, minHeight: 300, marginBottom: -SPACING.md },
   tag: { position: 'absolute', top: SPACING.md, left: SPACING.md },
 });

@@ -5,12 +5,12 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SCREEN_PADDING } from '../../config/theme';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useTimetableStatus } from '../../hooks/timetable/useTimetable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Button, SkeletonRows } from '../common';
+import { Button, EmptyState, SkeletonRows } from '../common';
 import { NearbyList } from './NearbyList';
-import { NearbyNotice } from './NearbyNotice';
 
 /** The sheet's content for each status of `surroundings`, which comes from `useSurroundings`. */
 export function NearbyContent({ surroundings, onPlacePress, onSearchPress }) {
@@ -34,13 +34,20 @@ export function NearbyContent({ surroundings, onPlacePress, onSearchPress }) {
   }[status];
 
   return (
-    <NearbyNotice icon={icon} title={t(`${status}.title`)} message={t(`${status}.message`)}>
+    <EmptyState
+      isCompact
+      icon={icon}
+      title={t(`${status}.title`)}
+      message={t(`${status}.message`)}
+      style={styles.notice}
+    >
       <Button label={actionLabel} onPress={() => onAction()} />
       <Button label={t('searchByName')} variant="text" onPress={onSearchPress} />
-    </NearbyNotice>
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SCREEN_PADDING },
   skeleton: { boxShadow: [] },
 });

@@ -17,6 +17,8 @@ import { RecenterButton } from '../map/RecenterButton';
 
 /** Slightly less than the radius, so that the circle overflows the view and stops are no longer clustered. */
 const VIEW_RADIUS_M = 440;
+/** Keeps the name of a distant stop clear of the attribution. */
+const DISTANT_STOP_MARGIN = 64;
 
 /** Every stop and bike station, framed on the rider. `ref.current.showPoint(point)` moves the map to a point. */
 export function NearbyMap({ ref, surroundings: { status, position, stations, distantStop }, padding, onStopPress }) {
@@ -28,7 +30,8 @@ export function NearbyMap({ ref, surroundings: { status, position, stations, dis
 
   const center = status === 'ready' ? position : null;
   const bounds = center ? computeBounds([center, distantStop?.stop ?? center], VIEW_RADIUS_M) : OVERVIEW_BOUNDS;
-  const fittedCamera = useFittedCamera(bounds, padding, center && !distantStop ? 0 : undefined);
+  const margin = distantStop ? DISTANT_STOP_MARGIN : 0;
+  const fittedCamera = useFittedCamera(bounds, padding, center ? margin : undefined);
   const { cameraProps, zoomTo, resetCamera } = useMapCamera(fittedCamera);
   useImperativeHandle(ref, () => ({ showPoint: (point) => zoomTo(toLonLat(point), STREET_ZOOM + 1) }));
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { usePlaceLabel } from '../../hooks/plan/usePlaceLabel';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlatform } from '../../hooks/usePlatform';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText, Divider, Icon, IconButton, Touchable } from '../common';
@@ -17,6 +18,7 @@ export function PlaceFields({ origin, destination, onEdit, onSwap }) {
   const { t } = useTranslation('plan');
   const styles = useStyles();
   const { haptics } = usePlatform();
+  const isLargeText = useIsLargeText();
   const getPlaceLabel = usePlaceLabel();
 
   function renderField(target, place, marker) {
@@ -29,7 +31,12 @@ export function PlaceFields({ origin, destination, onEdit, onSwap }) {
         style={styles.field}
       >
         <View style={styles.marker}>{marker}</View>
-        <AppText weight="medium" color={place ? placeColor : 'textSecondary'} numberOfLines={2} style={styles.text}>
+        <AppText
+          weight="medium"
+          color={place ? placeColor : 'textSecondary'}
+          numberOfLines={isLargeText ? undefined : 2}
+          style={styles.text}
+        >
           {text}
         </AppText>
       </Touchable>

@@ -25,7 +25,7 @@ export function PlanFailureState({ error, search, onRetry }) {
     return (
       <>
         <OfflineBanner />
-        <EmptyState icon={WifiOff} {...getTexts('offline')}>
+        <EmptyState icon={WifiOff} tone="warning" {...getTexts('offline')}>
           <Button variant="secondary" label={t('problems.offline.openLines')} onPress={() => openTab('LinesTab')} />
         </EmptyState>
       </>

@@ -5,7 +5,7 @@ import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Chip, ChipRow, SegmentedControl } from '../common';
 
-/** Shows every sort order at once. With large text they scroll, because stacked segments would hide the results. */
+/** Shows every sort order at once. With large text they scroll, because wrapped segments would hide the results. */
 export function SortSelector({ sortOrders, value, onChange }) {
   const { t } = useTranslation('plan');
   const isLargeText = useIsLargeText();
@@ -38,6 +38,6 @@ export function SortSelector({ sortOrders, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  segments: { marginHorizontal: SCREEN_PADDING, marginBottom: SPACING.sm },
+  segments: { marginHorizontal: SCREEN_PADDING, marginTop: SPACING.xs, marginBottom: SPACING.sm },
   chips: { marginBottom: SPACING.xs },
 });

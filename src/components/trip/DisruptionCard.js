@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { describeDisruption } from '../../utils/trip/tripText';
 import { Banner } from '../common';
@@ -11,9 +12,10 @@ import { AlternativeOffer } from './AlternativeOffer';
 export function DisruptionCard({ guidance }) {
   const styles = useStyles();
   const { title, body } = describeDisruption(guidance.disruption, guidance.trip.itinerary.legs, useTripTranslator());
+  useAnnouncement(`${title}. ${body}`);
   return (
     <View style={styles.card}>
-      <Banner role="alert" tone="error" title={title} message={body} style={styles.banner} />
+      <Banner role="alert" aria-live="off" tone="error" title={title} message={body} style={styles.banner} />
       <View style={styles.offer}>
         <AlternativeOffer guidance={guidance} />
       </View>

@@ -10,11 +10,12 @@ import { reminderAdded, reminderRemoved, selectActiveTrip, selectReminders } fro
 import { getReminderTime } from '../../utils/trip/notices';
 import { createTrip, getTripId } from '../../utils/trip/trip';
 import { Button, useToast } from '../common';
+import { ExactAlarmBanner } from './ExactAlarmBanner';
 
 const MIN_REMINDER_DELAY_MS = MINUTE_MS;
 
 /** Sets or removes the leave reminder of `itinerary`. Renders nothing once it is too late for one, or the trip is active. */
-export function LeaveReminderButton({ itinerary, request, style }) {
+export function LeaveReminderButton({ itinerary, request }) {
   const { t, format } = useTripTranslator();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -48,13 +49,15 @@ export function LeaveReminderButton({ itinerary, request, style }) {
   }
 
   return (
-    <Button
-      label={reminder ? t('reminder.setFor', { time }) : t('reminder.add')}
-      accessibilityHint={reminder && t('reminder.remove')}
-      icon={reminder ? BellRing : Bell}
-      variant="secondary"
-      onPress={reminder ? removeReminder : addReminder}
-      style={style}
-    />
+    <>
+      <Button
+        label={reminder ? t('reminder.setFor', { time }) : t('reminder.add')}
+        accessibilityHint={reminder && t('reminder.remove')}
+        icon={reminder ? BellRing : Bell}
+        variant="secondary"
+        onPress={reminder ? removeReminder : addReminder}
+      />
+      {reminder && <ExactAlarmBanner />}
+    </>
   );
 }

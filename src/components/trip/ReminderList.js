@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button, EmptyState, Screen, ScreenScrollView, StackHeader } from '../common';
+import { ExactAlarmBanner } from './ExactAlarmBanner';
 import { ReminderCard } from './ReminderCard';
 
 /** What the trip screen shows when no trip is in progress: the guidance of each of `reminders`. */
@@ -13,6 +14,7 @@ export function ReminderList({ reminders }) {
     <Screen>
       <StackHeader title={t('upcoming')} />
       <ScreenScrollView>
+        {reminders.length > 0 && <ExactAlarmBanner />}
         {reminders.map((guidance) => (
           <ReminderCard key={guidance.trip.id} guidance={guidance} />
         ))}

@@ -20,7 +20,7 @@ export function RideStatus({ ride, isOnBoard, now }) {
     <View style={styles.row}>
       <LineBadge line={ride.line} mode={ride.mode} />
       {delayMinutes !== 0 && (
-        <AppText variant="label" color={delayMinutes > 0 ? 'error' : 'warning'}>
+        <AppText variant="label" color="error">
           {formatDelay(delayMinutes)}
         </AppText>
       )}

@@ -37,7 +37,7 @@ export function TripActions({ guidance: { trip, progress } }) {
     <View style={styles.actions}>
       <Button
         label={t('allSteps')}
-        icon={isLargeText ? undefined : List}
+        icon={List}
         variant="secondary"
         onPress={() => setOpenModal('steps')}
         style={styles.steps}

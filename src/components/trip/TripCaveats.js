@@ -9,6 +9,7 @@ import { useNotificationPermission } from '../../hooks/settings/useNotificationP
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlatform } from '../../hooks/usePlatform';
 import { AppText, Banner, Icon } from '../common';
+import { ExactAlarmBanner } from './ExactAlarmBanner';
 
 /** Says what the guidance is missing: a position, the network, or permission to notify. */
 export function TripCaveats({ progress: { phase, isLocated } }) {
@@ -32,6 +33,7 @@ export function TripCaveats({ progress: { phase, isLocated } }) {
           </AppText>
         </View>
       ))}
+      <ExactAlarmBanner />
       {permission === 'denied' && (
         <Banner
           icon={BellOff}

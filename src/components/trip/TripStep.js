@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeStep } from '../../utils/trip/describeStep';
 import { AppText, BookingNotice, ListRow, MODE_ICONS } from '../common';
@@ -18,6 +19,8 @@ export function TripStep({ guidance }) {
   const { title, details, ride, fraction } = describeStep(guidance, translator);
   const isOnBoard = guidance.progress.phase === 'riding';
   const isCompact = guidance.disruption !== null;
+  // A disruption has its own announcement.
+  useAnnouncement(!isCompact && title);
   if (isCompact && ride?.cancellation) return null;
 
   function renderDetail(detail, index) {
@@ -45,12 +48,7 @@ export function TripStep({ guidance }) {
   return (
     <View style={styles.step}>
       {ride && <RideStatus ride={ride} isOnBoard={isOnBoard} now={guidance.now} />}
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant={isCompact ? 'title' : 'largeTitle'}
-        maxFontSizeMultiplier={1.3}
-      >
+      <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
       {fraction !== undefined && <ProgressBar percent={Math.round(fraction * 100)} label={translator.t('progress')} />}
