@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { timeoutManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { cleanup, configure, render, waitFor } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
@@ -14,11 +14,24 @@ import { createTestPlatform } from './createTestPlatform';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// The whole app runs here, with its clock and real HTTP, so it also updates between the steps of a test. React then
+// schedules those updates as on a phone. `render`, `fireEvent` and `act` still flush their own.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The timers of garbage collection, retries and the persister outlive a test, and must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 const queryClients = [];
 
 afterEach(() => {
   cleanup();
-  // Cancels the garbage collection timers, which would keep Jest running.
   queryClients.splice(0).forEach((queryClient) => queryClient.clear());
 });
 

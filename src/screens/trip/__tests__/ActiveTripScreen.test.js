@@ -198,11 +198,11 @@ describe('a leave reminder', () => {
     expect(listScheduled(app)).toEqual([['Bus A is cancelled', toTime('07:55')]]);
   });
 
-  test('is scheduled again once exact alarms are allowed', async () => {
+  test('is scheduled again once its banner has led to allowing exact alarms', async () => {
     const notifications = createNotifications({ allowsExactAlarms: false });
     await addReminder({ platform: { notifications } });
+    await pressButton(/Reminders may come late/);
     await setAppState('background');
-    await notifications.openAlarmSettings();
     await setAppState('active');
     expect(notifications.getScheduled()).toMatchObject([{ isExact: true }]);
   });

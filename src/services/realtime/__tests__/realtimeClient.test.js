@@ -91,7 +91,7 @@ test('invalidates the alerts once for each version', () => {
 });
 
 test('applies a burst of messages in one task', () => {
-  const queryClient = { setQueryData: jest.fn() };
+  const queryClient = { getQueryData: jest.fn(), setQueryData: jest.fn() };
   const handleMessage = createMessageHandler(queryClient);
   ['a', 'b'].forEach((stopId) => handleMessage({ type: 'departures', stopId, departures: [] }));
   expect(queryClient.setQueryData).not.toHaveBeenCalled();
