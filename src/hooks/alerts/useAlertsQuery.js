@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '../../config/constants';
-import { fetchAlerts } from '../../services/alerts/alertService';
+import { ALERTS_QUERY_KEY, fetchAlerts } from '../../services/alerts/alertService';
 import { QUERY_CACHE_MAX_AGE_MS } from '../../services/queryClient';
 import { useApi } from '../useApi';
 import { useIsScreenActive } from '../useIsScreenActive';
-
-export const ALERTS_QUERY_KEY = ['alerts'];
 
 const REFRESH_INTERVAL_MS = MINUTE_MS;
 

@@ -1,3 +1,4 @@
+import { ALERTS_QUERY_KEY } from '../alerts/alertService';
 import { getNow } from '../clock';
 import { storeDepartures, storeVehicles } from '../departures/liveQueries';
 
@@ -16,7 +17,7 @@ export function createMessageHandler(queryClient) {
       storeVehicles(queryClient, message.lineId, message.vehicles ?? []);
     } else if (message.type === 'alerts' && message.alertsVersion !== alertsVersion) {
       // The first version of a launch arrives together with the first request for alerts, which may finish.
-      queryClient.invalidateQueries({ queryKey: ['alerts'] }, { cancelRefetch: alertsVersion !== null });
+      queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY }, { cancelRefetch: alertsVersion !== null });
       alertsVersion = message.alertsVersion;
     }
   }

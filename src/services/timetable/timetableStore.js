@@ -52,7 +52,7 @@ export function createTimetableStore(openDatabase) {
     updateState(await readActiveCopy(database));
   }
 
-  async function synchronise(api) {
+  async function synchronizeCopy(api) {
     updateState({ phase: 'checking' });
     await loadInstalledCopy();
     const { data: latest } = await api.get('/timetable/version');
@@ -94,6 +94,6 @@ export function createTimetableStore(openDatabase) {
     /** Loads the installed copy, if there is one. */
     open: () => runOperation(loadInstalledCopy),
     /** Checks the server's version, and installs its bundle when the version differs. */
-    refresh: (api) => runOperation(() => synchronise(api)),
+    refresh: (api) => runOperation(() => synchronizeCopy(api)),
   };
 }

@@ -16,7 +16,7 @@ export function createTripNotifier({ notifications, haptics }) {
   /** @type {Map<string, {time: number | null, content?: string, isDelivered: boolean}>} */
   const stateById = new Map();
 
-  function deliver({ notification, time }) {
+  function deliverNotice({ notification, time }) {
     const state = stateById.get(notification.id);
     if (state?.isDelivered) return;
     stateById.set(notification.id, { time, isDelivered: true });
@@ -27,7 +27,7 @@ export function createTripNotifier({ notifications, haptics }) {
     if (time === null || state.time > getNow()) notifications.show(notification).catch(ignoreFailure);
   }
 
-  function schedule({ notification, time }, permissions) {
+  function scheduleNotice({ notification, time }, permissions) {
     const state = stateById.get(notification.id);
     const content = JSON.stringify([notification, permissions]);
     const isUnchanged = state?.isDelivered
@@ -46,6 +46,6 @@ export function createTripNotifier({ notifications, haptics }) {
       stateById.delete(id);
       notifications.cancel(id).catch(ignoreFailure);
     }
-    notices.forEach((notice) => (notice.isDue ? deliver(notice) : schedule(notice, permissions)));
+    notices.forEach((notice) => (notice.isDue ? deliverNotice(notice) : scheduleNotice(notice, permissions)));
   };
 }

@@ -1,4 +1,4 @@
-const METRES_PER_DEGREE = 111195;
+export const METRES_PER_DEGREE = 111195;
 
 /** Street distance over straight distance, as the server assumes outside its street graph. */
 const DETOUR_FACTOR = 1.3;
@@ -22,6 +22,8 @@ export function measureDistanceM(from, to) {
   const { eastM, northM } = measureOffsetM(from, to);
   return Math.hypot(eastM, northM);
 }
+
+export const compareDistances = (a, b) => a.distanceM - b.distanceM;
 
 export function translatePoint({ lat, lon }, eastM, northM) {
   return { lat: lat + northM / METRES_PER_DEGREE, lon: lon + eastM / getMetresPerLongitudeDegree(lat) };

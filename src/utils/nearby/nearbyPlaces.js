@@ -1,4 +1,4 @@
-import { measureDistanceM, measureDistanceToBoundsM } from '../geo/distance';
+import { compareDistances, measureDistanceM, measureDistanceToBoundsM } from '../geo/distance';
 
 export const NEARBY_RADIUS_M = 500;
 
@@ -6,8 +6,6 @@ const MAX_SERVED_AREA_DISTANCE_M = 50_000;
 
 /** Dense parking zones must not push the stops out of sight. */
 const MAX_LISTED_STATION_COUNT = 5;
-
-const compareDistances = (a, b) => a.distanceM - b.distanceM;
 
 /** Merges `nearbyStops` with the nearest bike stations in range. Each entry has either `stop` or `station`. */
 export function listNearbyPlaces(position, nearbyStops, stations) {

@@ -1,17 +1,13 @@
-import { measureDistanceM } from '../geo/distance';
-
-const METRES_PER_DEGREE_OF_LATITUDE = 111_000;
+import { compareDistances, measureDistanceM, METRES_PER_DEGREE } from '../geo/distance';
 
 function measureStop(stop, position) {
   const distanceM = Math.min(...stop.platforms.map((platform) => measureDistanceM(position, platform)));
   return { stop, distanceM };
 }
 
-const compareDistances = (a, b) => a.distanceM - b.distanceM;
-
 /** Returns the parent stops that have a platform within `radiusM`, nearest first. */
 export function findNearbyStops(stops, position, radiusM) {
-  const radiusDegrees = radiusM / METRES_PER_DEGREE_OF_LATITUDE;
+  const radiusDegrees = radiusM / METRES_PER_DEGREE;
   const isInLatitudeBand = (platform) => Math.abs(platform.lat - position.lat) <= radiusDegrees;
   return stops
     .filter((stop) => stop.platforms.some(isInLatitudeBand))
