@@ -9,6 +9,8 @@ export function getTimetableQuery(timetable, key, read) {
     queryFn: () => read(timetable),
     enabled: timetable !== null,
     networkMode: 'always',
+    // A retry would read the same `timetable`, whose file is gone when the failure was corruption.
+    retry: false,
     staleTime: Infinity,
     structuralSharing: false,
   };
