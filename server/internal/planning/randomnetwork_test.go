@@ -46,17 +46,33 @@ func (n *randomNetwork) addNetwork(id string) {
 		n.addStatement("stop %s x=%d y=%d wheelchair=%s", stop, 3000*n.IntN(7)+n.IntN(500), n.IntN(500),
 			pickRandom(n.Rand, "yes", "yes", "yes", "unknown", "no"))
 	}
+	var lineStops []string
 	for index := range 3 + n.IntN(3) {
-		n.addLine(fmt.Sprintf("%sL%d", id, index), n.stops[firstStop:], id+"-booking")
+		lineStops = n.pickLineStops(n.stops[firstStop:], lineStops)
+		n.addLine(fmt.Sprintf("%sL%d", id, index), lineStops, id+"-booking")
 	}
+}
+
+// pickLineStops returns the calls of a line. A stop can repeat, which makes a loop. Some lines first go
+// back along the end of previous, so that a rider can transfer at either of two stops.
+func (n *randomNetwork) pickLineStops(stops, previous []string) []string {
+	var picked []string
+	count := 2 + n.IntN(3)
+	if last := len(previous) - 1; last > 1 && n.IntN(2) == 0 {
+		picked, count = []string{previous[last], previous[last-1]}, 3+n.IntN(2)
+	}
+	for len(picked) < count {
+		picked = append(picked, pickRandom(n.Rand, stops...))
+	}
+	return picked
 }
 
 func (n *randomNetwork) addLine(line string, stops []string, bookingRule string) {
 	n.lines = append(n.lines, line)
 	n.addStatement("line %s %s", line, n.pickRarely(4, "mode=train"))
-	calls := make([]string, 2+n.IntN(3)) // A stop can repeat, which makes a loop.
+	calls := make([]string, len(stops))
 	for index := range calls {
-		calls[index] = pickRandom(n.Rand, stops...) + " %s " +
+		calls[index] = stops[index] + " %s " +
 			n.pickRarely(15, "noBoarding ") + n.pickRarely(15, "noAlighting ") + n.pickRarely(20, "booking="+bookingRule)
 	}
 	for range 1 + n.IntN(5) {

@@ -110,6 +110,11 @@ func (q *query) isLastOfDay(ride routing.Ride) bool {
 	p, source := q.planner, q.planner.Timetable
 	ridden := source.GetPattern(ride.Trip)
 	_, departure := source.GetScheduledTimes(ride.Trip, ride.FromCall)
+	// A later trip of the same pattern settles most rides.
+	ownCall := timetable.PatternCall{Pattern: source.Trips[ride.Trip].Pattern, CallIndex: int32(ride.FromCall)}
+	if q.hasLaterTrip(ownCall, ride.ToCall, ride.DatedTrip, departure) {
+		return false
+	}
 	toParent := p.getParent(ridden.Calls[ride.ToCall].Stop)
 	for _, platform := range source.Platforms[p.getParent(ridden.Calls[ride.FromCall].Stop)] {
 		for _, call := range source.StopCalls[platform] {
@@ -132,10 +137,10 @@ func (q *query) isLastOfDay(ride routing.Ride) bool {
 func (q *query) hasLaterTrip(from timetable.PatternCall, toCall int, ridden timetable.DatedTrip, departure int32) bool {
 	source := q.planner.Timetable
 	for _, trip := range slices.Backward(source.PatternTrips[from.Pattern]) {
-		if _, otherDeparture := source.GetScheduledTimes(trip, int(from.CallIndex)); otherDeparture <= departure {
+		if trip == ridden.Trip || !source.RunsOn(trip, ridden.Date) {
 			continue
 		}
-		if trip == ridden.Trip || !source.RunsOn(trip, ridden.Date) {
+		if _, otherDeparture := source.GetScheduledTimes(trip, int(from.CallIndex)); otherDeparture <= departure {
 			continue
 		}
 		update := q.findUpdate(timetable.DatedTrip{Trip: trip, Date: ridden.Date})

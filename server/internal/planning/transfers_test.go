@@ -183,3 +183,10 @@ func TestConnectionLostToADelayIsNotOffered(t *testing.T) {
 	f.delayTrip("net:L1-1", 4*time.Minute)
 	f.expectFirst(f.departAt("A", "C", "08:00"), "L1 A 08:04 B 08:14 > L2 B 08:43 C 08:53")
 }
+
+func TestTransferToAnOppositeLineIsAtTheFirstSharedStop(t *testing.T) {
+	f := newFixture(t, `
+		trip L1: A 08:00, B 08:10, C 08:15
+		trip L2: C 08:30, B 08:35, D 08:50`)
+	f.expectFirst(f.departAt("A", "D", "07:50"), "L1 A 08:00 B 08:10 > L2 B 08:35 D 08:50")
+}

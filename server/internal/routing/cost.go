@@ -13,6 +13,10 @@ const (
 	// by which a transfer has less than comfortableSpareSeconds to spare.
 	costPerSecond           = 100
 	comfortableSpareSeconds = 5 * 60
+
+	minTransferCost = transferPenaltySeconds * costPerSecond
+	// noMaxCost is higher than any cost.
+	noMaxCost = unreached
 )
 
 func getWalkPenalty(walkSeconds int32) int32 { return walkSeconds * walkPenaltyPercent / 100 }
@@ -34,3 +38,8 @@ func getTransferCost(walkSeconds int32, distanceM uint16) int32 {
 func getStartCost(startTime int32) int32 { return -startTime * costPerSecond }
 
 func getSpareTimeCost(spareSeconds int32) int32 { return max(0, comfortableSpareSeconds-spareSeconds) }
+
+// getMinCost returns a lower bound of the cost of the journeys with a start time and a number of rides.
+func (q *query) getMinCost(startTime int32, rideCount int) int32 {
+	return getStartCost(startTime) + q.ends[forward].minCost + int32(rideCount-1)*minTransferCost + q.ends[backward].minCost
+}

@@ -1,6 +1,9 @@
 package routing
 
-import "slices"
+import (
+	"cmp"
+	"slices"
+)
 
 // costSearch finds, within the bounds from the target, the journeys that are best by end time, cost
 // and number of rides. It applies every rule exactly. Its labels are on trips rather than on nodes:
@@ -25,6 +28,9 @@ type costOptions struct {
 	// A journey starts between earliestStart and latestStart. With k rides, it ends by deadlines[k].
 	earliestStart, latestStart int32
 	deadlines                  [maxRides + 1]int32
+	// A journey has at most maxRides rides, and costs at most maxCost. It is known to need minRides.
+	minRides, maxRides int
+	maxCost            int32
 	// maxSpareSeconds drops a transfer that could be made that much later and still meet the deadline.
 	maxSpareSeconds int32
 	// ignoresCost gives every journey the same cost, so each trip is ridden at most once. That keeps
@@ -59,13 +65,15 @@ type result struct {
 
 // connection is a rider who is ready to board at a node between from and until.
 type connection struct {
-	node, from, until, cost int32
+	node, from, until int32
+	// cost is the cost so far. A boarding is dropped if it costs more than maxCost.
+	cost, maxCost int32
 	// The first ride has a link. Any other has the end of the previous ride and a transfer.
 	link     *endpointLink
 	previous alighting
-	transfer transfer
-	// seconds is the minimum time of the transfer.
-	seconds int32
+	transfer timedTransfer
+	// dependsOnTrips means that rules for some lines or trips can lengthen the transfer.
+	dependsOnTrips bool
 }
 
 func newCostSearch(q *query, bounds *boundSearch) *costSearch {
@@ -80,7 +88,7 @@ func (s *costSearch) run(options costOptions) []result {
 		link := &links[index]
 		s.boardTrips(&connection{
 			node: link.node, from: s.earliestStart + link.seconds, until: min(s.latestStart+link.seconds, s.getLatestBoarding(0, link.node)),
-			cost: link.cost, link: link, previous: alighting{boarding: noIndex},
+			cost: link.cost, maxCost: s.getMaxCost(1), link: link, previous: alighting{boarding: noIndex},
 		})
 	}
 	nextBoarding := 0
@@ -89,6 +97,10 @@ func (s *costSearch) run(options costOptions) []result {
 		for ; nextBoarding < len(s.boardings); nextBoarding++ {
 			s.rideTrip(rideCount, int32(nextBoarding))
 		}
+		// In this order, few labels are added only to be replaced.
+		slices.SortStableFunc(s.alightings, func(a, b alighting) int {
+			return cmp.Compare(s.boardings[a.boarding].cost, s.boardings[b.boarding].cost)
+		})
 		for _, a := range s.alightings {
 			s.relaxTransfers(rideCount, a)
 		}
@@ -113,21 +125,28 @@ func (s *costSearch) reset(options costOptions) {
 
 // getLatestBoarding returns the latest useful departure from n after rideCount rides.
 func (s *costSearch) getLatestBoarding(rideCount int, n int32) int32 {
-	return -s.bounds.alightTimes[maxRides-rideCount][n]
+	return -s.bounds.alightTimes[s.maxRides-rideCount][n]
 }
 
 // getLatestAlighting returns the latest useful arrival at n with rideCount rides.
 func (s *costSearch) getLatestAlighting(rideCount int, n int32) int32 {
-	return -s.bounds.boardTimes[maxRides-rideCount][n]
+	return -s.bounds.boardTimes[s.maxRides-rideCount][n]
 }
 
-// rideTrip follows a boarding until the trip ends or a boarding that costs no more takes over.
+// getMaxCost returns what a journey can have cost when it boards its ride number rideCount.
+func (s *costSearch) getMaxCost(rideCount int) int32 {
+	return s.maxCost - int32(max(0, s.minRides-rideCount))*minTransferCost - s.ends[s.direction.reverse()].minCost
+}
+
+// rideTrip follows a boarding until the trip ends or a better boarding takes over. Of two that cost the
+// same, the one at the later call is better, so that no rider passes a stop only to come back through it.
 func (s *costSearch) rideTrip(rideCount int, boardingIndex int32) {
 	b := s.boardings[boardingIndex]
 	finalCall := int32(len(b.group.calls) - 1)
 	lastCall := finalCall
+	canTransfer := rideCount < s.maxRides && b.cost+minTransferCost <= s.getMaxCost(rideCount+1)
 	for index := s.firstBoardings[b.trip.id]; index != noIndex; index = s.boardings[index].next {
-		if other := &s.boardings[index]; index != boardingIndex && other.cost <= b.cost {
+		if other := &s.boardings[index]; other.cost < b.cost || other.cost == b.cost && other.callIndex > b.callIndex {
 			lastCall = min(lastCall, other.callIndex)
 		}
 	}
@@ -136,12 +155,12 @@ func (s *costSearch) rideTrip(rideCount int, boardingIndex int32) {
 		if time > s.deadlines[rideCount] {
 			return
 		}
-		if time > s.getLatestAlighting(rideCount, c.node) || c.alighting < s.minPermission ||
+		if time > s.getLatestAlighting(rideCount, c.node) || !s.isUsable[c.node] || c.alighting < s.minPermission ||
 			c.alighting == withReservation && !s.isBookable(b.trip, int(callIndex), false) {
 			continue
 		}
 		s.reachTarget(rideCount, alighting{boardingIndex, callIndex}, c.node, time)
-		if rideCount < maxRides {
+		if canTransfer {
 			s.alightings = append(s.alightings, alighting{boardingIndex, callIndex})
 		}
 	}
@@ -177,24 +196,22 @@ func (r result) isDominatedBy(other result) bool {
 
 func (s *costSearch) relaxTransfers(rideCount int, a alighting) {
 	b := s.boardings[a.boarding]
-	time := b.trip.getArrival(int(a.callIndex))
-	for _, t := range s.transfers[s.direction][b.group.calls[a.callIndex].node] {
-		if int(t.distanceM) >= len(s.walkSeconds) {
-			break
-		}
-		walkSeconds, latest := s.walkSeconds[t.distanceM], s.getLatestBoarding(rideCount, t.node)
-		seconds := max(walkSeconds+int32(t.bufferSeconds), t.minSeconds)
-		if spareSeconds := latest - time - seconds; spareSeconds < 0 || spareSeconds > s.maxSpareSeconds {
-			continue
-		}
-		c := connection{
-			node: t.node, from: time + seconds, until: min(latest, time+walkSeconds+maxWaitSeconds),
-			previous: a, transfer: t, seconds: seconds,
-		}
+	from, time := b.group.calls[a.callIndex].node, b.trip.getArrival(int(a.callIndex))
+	c := connection{maxCost: s.getMaxCost(rideCount + 1), previous: a, dependsOnTrips: s.router.rules.hasTripRules[s.router.graph.nodes[from].stop]}
+	for _, t := range s.transfers[s.direction].get(from) {
+		walkSeconds := s.walkSeconds[t.distanceM]
 		if !s.ignoresCost {
 			c.cost = b.cost + getTransferCost(walkSeconds, t.distanceM)
 		}
-		if t.dependsOnTrips || s.claimInterval(&c) {
+		if c.cost > c.maxCost {
+			return // The other transfers walk further.
+		}
+		ready, latest := time+int32(t.seconds), s.getLatestBoarding(rideCount, t.node)
+		if ready > latest || latest-ready > s.maxSpareSeconds {
+			continue
+		}
+		c.node, c.from, c.until, c.transfer = t.node, ready, min(latest, time+walkSeconds+maxWaitSeconds), t
+		if c.dependsOnTrips || s.claimInterval(&c) {
 			s.boardTrips(&c)
 		}
 	}
@@ -230,18 +247,19 @@ func (s *costSearch) boardTrips(c *connection) {
 	if c.from > c.until {
 		return
 	}
-	for _, v := range s.window.visits[s.direction][c.node] {
-		// The search from the target has the latest useful departure from this call.
-		until := min(c.until, -s.bounds.riddenTimes[v.oppositeID])
-		if until < c.from {
+	for _, v := range s.window.visits[s.direction].get(c.node) {
+		// The search from the target has the last useful trip from this call.
+		if -getOpposite(s.bounds.hopArrivals, v.hopID) < c.from {
 			continue
 		}
-		group, callIndex := &s.window.groups[s.direction][v.group], int(v.callIndex)
-		if !s.canRide(group) || group.calls[callIndex].boarding < s.minPermission {
+		group := &s.window.groups[s.direction][v.group]
+		callIndex := int(v.hopID - group.firstHopID)
+		if group.calls[callIndex].boarding < s.minPermission {
 			continue
 		}
-		trips := group.trips[group.findFirstDeparture(callIndex, c.from):]
-		for index := 0; index < len(trips) && trips[index].getDeparture(callIndex) <= until; index++ {
+		trips := group.trips[:len(group.trips)-int(getOpposite(s.bounds.hops, v.hopID).tripIndex)]
+		first := group.adjustFirstDeparture(len(trips)-1, callIndex, c.from)
+		for index := first; index < len(trips) && trips[index].getDeparture(callIndex) <= c.until; index++ {
 			s.boardTrip(c, group, &trips[index], callIndex)
 		}
 	}
@@ -258,8 +276,8 @@ func (s *costSearch) boardTrip(c *connection, group *tripGroup, t *trip, callInd
 		added.cost += getStartCost(departure - c.link.seconds)
 	} else {
 		from := c.previous
-		seconds := c.seconds
-		if c.transfer.dependsOnTrips {
+		seconds := int32(c.transfer.seconds)
+		if c.dependsOnTrips {
 			seconds = max(seconds, s.getTripRuleSeconds(from, c.node, t))
 		}
 		spareSeconds := departure - s.boardings[from.boarding].trip.getArrival(int(from.callIndex)) - seconds
@@ -272,7 +290,9 @@ func (s *costSearch) boardTrip(c *connection, group *tripGroup, t *trip, callInd
 	if s.ignoresCost {
 		added.cost = 0
 	}
-	s.addBoarding(added)
+	if added.cost <= c.maxCost {
+		s.addBoarding(added)
+	}
 }
 
 func (s *costSearch) getTripRuleSeconds(from alighting, toNode int32, to *trip) int32 {
@@ -285,14 +305,20 @@ func (s *costSearch) getTripRuleSeconds(from alighting, toNode int32, to *trip) 
 	return s.router.getRuleSeconds(pair, fromTrip, toTrip)
 }
 
-// addBoarding keeps added unless the rider can already be on board there at no higher cost.
+// addBoarding keeps added unless the rider can already be on board there at no higher cost. It unlinks
+// the boardings that added improves on, which keeps the list of each trip short.
 func (s *costSearch) addBoarding(added boarding) {
-	added.next = s.firstBoardings[added.trip.id]
-	for index := added.next; index != noIndex; index = s.boardings[index].next {
-		if other := &s.boardings[index]; other.callIndex <= added.callIndex && other.cost <= added.cost {
+	first := &s.firstBoardings[added.trip.id]
+	for link := first; *link != noIndex; {
+		switch other := &s.boardings[*link]; {
+		case other.callIndex <= added.callIndex && other.cost <= added.cost:
 			return
+		case added.callIndex <= other.callIndex && added.cost < other.cost:
+			*link = other.next
+		default:
+			link = &other.next
 		}
 	}
-	s.firstBoardings[added.trip.id] = int32(len(s.boardings))
+	added.next, *first = *first, int32(len(s.boardings))
 	s.boardings = append(s.boardings, added)
 }

@@ -17,8 +17,13 @@ type tripGroup struct {
 	startTimes []int32
 	// continuing lists the indexes of the trips that have a continuation, ascending.
 	continuing []int32
-	// The calls of all groups of a window are numbered consecutively, from firstCallID in this group.
-	firstCallID    int32
+	// nextGroups lists the groups of those continuations.
+	nextGroups []int32
+	// minHopSeconds gives the shortest time of any trip for each hop.
+	minHopSeconds []int32
+	// A hop leads from one call to the next. The hops of a window are numbered consecutively, from
+	// firstHopID in this group. The two directions number them in opposite orders.
+	firstHopID     int32
 	mode           timetable.Mode
 	isInaccessible bool
 }
@@ -101,9 +106,13 @@ func (e *tripEntry) canFollow(group tripGroup) bool {
 }
 
 func (g *tripGroup) indexTrips(continuations [][]int32) {
+	g.minHopSeconds = newFilled(len(g.calls)-1, unreached)
 	g.startTimes = make([]int32, len(g.trips))
 	for index, t := range g.trips {
 		g.startTimes[index] = t.startTime
+		for hop, seconds := range g.minHopSeconds {
+			g.minHopSeconds[hop] = min(seconds, t.times[hop+1].arrival-t.times[hop].departure)
+		}
 		if len(continuations[t.id]) > 0 {
 			g.continuing = append(g.continuing, int32(index))
 		}

@@ -2,7 +2,6 @@ package routing
 
 import (
 	"slices"
-	"sync"
 
 	"mimosa/server/internal/timetable"
 )
@@ -10,59 +9,21 @@ import (
 // maxCachedWindows covers the dates that riders plan for at one time.
 const maxCachedWindows = 16
 
-// windowCache holds, for each date, its scheduled window and that window with the latest updates.
-type windowCache struct {
-	mutex     sync.Mutex
-	entries   map[timetable.Date]*cachedWindow
-	readCount uint64
+type liveWindowKey struct {
+	date    timetable.Date
+	updates *timetable.TripUpdates
 }
 
-type cachedWindow struct {
-	getScheduled, getLive func() *window
-	updates               *timetable.TripUpdates
-	lastRead              uint64
-}
-
-// getWindow returns the window of date with updates applied. Concurrent callers share one build.
+// getWindow returns the window of date with updates, which can be nil, applied.
 func (r *Router) getWindow(date timetable.Date, updates *timetable.TripUpdates) *window {
-	cache := &r.windows
-	cache.mutex.Lock()
-	entry := cache.entries[date]
-	if entry == nil {
-		getScheduled := sync.OnceValue(func() *window { return r.buildWindow(date) })
-		entry = &cachedWindow{getScheduled: getScheduled}
-		cache.add(date, entry)
+	if updates == nil {
+		return r.scheduledWindows.get(date)
 	}
-	cache.readCount++
-	entry.lastRead = cache.readCount
-	get := entry.getScheduled
-	if updates != nil {
-		if entry.updates != updates {
-			entry.updates = updates
-			entry.getLive = sync.OnceValue(func() *window { return r.applyUpdates(entry.getScheduled(), *updates) })
-		}
-		get = entry.getLive
-	}
-	cache.mutex.Unlock()
-	return get()
+	return r.liveWindows.get(liveWindowKey{date, updates})
 }
 
-// add stores entry, and evicts the least recently read one when the cache is full.
-func (c *windowCache) add(date timetable.Date, entry *cachedWindow) {
-	if c.entries == nil {
-		c.entries = map[timetable.Date]*cachedWindow{}
-	}
-	if len(c.entries) == maxCachedWindows {
-		var oldestDate timetable.Date
-		oldestRead := c.readCount + 1
-		for cachedDate, cached := range c.entries {
-			if cached.lastRead < oldestRead {
-				oldestDate, oldestRead = cachedDate, cached.lastRead
-			}
-		}
-		delete(c.entries, oldestDate)
-	}
-	c.entries[date] = entry
+func (r *Router) buildLiveWindow(key liveWindowKey) *window {
+	return r.applyUpdates(r.scheduledWindows.get(key.date), *key.updates)
 }
 
 // applyUpdates returns a copy of scheduled with live times. It regroups only the routes that have an

@@ -10,17 +10,15 @@ import (
 // query is a Request, prepared for the searches.
 type query struct {
 	*Request
-	router    *Router
-	window    *window
-	transfers *transferTable
+	*paceTables
+	router *Router
+	window *window
 	// direction leads from the source, whose time is given, to the target.
 	direction direction
 	// ends holds the street paths at which a search in each direction starts.
 	ends [2]endpoint
 	// isUsable says whether the rider can board and alight at each node.
-	isUsable []bool
-	// walkSeconds gives the time of a walk for each distance in metres that the request allows.
-	walkSeconds   []int32
+	isUsable      []bool
 	minPermission permission
 	// firstBookable is the earliest forward time at which any reserved ride can depart.
 	firstBookable int32
@@ -31,8 +29,8 @@ type endpoint struct {
 	links []endpointLink
 	// firstLinks gives the first index in links for each node.
 	firstLinks []int32
-	// isGroupLinked marks the groups that call at a node of links.
-	isGroupLinked []bool
+	// minCost is the lowest cost in links.
+	minCost int32
 }
 
 type endpointLink struct {
@@ -53,31 +51,16 @@ func newQuery(router *Router) *query {
 	return q
 }
 
-func newFilled(length int, value int32) []int32 { return refill(nil, length, value) }
-
-// refill returns length copies of value, in the memory of reused if that is large enough.
-func refill[Element any](reused []Element, length int, value Element) []Element {
-	filled := append(slices.Grow(reused[:0], length), value)
-	for len(filled) < length {
-		filled = append(filled, filled[:min(len(filled), length-len(filled))]...)
-	}
-	return filled[:length]
-}
-
 func (q *query) prepare(request *Request) {
 	r := q.router
 	q.Request = request
 	q.window = r.getWindow(timetable.DateAt(request.Time, r.timetable.Location), request.Updates)
-	q.direction, q.transfers = forward, r.getTransferTable(request.MaxWalkM, request.IsStepFree)
+	q.direction, q.paceTables = forward, r.paces.get(pace{request.MaxWalkM, request.WalkSpeedKmh, request.IsStepFree})
 	if request.IsArriveBy {
 		q.direction = backward
 	}
 	for index, n := range r.graph.nodes {
 		q.isUsable[index] = slices.Contains(request.Modes, n.mode) && slices.Contains(request.Wheelchair, n.wheelchair)
-	}
-	q.walkSeconds = q.walkSeconds[:0]
-	for distanceM := range request.MaxWalkM + 1 {
-		q.walkSeconds = append(q.walkSeconds, GetTravelSeconds(distanceM, request.WalkSpeedKmh))
 	}
 	q.minPermission = unrestricted
 	if len(request.BookableFrom) > 0 {
@@ -91,19 +74,16 @@ func (q *query) prepare(request *Request) {
 
 func (q *query) setPaths(d direction, paths []StreetPath) {
 	end := &q.ends[d]
-	end.isGroupLinked = refill(end.isGroupLinked, len(q.window.groups[d]), false)
 	for _, link := range end.links {
 		end.firstLinks[link.node] = noIndex
 	}
-	end.links = end.links[:0]
+	end.links, end.minCost = end.links[:0], unreached
 	for pathIndex, path := range paths {
 		for _, n := range q.router.graph.stopNodes[path.Stop] {
 			if q.isUsable[n] {
 				end.links = append(end.links, endpointLink{n, int32(pathIndex), path.GetSeconds(), getPathCost(path), end.firstLinks[n]})
+				end.minCost = min(end.minCost, getPathCost(path))
 				end.firstLinks[n] = int32(len(end.links) - 1)
-				for _, v := range q.window.visits[d][n] {
-					end.isGroupLinked[v.group] = true
-				}
 			}
 		}
 	}

@@ -4,10 +4,11 @@
 // its times negated, so "arrive by" is the same algorithm as "depart at". In oriented terms a journey
 // leaves the source at its start time and reaches the target at its end time.
 //
-// Each step of a search runs RAPTOR from the source and then from the target (bounds.go). Together
-// they bound the times at which each platform can be part of a good journey. Within those bounds, a
-// second search applies every rule and minimises a cost (costsearch.go). Filters then choose the
-// journeys that are worth showing (selection.go).
+// A search first bounds the time that remains from each platform to the target (remaining.go). Each
+// of its steps then runs RAPTOR from the source and from the target (bounds.go). Together they bound
+// the times at which each platform can be part of a good journey. Within those bounds, another search
+// applies every rule and minimises a cost (costsearch.go). Filters then choose the journeys that are
+// worth showing (selection.go).
 package routing
 
 import (
@@ -59,7 +60,8 @@ type Request struct {
 	// Wheelchair lists the access values of the platforms that can be used.
 	Wheelchair []timetable.Wheelchair
 	// IsStepFree excludes stairs, and trips that take no wheelchair.
-	IsStepFree   bool
+	IsStepFree bool
+	// WalkSpeedKmh is at least 1.
 	WalkSpeedKmh float64
 	MaxWalkM     int
 	// Updates can be nil. Data derived from it is cached by its address.
@@ -95,7 +97,9 @@ type Router struct {
 	graph             *routeGraph
 	rules             transferRules
 	transferTables    map[transferTableKey]func() *transferTable
-	windows           windowCache
+	paces             *lruCache[pace, *paceTables]
+	scheduledWindows  *lruCache[timetable.Date, *window]
+	liveWindows       *lruCache[liveWindowKey, *window]
 	searches          sync.Pool
 	continuationsFrom map[timetable.TripIndex][]timetable.Continuation
 }
@@ -112,6 +116,9 @@ func NewRouter(source *timetable.Timetable, findFootpaths FootpathFinder) *Route
 	for _, continuation := range source.Continuations {
 		r.continuationsFrom[continuation.From] = append(r.continuationsFrom[continuation.From], continuation)
 	}
+	r.scheduledWindows = newLRUCache(maxCachedWindows, r.buildWindow)
+	r.liveWindows = newLRUCache(maxCachedWindows, r.buildLiveWindow)
+	r.paces = newLRUCache(maxCachedPaces, r.buildPaceTables)
 	r.prepareTransferTables(findFootpaths)
 	r.searches.New = func() any { return newSearch(r) }
 	return r

@@ -19,6 +19,7 @@ const (
 // search holds the memory of one search, which a Router reuses.
 type search struct {
 	*query
+	remaining              *remainingSearch
 	fromSource, fromTarget *boundSearch
 	costs                  *costSearch
 	// No journey starts after latestStart or ends after latestEnd.
@@ -27,14 +28,18 @@ type search struct {
 
 // step is the outcome of searching from one start time.
 type step struct {
-	// No journey ends before earliestEnd. Those that end then start by lastStart.
-	earliestEnd, lastStart int32
+	// No journey from start ends before earliestEnd. Those that end then start by lastStart, and have
+	// at least rideCount rides.
+	start, earliestEnd, lastStart int32
+	rideCount                     int
 }
 
 func newSearch(router *Router) *search {
 	q := newQuery(router)
-	fromTarget := newBoundSearch(q)
-	return &search{query: q, fromSource: newBoundSearch(q), fromTarget: fromTarget, costs: newCostSearch(q, fromTarget)}
+	remaining := newRemainingSearch(q)
+	fromSource := newBoundSearch(q, &remaining.labels)
+	fromTarget := newBoundSearch(q, &fromSource.labels)
+	return &search{query: q, remaining: remaining, fromSource: fromSource, fromTarget: fromTarget, costs: newCostSearch(q, fromTarget)}
 }
 
 // findJourneys takes steps until the page is full. Each step settles the start times up to that of
@@ -42,7 +47,10 @@ func newSearch(router *Router) *search {
 func (s *search) findJourneys(request *Request) []Journey {
 	s.prepare(request)
 	firstStart := s.toOriented(request.Time.Unix())
-	s.latestStart, s.latestEnd = firstStart+int32(request.MaxOffset/time.Second), firstStart+maxSpanSeconds
+	s.latestStart, s.latestEnd = firstStart+int32(Horizon/time.Second), firstStart+maxSpanSeconds
+	// Journeys after lastShownStart are still found, since they can make an earlier one pointless.
+	lastShownStart := firstStart + int32(request.MaxOffset/time.Second)
+	s.remaining.run()
 	selection := newSelection(s.query)
 
 	lowerBound, bestEnd := int32(unreached), int32(unreached)
@@ -53,50 +61,77 @@ func (s *search) findJourneys(request *Request) []Journey {
 		}
 	}
 	start := firstStart
-	for stepCount := 0; stepCount < maxSteps && start <= s.latestStart && !selection.isFull(start); stepCount++ {
+	for stepCount := 0; stepCount < maxSteps && start <= lastShownStart && !selection.isFull(start); stepCount++ {
 		current, isFound := s.findBounds(start)
 		if !isFound {
 			break
 		}
-		addResults(s.findAlternatives(start, current))
+		addResults(s.findAlternatives(current, s.findFastestCost(current)))
+		addResults(s.findWithFewerRides(current))
 		lowerBound, start = min(lowerBound, current.earliestEnd), current.lastStart+1
 	}
 	if lowerBound < bestEnd {
 		addResults(s.findExactEarliest(firstStart, min(bestEnd-1, s.latestEnd)))
 	}
+	selection.removeAfter(lastShownStart)
 	return selection.getPage(start)
 }
 
 // findBounds finds the earliest end from start, and then the latest start for that end.
 func (s *search) findBounds(start int32) (found step, isFound bool) {
-	earliestEnd := s.fromSource.run(boundOptions{orientation: s.direction, startTimes: startAt(start), limit: s.latestEnd, isLimitShrinking: true})
+	earliestEnd := s.fromSource.run(boundOptions{
+		orientation: s.direction, roundCount: maxRides, startTimes: repeatTime(start), limit: s.latestEnd, slackSeconds: endSlackSeconds,
+	})
 	if earliestEnd == unreached {
 		return step{}, false
 	}
 	lastStart := -s.fromTarget.run(boundOptions{
-		orientation: s.direction.reverse(), startTimes: startAt(-earliestEnd), limit: -start, isLimitShrinking: true, opposite: s.fromSource,
+		orientation: s.direction.reverse(), roundCount: maxRides, startTimes: repeatTime(-earliestEnd), limit: -start,
 	})
-	return step{earliestEnd: earliestEnd, lastStart: lastStart}, true
+	return step{start, earliestEnd, lastStart, slices.Index(s.fromSource.targetTimes[:], earliestEnd)}, true
 }
 
-// findAlternatives returns the best journeys that are about as fast as the fastest of a step.
-func (s *search) findAlternatives(start int32, current step) []result {
-	options := costOptions{
-		earliestStart:   max(start, current.lastStart-startSlackSeconds),
-		maxSpareSeconds: maxWaitSeconds + endSlackSeconds,
+// findFastestCost returns the cost of a journey that has the end and the ride count of a step, or
+// noMaxCost if a rule excludes it. It uses the labels that findBounds leaves.
+func (s *search) findFastestCost(current step) int32 {
+	options := s.newCostOptions(-s.fromTarget.targetTimes[current.rideCount], current.earliestEnd, current.rideCount)
+	if results := s.costs.run(options); len(results) > 0 {
+		return results[0].cost
 	}
-	endTimes := s.fromSource.targetTimes[:]
-	// A journey that walks less often has one more ride than the fastest.
-	maxSlowerRides := slices.Index(endTimes, current.earliestEnd) + 1
-	deadline := current.earliestEnd
-	for rideCount := maxRides; rideCount >= 1; rideCount-- {
-		if rideCount <= maxSlowerRides {
-			deadline = max(deadline, current.earliestEnd+endSlackSeconds)
-		}
+	return noMaxCost
+}
+
+// findWithFewerRides returns the best journeys that have fewer rides than the fastest of a step.
+func (s *search) findWithFewerRides(current step) []result {
+	endTimes := s.fromSource.targetTimes
+	if endTimes[current.rideCount-1] > current.earliestEnd+fewerRidesEndSlackSeconds {
+		return nil
+	}
+	options := s.newAlternativeOptions(current, current.rideCount-1)
+	for rideCount := options.maxRides; rideCount >= 1; rideCount-- {
 		if endTimes[rideCount] <= current.earliestEnd+fewerRidesEndSlackSeconds {
-			deadline = max(deadline, endTimes[rideCount])
+			options.deadlines[rideCount] = max(options.deadlines[rideCount], endTimes[rideCount])
+		} else {
+			options.deadlines[rideCount] = options.deadlines[rideCount+1]
 		}
-		options.deadlines[rideCount] = min(deadline, s.latestEnd)
+	}
+	return s.findWithin(options)
+}
+
+// findAlternatives returns the best journeys that have at least the ride count of a step. Those that
+// cost more than maxCost are no better than its fastest in any way.
+func (s *search) findAlternatives(current step, maxCost int32) []result {
+	options := s.newAlternativeOptions(current, maxRides)
+	// A journey that walks less often has one more ride than the fastest. With yet more, it must be as fast.
+	for rideCount := current.rideCount + 2; rideCount <= maxRides; rideCount++ {
+		options.deadlines[rideCount] = current.earliestEnd
+	}
+	if maxCost != noMaxCost {
+		options.minRides, options.maxCost = current.rideCount, maxCost
+		options.earliestStart = max(options.earliestStart, (s.getMinCost(0, current.rideCount)-maxCost)/costPerSecond)
+		for options.maxRides > current.rideCount+1 && s.getMinCost(current.lastStart, options.maxRides) > maxCost {
+			options.maxRides--
+		}
 	}
 	return s.findWithin(options)
 }
@@ -104,33 +139,45 @@ func (s *search) findAlternatives(start int32, current step) []result {
 // findExactEarliest returns the journey that ends first, if one ends by deadline. It is needed only
 // when a rule that the bounds ignore has excluded the journey that they predicted.
 func (s *search) findExactEarliest(start, deadline int32) []result {
-	s.fromSource.run(boundOptions{orientation: s.direction, startTimes: startAt(start), limit: deadline})
-	results := s.findWithin(newExhaustiveOptions(start, deadline, true))
+	s.fromSource.run(boundOptions{
+		orientation: s.direction, roundCount: maxRides, startTimes: repeatTime(start), limit: deadline, slackSeconds: maxSpanSeconds,
+	})
+	options := s.newCostOptions(start, deadline, maxRides)
+	options.ignoresCost = true
+	results := s.findWithin(options)
 	if len(results) == 0 {
 		return nil
 	}
 	earliest := slices.MinFunc(results, func(a, b result) int { return cmp.Compare(a.endTime, b.endTime) })
 	found := s.costs.buildJourney(earliest)
 	foundStart, _ := s.getOrientedTimes(&found.Summary)
-	return s.findWithin(newExhaustiveOptions(foundStart, earliest.endTime, false))
+	return s.findWithin(s.newCostOptions(foundStart, earliest.endTime, maxRides))
 }
 
-// newExhaustiveOptions allows every journey between start and deadline, however long it waits in total.
-func newExhaustiveOptions(start, deadline int32, ignoresCost bool) costOptions {
-	options := costOptions{earliestStart: start, maxSpareSeconds: unreached, ignoresCost: ignoresCost}
-	for rideCount := range options.deadlines {
-		options.deadlines[rideCount] = deadline
+// newCostOptions allows every journey between start and deadline, however long it waits in total.
+func (s *search) newCostOptions(start, deadline int32, maxRideCount int) costOptions {
+	return costOptions{
+		earliestStart: start, latestStart: s.latestStart, deadlines: repeatTime(min(deadline, s.latestEnd)),
+		maxRides: maxRideCount, maxCost: noMaxCost, maxSpareSeconds: unreached,
 	}
+}
+
+// newAlternativeOptions allows the journeys that are about as fast as the fastest of a step.
+func (s *search) newAlternativeOptions(current step, maxRideCount int) costOptions {
+	start := max(current.start, current.lastStart-startSlackSeconds)
+	options := s.newCostOptions(start, current.earliestEnd+endSlackSeconds, maxRideCount)
+	options.maxSpareSeconds = maxWaitSeconds + endSlackSeconds
 	return options
 }
 
 // findWithin computes the bounds from the target for options, and runs the cost search within them.
 func (s *search) findWithin(options costOptions) []result {
-	bounds := boundOptions{orientation: s.direction.reverse(), limit: -options.earliestStart, opposite: s.fromSource}
-	for round := range bounds.startTimes {
-		bounds.startTimes[round] = -options.deadlines[maxRides-round]
+	bounds := boundOptions{
+		orientation: s.direction.reverse(), roundCount: options.maxRides, limit: -options.earliestStart, slackSeconds: maxSpanSeconds,
+	}
+	for round := range options.maxRides {
+		bounds.startTimes[round] = -options.deadlines[options.maxRides-round]
 	}
 	s.fromTarget.run(bounds)
-	options.latestStart = s.latestStart
 	return s.costs.run(options)
 }

@@ -66,6 +66,11 @@ func (s *selection) add(journey Journey) {
 	s.candidates = append(s.candidates, added)
 }
 
+// removeAfter removes the journeys that start after lastStart.
+func (s *selection) removeAfter(lastStart int32) {
+	s.candidates = slices.DeleteFunc(s.candidates, func(c candidate) bool { return c.start > lastStart })
+}
+
 // isFull reports whether the journeys that start before settledUntil fill a page.
 func (s *selection) isFull(settledUntil int32) bool {
 	return len(s.choose(settledUntil)) >= s.query.MaxJourneys

@@ -34,18 +34,16 @@ type transfer struct {
 	minSeconds    int32
 	distanceM     uint16
 	bufferSeconds uint8
-	// dependsOnTrips means that rules for some lines or trips apply, which minSeconds leaves out.
-	dependsOnTrips bool
 }
 
 // transferTableKey selects a table. Most requests allow only short walks, and a table without the
-// long ones is faster both to build and to read.
+// long ones is faster to build.
 type transferTableKey struct {
 	limitM     int
 	isStepFree bool
 }
 
-var transferTableLimitsM = []int{500, DefaultMaxWalkM, MaxWalkM}
+var transferTableLimitsM = []int{DefaultMaxWalkM, MaxWalkM}
 
 func (r *Router) prepareTransferTables(findFootpaths FootpathFinder) {
 	r.transferTables = map[transferTableKey]func() *transferTable{}
@@ -82,7 +80,7 @@ func (r *Router) buildTransferTable(findFootpaths FootpathFinder, key transferTa
 	}
 
 	table := &transferTable{make([][]transfer, len(nodes)), make([][]transfer, len(nodes))}
-	for from, transfers := range packLists(walks) {
+	for from, transfers := range walks {
 		slices.SortFunc(transfers, func(a, b transfer) int { return cmp.Compare(a.distanceM, b.distanceM) })
 		table[forward][from] = r.applyStopRules(transfers, nodes[from].stop, forward)
 		table[backward][from] = r.applyStopRules(transfers, nodes[from].stop, backward)
@@ -134,7 +132,7 @@ func (r *Router) applyStopRules(transfers []transfer, stop timetable.StopIndex, 
 		if rules := r.rules.byPair[pair]; len(rules) > 0 {
 			switch mostSpecific := rules[0]; {
 			case getSpecificity(mostSpecific) > 0:
-				t.dependsOnTrips = true
+				// The cost search applies the rules of this pair, since it knows the trips.
 			case mostSpecific.IsForbidden:
 				continue
 			default:
@@ -151,18 +149,26 @@ type stopPair struct{ from, to timetable.StopIndex }
 // transferRules indexes the rules of transfers.txt.
 type transferRules struct {
 	// byPair lists the most specific rule first.
-	byPair   map[stopPair][]timetable.TransferRule
-	hasRules []bool
+	byPair map[stopPair][]timetable.TransferRule
+	// hasRules marks the stops of any rule, and hasTripRules those of a rule for some lines or trips.
+	hasRules, hasTripRules []bool
 }
 
 func newTransferRules(source *timetable.Timetable) transferRules {
-	index := transferRules{byPair: map[stopPair][]timetable.TransferRule{}, hasRules: make([]bool, len(source.Stops))}
+	index := transferRules{
+		byPair:       map[stopPair][]timetable.TransferRule{},
+		hasRules:     make([]bool, len(source.Stops)),
+		hasTripRules: make([]bool, len(source.Stops)),
+	}
 	rules := slices.Clone(source.TransferRules)
 	slices.SortStableFunc(rules, func(a, b timetable.TransferRule) int { return getSpecificity(b) - getSpecificity(a) })
 	for _, rule := range rules {
 		pair := stopPair{rule.FromStop, rule.ToStop}
 		index.byPair[pair] = append(index.byPair[pair], rule)
 		index.hasRules[rule.FromStop], index.hasRules[rule.ToStop] = true, true
+		if getSpecificity(rule) > 0 {
+			index.hasTripRules[rule.FromStop], index.hasTripRules[rule.ToStop] = true, true
+		}
 	}
 	return index
 }

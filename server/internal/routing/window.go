@@ -24,12 +24,12 @@ type window struct {
 	routeGroups [][2][]tripGroup
 	groups      [2][]tripGroup
 	// visits lists, by direction and node, the calls at which a rider can board.
-	visits    [2][][]visit
-	callCount int32
+	visits   [2]packedLists[visit]
+	hopCount int32
 }
 
-// visit is a call of a group. oppositeID is the ID of that call in the other direction.
-type visit struct{ group, callIndex, oppositeID int32 }
+// visit is a call of a group, given by the hop that leaves it.
+type visit struct{ group, hopID int32 }
 
 // tripLocation is the position of a trip in the forward groups. A cancelled trip has no group.
 type tripLocation struct{ group, index int32 }
@@ -114,38 +114,49 @@ func (r *Router) linkContinuations(w *window) {
 
 // indexGroups derives groups, locations and visits from routeGroups.
 func (w *window) indexGroups(nodeCount int) {
-	w.groups, w.callCount = [2][]tripGroup{}, 0
+	w.groups, w.hopCount = [2][]tripGroup{}, 0
 	w.locations = slices.Repeat([]tripLocation{{group: noIndex}}, len(w.datedTrips))
 	for _, groups := range w.routeGroups {
 		for index, group := range groups[forward] {
 			for tripIndex, t := range group.trips {
 				w.locations[t.id] = tripLocation{int32(len(w.groups[forward])), int32(tripIndex)}
 			}
-			reversed := groups[backward][index]
-			group.firstCallID, reversed.firstCallID = w.callCount, w.callCount
-			w.groups = [2][]tripGroup{append(w.groups[forward], group), append(w.groups[backward], reversed)}
-			w.callCount += int32(len(group.calls))
+			group.firstHopID = w.hopCount
+			w.groups = [2][]tripGroup{append(w.groups[forward], group), append(w.groups[backward], groups[backward][index])}
+			w.hopCount += int32(len(group.calls) - 1)
 		}
 	}
-	for d, groups := range w.groups {
-		visits := make([][]visit, nodeCount)
-		for groupIndex, group := range groups {
-			lastCallID := group.firstCallID + int32(len(group.calls)) - 1
-			for callIndex, c := range group.calls {
-				if index := int32(callIndex); c.boarding != forbidden {
-					visits[c.node] = append(visits[c.node], visit{int32(groupIndex), index, lastCallID - index})
-				}
-			}
-		}
-		w.visits[d] = packLists(visits)
+	for index, group := range w.groups[forward] {
+		w.groups[backward][index].firstHopID = w.hopCount - group.firstHopID - int32(len(group.calls)-1)
+	}
+	for d := range w.groups {
+		w.linkGroups(direction(d))
+		w.visits[d] = listVisits(w.groups[d], nodeCount)
 	}
 }
 
-// packLists moves lists into one array, so that a search reads them with few cache misses.
-func packLists[Element any](lists [][]Element) [][]Element {
-	packed := slices.Concat(lists...)
-	for index, list := range lists {
-		lists[index], packed = packed[:len(list):len(list)], packed[len(list):]
+// linkGroups sets the nextGroups of each group.
+func (w *window) linkGroups(d direction) {
+	for index := range w.groups[d] {
+		group := &w.groups[d][index]
+		for _, tripIndex := range group.continuing {
+			for _, nextID := range w.continuations[d][group.trips[tripIndex].id] {
+				if next := w.locations[nextID].group; next != noIndex && !slices.Contains(group.nextGroups, next) {
+					group.nextGroups = append(group.nextGroups, next)
+				}
+			}
+		}
 	}
-	return lists
+}
+
+func listVisits(groups []tripGroup, nodeCount int) packedLists[visit] {
+	visits := make([][]visit, nodeCount)
+	for groupIndex, group := range groups {
+		for callIndex, c := range group.calls[:len(group.calls)-1] {
+			if c.boarding != forbidden {
+				visits[c.node] = append(visits[c.node], visit{int32(groupIndex), group.firstHopID + int32(callIndex)})
+			}
+		}
+	}
+	return packLists(visits)
 }
