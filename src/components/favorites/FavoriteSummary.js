@@ -1,16 +1,18 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACING } from '../../config/theme';
+import { RADIUS, SPACING } from '../../config/theme';
 import { useFavoriteAlertSeverity } from '../../hooks/favorites/useFavoriteAlertSeverity';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { SeverityIcon } from '../alerts/SeverityIcon';
 import { AppText, IconCircle, LineBadge, MODE_ICONS, Touchable } from '../common';
 
 /** The button that opens a favorite. `description` is the result of `describeFavorite`. */
 export function FavoriteSummary({ favorite, description, commands, onPress }) {
   const { t } = useTranslation('favorites');
+  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const severity = useFavoriteAlertSeverity(favorite);
   const { line, mode, details, isNoLongerServed } = description;
@@ -30,6 +32,7 @@ export function FavoriteSummary({ favorite, description, commands, onPress }) {
       onAccessibilityAction={({ nativeEvent }) => commands.find(({ name }) => name === nativeEvent.actionName)?.run()}
       onPress={onPress}
       style={styles.summary}
+      pressedStyle={styles.pressed}
     >
       <View style={[styles.identity, isLargeText && styles.stackedIdentity]}>
         {line && <LineBadge line={line} size="large" />}
@@ -55,7 +58,7 @@ export function FavoriteSummary({ favorite, description, commands, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   summary: {
     flex: 1,
     minHeight: 60,
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedIdentity: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
   texts: { flexShrink: 1, maxWidth: '100%', gap: 1 },
-});
+  pressed: { borderRadius: RADIUS.card, backgroundColor: colors.pressed },
+}));

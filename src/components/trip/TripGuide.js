@@ -2,9 +2,11 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { usePlatform } from '../../hooks/usePlatform';
+import { Divider } from '../common';
 import { MapPanel } from '../map/MapPanel';
 import { DisruptionCard } from './DisruptionCard';
 import { TripActions } from './TripActions';
@@ -28,6 +30,7 @@ function useKeepAwake(isEnabled) {
 export function TripGuide({ guidance }) {
   const { progress, disruption } = guidance;
   const [panelHeight, measurePanel] = useLayoutHeight();
+  const isLargeText = useIsLargeText();
   const isUnderway = progress.phase !== 'leaving' && progress.phase !== 'arrived';
   useKeepAwake(useIsScreenActive() && isUnderway);
 
@@ -42,6 +45,8 @@ export function TripGuide({ guidance }) {
             <TripStep guidance={guidance} />
             {progress.phase !== 'arrived' && <TripCaveats progress={progress} />}
           </ScrollView>
+          {/* With large text the step scrolls, and needs an edge to pass under. */}
+          {isLargeText && <Divider style={styles.divider} />}
           <TripActions guidance={guidance} />
         </MapPanel>
       </View>
@@ -50,6 +55,7 @@ export function TripGuide({ guidance }) {
 }
 
 const styles = StyleSheet.create({
+  divider: { marginBottom: SPACING.sm },
   fill: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingTop: 20, paddingBottom: SPACING.md },
 });

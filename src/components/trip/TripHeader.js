@@ -59,7 +59,7 @@ export function TripHeader({ guidance: { progress, disruption, now } }) {
             {format.formatTime(arrivalTime)}
           </AppText>
           <AppText variant="caption" {...textProps}>
-            {disruption ? t('arrivalAtRisk') : format.formatDuration(remainingMinutes)}
+            {disruption ? t('arrivalAtRisk') : t('arrivalIn', { duration: format.formatDuration(remainingMinutes) })}
           </AppText>
         </View>
       )}
