@@ -30,9 +30,10 @@ const planTimetable = `
 	trip TER: C 08:20, D 08:40`
 
 // newPlanClient returns a client at 07:30, when trip L1-1 is 2 min late.
-func newPlanClient(t *testing.T) *testClient {
+func newPlanClient(t *testing.T, alerts ...*realtime.Alert) *testClient {
 	tt, now := timetabletest.Build(t, planTimetable), timetabletest.ParseInstant("07:30")
 	planner, snapshot := planning.New(tt, nil, geo.BoundingBox{West: 6, South: 43, East: 8, North: 44}), realtime.NewEmptySnapshot(tt)
+	snapshot.Alerts = alerts
 	update := timetabletest.NewDelay(tt, 0, 120)
 	update.ReceivedAt = now
 	(*snapshot.TripUpdates)[timetable.DatedTrip{Trip: 0, Date: timetabletest.Date}] = update
@@ -103,6 +104,23 @@ func TestPlanDescribesALiveRide(t *testing.T) {
 func TestPlanGivesTheMinimumTimeOfATransfer(t *testing.T) {
 	if actual := postPlan(t, nil).Itineraries[0].Legs[3].MinTransferSec; actual == nil || *actual != 300 {
 		t.Errorf("minTransferSec = %v, expected 300", actual)
+	}
+}
+
+func TestPlanGivesARideTheAlertsOfItsLineWhileItRuns(t *testing.T) {
+	const busLine = 0
+	newAlert := func(id, start string) *realtime.Alert {
+		return &realtime.Alert{
+			ID: id, Lines: []timetable.LineIndex{busLine}, Periods: []realtime.Period{{Start: timetabletest.ParseInstant(start)}},
+		}
+	}
+	client := newPlanClient(t, newAlert("duringRide", "08:11"), newAlert("afterRide", "08:13"))
+	var actual [][]string
+	for _, leg := range decodeBody[api.PlanResponse](t, client.post("/plan", newPlanBody(nil))).Itineraries[0].Legs {
+		actual = append(actual, leg.AlertIds)
+	}
+	if diff := cmp.Diff([][]string{{}, {"duringRide"}, {}, {}}, actual); diff != "" {
+		t.Errorf("alertIds of the walk, bus, walk and train (-expected +actual):\n%s", diff)
 	}
 }
 

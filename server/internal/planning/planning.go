@@ -101,6 +101,12 @@ func New(source *timetable.Timetable, graph *streets.Graph, serviceArea geo.Boun
 	return p
 }
 
+// Prepare builds the tables that the first plans for today, for long walks and for step-free travel would
+// otherwise wait for. Plan can be called meanwhile.
+func (p *Planner) Prepare(now time.Time) {
+	p.router.Prepare(timetable.DateAt(now, p.Timetable.Location))
+}
+
 // newWalkTargets returns, for each walking profile, a function that snaps points on first use.
 func newWalkTargets(graph *streets.Graph, points []geo.Point) map[streets.Profile]func() *streets.TargetSet {
 	getTargets := map[streets.Profile]func() *streets.TargetSet{}

@@ -133,6 +133,17 @@ func TestWalkingAllTheWayIsOfferedBesideARide(t *testing.T) {
 	f.expectItineraries(f.departAt("A", "B", "08:00"), "L1 A 08:05 B 08:07", "walk 12")
 }
 
+func TestRideBesideTheDirectWalkIsDroppedWhenItCouldLeaveAfterTwoHours(t *testing.T) {
+	f := newFixture(t, `
+		stop A x=0 y=0
+		stop B x=690 y=0
+		stop C x=9000 y=0
+		trip L1: A 09:50, C 10:00
+		trip L1: A 10:20, C 10:30
+		trip L2: C 10:40, B 10:50`)
+	f.expectItineraries(f.departAt("A", "B", "08:00"), "walk 12")
+}
+
 func TestWalkingAllTheWayEndsAtTheArriveByTime(t *testing.T) {
 	walk := newFixture(t, lineFromA).arriveBy("0,331", "0,0", "09:00").Itineraries[0].Legs[0]
 	if actual := formatTime(walk.Start) + " " + formatTime(walk.End); actual != "08:54 09:00" {

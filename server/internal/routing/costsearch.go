@@ -33,7 +33,7 @@ type costOptions struct {
 	maxCost            int32
 	// maxSpareSeconds drops a transfer that could be made that much later and still meet the deadline.
 	maxSpareSeconds int32
-	// ignoresCost gives every journey the same cost, so each trip is ridden at most once. That keeps
+	// ignoresCost gives every journey the same cost, so each hop of a trip is ridden once. That keeps
 	// a search over many hours fast.
 	ignoresCost bool
 }
@@ -97,7 +97,7 @@ func (s *costSearch) run(options costOptions) []result {
 		for ; nextBoarding < len(s.boardings); nextBoarding++ {
 			s.rideTrip(rideCount, int32(nextBoarding))
 		}
-		// In this order, few labels are added only to be replaced.
+		// With the cheapest first, few labels are added only to be replaced.
 		slices.SortStableFunc(s.alightings, func(a, b alighting) int {
 			return cmp.Compare(s.boardings[a.boarding].cost, s.boardings[b.boarding].cost)
 		})

@@ -104,8 +104,8 @@ type Router struct {
 	continuationsFrom map[timetable.TripIndex][]timetable.Continuation
 }
 
-// NewRouter prepares source for searches. It finds the transfers that default requests need, and
-// leaves the others to the first search that does.
+// NewRouter indexes source for searches. It finds the transfers that default requests need, and
+// leaves the others to Prepare or to the first search that needs them.
 func NewRouter(source *timetable.Timetable, findFootpaths FootpathFinder) *Router {
 	r := &Router{
 		timetable:         source,
@@ -122,6 +122,14 @@ func NewRouter(source *timetable.Timetable, findFootpaths FootpathFinder) *Route
 	r.prepareTransferTables(findFootpaths)
 	r.searches.New = func() any { return newSearch(r) }
 	return r
+}
+
+// Prepare builds what the first searches on date would otherwise wait for.
+func (r *Router) Prepare(date timetable.Date) {
+	r.getWindow(date, nil)
+	for _, getTable := range r.transferTables {
+		getTable()
+	}
 }
 
 // FindJourneys returns up to request.MaxJourneys journeys, those nearest to request.Time first.
