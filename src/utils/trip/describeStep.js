@@ -17,8 +17,7 @@ import { getDestinationName, getRideName } from './tripText';
 function describeCountdown(keyPrefix, time, now, values, { t, format }) {
   const minutes = getCountdownMinutes(toEpochMs(time), now);
   if (minutes === 0) return t(`${keyPrefix}.now`, values);
-  if (minutes !== null)
-    return t(`${keyPrefix}.in`, { ...values, duration: format.formatDuration(minutes) });
+  if (minutes !== null) return t(`${keyPrefix}.in`, { ...values, duration: format.formatDuration(minutes) });
 
   const date = getRegionDate(time);
   const clockTime = format.formatTime(time);

@@ -43,7 +43,8 @@ export function describeNotice(notice, { trip, progress, disruption }, translato
   const { t, format } = translator;
   // A reminder must not send the rider to a ride that no longer runs.
   const isForCancelledRide = notice.kind === 'leave' && trip.itinerary.legs[disruption?.legIndex]?.cancellation;
-  if (notice.kind === 'disruption' || isForCancelledRide) return describeDisruption(disruption, trip.itinerary.legs, translator);
+  if (notice.kind === 'disruption' || isForCancelledRide)
+    return describeDisruption(disruption, trip.itinerary.legs, translator);
   if (notice.kind === 'leave') return describeLeaveNotice(progress.legs, translator);
 
   const ride = progress.legs[notice.legIndex];

@@ -35,7 +35,7 @@ describe('Alerts', () => {
     const favorites = [createLineFavorite('envibus:A', 'A'), createLineFavorite('palmbus:1', '1')];
     await renderWithAlerts(<AlertsScreen />, { records: { favorites } });
     await screen.findByText('Festival');
-    await pressChip('My favorites');
+    await pressChip('My favorites only');
     await pressChip('Envibus');
     expect(listHeaders()).toEqual(['Roadworks']);
   });
