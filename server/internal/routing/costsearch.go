@@ -22,6 +22,8 @@ type costSearch struct {
 	intervals      []interval
 	firstIntervals []int32
 	results        []result
+	// hasExceededSpare reports whether maxSpareSeconds dropped a transfer in the last run.
+	hasExceededSpare bool
 }
 
 type costOptions struct {
@@ -110,7 +112,7 @@ func (s *costSearch) run(options costOptions) []result {
 }
 
 func (s *costSearch) reset(options costOptions) {
-	s.costOptions = options
+	s.costOptions, s.hasExceededSpare = options, false
 	for _, b := range s.boardings {
 		s.firstBoardings[b.trip.id] = noIndex
 	}
@@ -207,7 +209,11 @@ func (s *costSearch) relaxTransfers(rideCount int, a alighting) {
 			return // The other transfers walk further.
 		}
 		ready, latest := time+int32(t.seconds), s.getLatestBoarding(rideCount, t.node)
-		if ready > latest || latest-ready > s.maxSpareSeconds {
+		if ready > latest {
+			continue
+		}
+		if latest-ready > s.maxSpareSeconds {
+			s.hasExceededSpare = true
 			continue
 		}
 		c.node, c.from, c.until, c.transfer = t.node, ready, min(latest, time+walkSeconds+maxWaitSeconds), t

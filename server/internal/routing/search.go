@@ -179,5 +179,11 @@ func (s *search) findWithin(options costOptions) []result {
 		bounds.startTimes[round] = -options.deadlines[options.maxRides-round]
 	}
 	s.fromTarget.run(bounds)
-	return s.costs.run(options)
+	results := s.costs.run(options)
+	if len(results) > 0 && s.costs.hasExceededSpare {
+		// The limit on spare time is there to end hopeless searches early, and can hide a better variant.
+		options.maxSpareSeconds = unreached
+		return s.costs.run(options)
+	}
+	return results
 }
