@@ -124,11 +124,9 @@ func (s *Service) runPrivacyWorker(ctx context.Context) error {
 }
 
 func (s *Service) useDataset(dataset *jobs.Dataset) {
-	s.state.Store(&state{
-		Dataset: dataset,
-		planner: planning.New(dataset.Timetable, dataset.Streets, s.region.BoundingBox),
-		overlay: s.realtime.AttachTimetable(dataset.Timetable),
-	})
+	planner := planning.New(dataset.Timetable, dataset.Streets, s.region.BoundingBox)
+	go planner.Prepare(s.now())
+	s.state.Store(&state{Dataset: dataset, planner: planner, overlay: s.realtime.AttachTimetable(dataset.Timetable)})
 	s.logger.Info("timetable loaded", "revision", dataset.Revision, "tripCount", len(dataset.Timetable.Trips))
 	s.hub.PublishChanges()
 }
