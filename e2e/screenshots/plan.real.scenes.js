@@ -38,3 +38,13 @@ defineScene('real-itinerary', OPTIONS, async ({ page, app }) => {
   await getItineraryCards(page).first().click();
   await waitForMap(page);
 });
+
+defineScene('real-itinerary-street-walks', OPTIONS, async ({ page, app }) => {
+  await openPlan(page, app);
+  await choosePlace(page, app, 'origin', '250 Rue Albert Einstein');
+  await choosePlace(page, app, 'destination', '930 Route des Colles');
+  await submitSearch(page, app);
+  await getItineraryCards(page).first().click();
+  await page.getByRole('button', { name: /^\d\d:\d\d, 250 Rue Albert Einstein/ }).click();
+  await waitForMap(page);
+});

@@ -194,6 +194,10 @@ defineScene('itinerary', RIDER, async ({ page, app, feeds }) => {
   await openItinerary(page, app, getCommute(feeds));
 });
 
+defineScene('itinerary-transfer', RIDER, async ({ page, app, feeds }) => {
+  await openItinerary(page, app, getCommute(feeds), 'TER');
+});
+
 defineScene('itinerary-tight-transfer', { realtime: 'none' }, async ({ page, app, feeds, api }) => {
   const search = { ...getStopCommute(feeds), destination: getPlace(feeds, 'envibus', 'Eden Roc') };
   const [itinerary] = (await api.post('/plan', search)).itineraries;

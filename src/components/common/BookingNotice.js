@@ -12,7 +12,9 @@ export function BookingNotice({ rule, style }) {
   function getAction() {
     if (rule.phoneNumber) {
       const url = `tel:${rule.phoneNumber.replace(/[^\d+]/g, '')}`;
-      return { label: t('booking.call', { phoneNumber: rule.phoneNumber }), onPress: () => openUrl(url) };
+      // No-break spaces keep the number on one line.
+      const phoneNumber = rule.phoneNumber.replace(/ /g, '\u00A0');
+      return { label: t('booking.call', { phoneNumber }), onPress: () => openUrl(url) };
     }
     if (/^https?:\/\//i.test(rule.url)) {
       return { label: t('booking.bookOnline'), onPress: () => openUrl(rule.url) };

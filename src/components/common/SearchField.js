@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -14,9 +15,10 @@ const MAX_QUERY_LENGTH = 100;
 export function SearchField({ value, onChangeText, placeholder, style, ...inputProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.field, style]}>
-      <Icon icon={Search} color="textSecondary" />
+      {!isLargeText && <Icon icon={Search} color="textSecondary" />}
       <AppTextInput
         role="searchbox"
         aria-label={placeholder}

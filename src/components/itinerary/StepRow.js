@@ -70,7 +70,7 @@ export function StepRow({
             <AppText variant="headline" style={styles.name}>
               {name}
             </AppText>
-            {accessTag?.isIconOnly ? (
+            {accessTag?.isIconOnly && !isLargeText ? (
               <Icon icon={accessTag.icon} size={16} color={accessTag.tone} />
             ) : (
               accessTag && <Tag {...accessTag} />

@@ -70,5 +70,5 @@ export function DateSelector({ network, date, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm },
-  date: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  date: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACING.sm },
 });
