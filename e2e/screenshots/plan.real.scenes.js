@@ -45,6 +45,8 @@ defineScene('real-itinerary-street-walks', OPTIONS, async ({ page, app }) => {
   await choosePlace(page, app, 'destination', '930 Route des Colles');
   await submitSearch(page, app);
   await getItineraryCards(page).first().click();
-  await page.getByRole('button', { name: /^\d\d:\d\d, 250 Rue Albert Einstein/ }).click();
+  await waitForMap(page);
+  // A real click would first scroll the sheet's clipped container, which a phone cannot do.
+  await page.getByRole('button', { name: /^\d\d:\d\d, 250 Rue Albert Einstein/ }).dispatchEvent('click');
   await waitForMap(page);
 });
