@@ -12,7 +12,8 @@ import { toEpochMs } from '../../utils/regionTime';
 import { getDestinationName } from '../../utils/trip/tripText';
 import { AppText, IconButton } from '../common';
 
-const MAX_FONT_SCALE = 1.3;
+/** Beyond this scale, the arrival leaves the destination too little width at 320 dp. */
+const MAX_FONT_SCALE = 1.2;
 
 /** The destination and the expected arrival. Its button leaves the screen, and the trip goes on. */
 export function TripHeader({ guidance: { progress, disruption, now } }) {
