@@ -72,22 +72,7 @@ var (
 // convertHTMLToText returns the plain text of source, with its paragraphs and line breaks. Source
 // that is plain text already keeps its own line breaks.
 func convertHTMLToText(source string) string {
-	var text strings.Builder
-	tokenizer := html.NewTokenizer(strings.NewReader(source))
-	for tokenizer.Next() != html.ErrorToken {
-		switch token := tokenizer.Token(); token.Type {
-		case html.TextToken:
-			text.WriteString(token.Data)
-		case html.StartTagToken, html.SelfClosingTagToken:
-			text.WriteString(tagSeparators[token.Data][0])
-			if token.Data == "script" || token.Data == "style" {
-				tokenizer.Next() // The element's content, which is code.
-			}
-		case html.EndTagToken:
-			text.WriteString(tagSeparators[token.Data][1])
-		}
-	}
-	lines := strings.Split(text.String(), "\n")
+	lines := strings.Split(stripMarkup(source), "\n")
 	for index, line := range lines {
 		lines[index] = collapseSpaces(line)
 	}
@@ -95,7 +80,33 @@ func convertHTMLToText(source string) string {
 	return strings.TrimSpace(repeatedBlankLines.ReplaceAllString(joined, "\n\n"))
 }
 
-func convertHTMLToLine(source string) string { return collapseSpaces(convertHTMLToText(source)) }
+// stripMarkup decodes entities and replaces each tag with its separator.
+func stripMarkup(source string) string {
+	if !strings.Contains(source, "<") {
+		return html.UnescapeString(source)
+	}
+	var text strings.Builder
+	tokenizer := html.NewTokenizer(strings.NewReader(source))
+	for {
+		switch tokenizer.Next() {
+		case html.ErrorToken:
+			return text.String()
+		case html.TextToken:
+			text.Write(tokenizer.Text())
+		case html.StartTagToken, html.SelfClosingTagToken:
+			name, _ := tokenizer.TagName()
+			text.WriteString(tagSeparators[string(name)][0])
+			if string(name) == "script" || string(name) == "style" {
+				tokenizer.Next() // The element's content, which is code.
+			}
+		case html.EndTagToken:
+			name, _ := tokenizer.TagName()
+			text.WriteString(tagSeparators[string(name)][1])
+		}
+	}
+}
+
+func convertHTMLToLine(source string) string { return collapseSpaces(stripMarkup(source)) }
 
 func extractFirstLine(source string) string {
 	line, _, _ := strings.Cut(convertHTMLToText(source), "\n")
