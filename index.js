@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { App } from './src/App';
 import { backgroundTask } from './src/native/backgroundTask';
@@ -28,6 +28,7 @@ const platform = {
   appVersion: Constants.expoConfig.version,
   system: { name: Platform.OS, version: String(Platform.Version) },
   storage: AsyncStorage,
+  accessibilityInfo: AccessibilityInfo,
   backgroundTask,
   connectivity,
   createUuid,

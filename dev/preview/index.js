@@ -6,6 +6,7 @@ import { App } from '../../src/App';
 import { openSocket } from '../../src/native/socket';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { defineAlertRefreshTask } from '../../src/services/alerts/alertRefreshTask';
+import { accessibilityInfo } from '../testing/standins/accessibilityInfo';
 import { emulateFontScale } from './emulateFontScale';
 import { exposeToTests } from './exposeToTests';
 import { backgroundTask } from './standins/backgroundTask';
@@ -34,6 +35,7 @@ const platform = {
   appVersion,
   system: { name: 'android', version: 'preview' },
   storage: AsyncStorage,
+  accessibilityInfo,
   backgroundTask,
   connectivity,
   createUuid: () => crypto.randomUUID(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
+import { accessibilityInfo } from './standins/accessibilityInfo';
 import { createBackgroundTask } from './standins/backgroundTask';
 import { createConnectivity } from './standins/connectivity';
 import { createOpenDatabase } from './standins/database';
@@ -22,6 +23,7 @@ export function createTestPlatform(overrides) {
     appVersion: '1.0.0',
     system: { name: Platform.OS, version: 'test' },
     storage: createStorage(),
+    accessibilityInfo,
     backgroundTask: createBackgroundTask(),
     connectivity: createConnectivity(),
     createUuid: randomUUID,

@@ -1,0 +1,5 @@
+/** A phone with no screen reader and the default accessibility timeout. */
+export const accessibilityInfo = {
+  isScreenReaderEnabled: async () => false,
+  getRecommendedTimeoutMillis: async (timeoutMs) => timeoutMs,
+};
