@@ -3,9 +3,6 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Times are displayed and picked in this zone, whatever the phone's own. */
-export const REGION_TIME_ZONE = 'Europe/Paris';
-
 export const API_TIMEOUT_MS = 10 * SECOND_MS;
 export const PLAN_TIMEOUT_MS = 15 * SECOND_MS;
 

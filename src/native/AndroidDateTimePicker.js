@@ -1,15 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { REGION_TIME_ZONE } from '../config/constants';
 import { useFormat } from '../hooks/useFormat';
+import { getRegionTimeZone } from '../utils/regionTime';
 
 /** Android has no combined picker: the date dialog opens first, and its result keeps the time for the second. */
 export function AndroidDateTimePicker({ mode = 'datetime', value, minimumTime, maximumTime, onConfirm, onCancel }) {
   const { is24Hour } = useFormat();
 
   const openDialogs = useEffectEvent(() => {
-    const sharedOptions = { timeZoneName: REGION_TIME_ZONE, onDismiss: onCancel, onError: onCancel };
+    const sharedOptions = { timeZoneName: getRegionTimeZone(), onDismiss: onCancel, onError: onCancel };
     const confirmDate = (event, date) => onConfirm(date.getTime());
     const openTimeDialog = (event, date) =>
       DateTimePickerAndroid.open({ ...sharedOptions, mode: 'time', value: date, is24Hour, onValueChange: confirmDate });

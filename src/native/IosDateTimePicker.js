@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PickerSheet } from '../components/common/PickerSheet';
-import { REGION_TIME_ZONE } from '../config/constants';
 import { useFormat } from '../hooks/useFormat';
 import { useTheme } from '../hooks/useTheme';
+import { getRegionTimeZone } from '../utils/regionTime';
 
 /** The iOS picker has no `is24Hour`: its hour cycle follows its locale. */
 const PICKER_LOCALES = { en: { '24h': 'en_GB', '12h': 'en_US' }, fr: { '24h': 'fr_FR', '12h': 'fr_FR@hours=h12' } };
@@ -24,7 +24,7 @@ export function IosDateTimePicker({ mode = 'datetime', title, value, minimumTime
         value={new Date(selectedTime)}
         minimumDate={minimumTime && new Date(minimumTime)}
         maximumDate={maximumTime && new Date(maximumTime)}
-        timeZoneName={REGION_TIME_ZONE}
+        timeZoneName={getRegionTimeZone()}
         locale={PICKER_LOCALES[i18n.language][is24Hour ? '24h' : '12h']}
         themeVariant={isDark ? 'dark' : 'light'}
         accentColor={colors.primary}

@@ -1,18 +1,37 @@
 // A `time` is epoch milliseconds or an RFC 3339 string. A `date` is `YYYY-MM-DD` in the region's time zone.
-import { DAY_MS, HOUR_MS, MINUTE_MS, REGION_TIME_ZONE } from '../config/constants';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../config/constants';
 
-const wallClockFormat = new Intl.DateTimeFormat('en-US', {
-  timeZone: REGION_TIME_ZONE,
-  hour12: false,
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: 'numeric',
-});
+/** Applies only until a timetable is open, since each one names the time zone of the server's region file. */
+const INITIAL_TIME_ZONE = 'Europe/Paris';
+
+const createWallClockFormat = (name) =>
+  new Intl.DateTimeFormat('en-US', {
+    timeZone: name,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+
+let timeZone = INITIAL_TIME_ZONE;
+let wallClockFormat = createWallClockFormat(timeZone);
 
 // On Hermes each `Intl` call crosses into native code. The region's offset changes only on a whole UTC hour.
 const offsetsByHour = new Map();
+
+/** Returns the IANA time zone in which times are displayed and picked, whatever the phone's own. */
+export function getRegionTimeZone() {
+  return timeZone;
+}
+
+export function setRegionTimeZone(name) {
+  if (name === timeZone) return;
+  wallClockFormat = createWallClockFormat(name);
+  timeZone = name;
+  offsetsByHour.clear();
+}
 
 function getUtcOffsetMs(epochMs) {
   const hourStart = epochMs - (epochMs % HOUR_MS);

@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 
 import { MINUTE_MS } from '../../config/constants';
+import { setRegionTimeZone } from '../../utils/regionTime';
 import { getNow } from '../clock';
 import { activateCopy, installBundle, readActiveCopy } from './copies';
 import { eraseOnCorruption } from './corruption';
@@ -36,20 +37,21 @@ export function createTimetableStore(openDatabase) {
   let runningOperation = null;
 
   function updateState(changes) {
+    if (changes.timetable) setRegionTimeZone(changes.timetable.region.timezone);
     state = { ...state, ...changes };
     listeners.forEach((listener) => listener());
   }
 
   /** Without `confirmedAt` a check is due, and it installs into a new file. */
-  function forgetDatabase() {
+  function resetDatabase() {
     database = null;
     updateState(NO_COPY);
   }
 
   async function loadInstalledCopy() {
     if (database) return;
-    database = await openTimetableDatabase(async (name) => eraseOnCorruption(await openDatabase(name), forgetDatabase));
-    updateState(await readActiveCopy(database));
+    database = await openTimetableDatabase(async (name) => eraseOnCorruption(await openDatabase(name), resetDatabase));
+    updateState((await readActiveCopy(database)) ?? NO_COPY);
   }
 
   async function synchronizeCopy(api) {

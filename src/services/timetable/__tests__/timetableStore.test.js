@@ -6,6 +6,7 @@ import { AxiosError } from 'axios';
 import { buildBundle } from '../../../../dev/testing/buildBundle';
 import { seedTimetable } from '../../../../dev/testing/seedTimetable';
 import { createOpenDatabase } from '../../../../dev/testing/standins/database';
+import { getRegionClock, getRegionTimeZone, setRegionTimeZone } from '../../../utils/regionTime';
 import { queryNextDepartures } from '../departureQueries';
 import { createTimetableStore } from '../timetableStore';
 
@@ -166,6 +167,27 @@ test('opens the database on the next refresh after it failed to open', async () 
   expect(store.getState().failure).toBe('storageFull');
   await store.refresh(createApi(NEW_BUNDLE));
   expect(store.getState().timetable.version).toBe('new');
+});
+
+describe('with a region file in another time zone', () => {
+  const initialTimeZone = getRegionTimeZone();
+  const bundle = { ...NEW_BUNDLE, region: { ...NEW_BUNDLE.region, timezone: 'Indian/Reunion' } };
+
+  afterEach(() => setRegionTimeZone(initialTimeZone));
+
+  test('applies the time zone of a new bundle', async () => {
+    const { store } = await launchWithOldCopy();
+    expect(getRegionClock(MORNING).hour).toBe(7);
+    await store.refresh(createApi(bundle));
+    expect(getRegionClock(MORNING).hour).toBe(10);
+  });
+
+  test('applies the time zone of the stored copy at launch', async () => {
+    const openDatabase = createOpenDatabase();
+    await seedTimetable(openDatabase, bundle);
+    await launchStore(openDatabase);
+    expect(getRegionClock(MORNING).hour).toBe(10);
+  });
 });
 
 test('opens a database that schema version 1 wrote', async () => {
