@@ -1,17 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-/** Navigation to a tab from any stack. Screens above the target are closed. */
+import { getTabRoutes } from '../navigation/routes';
+
+/** Navigation from any stack. The returned functions are stable. */
 export function useAppNavigation() {
   const navigation = useNavigation();
   return useMemo(() => {
-    const openTab = (tabName, params) => navigation.navigate('Tabs', { screen: tabName, params }, { pop: true });
+    function openTabRoot(tabName, rootOptions) {
+      const params = { screen: getTabRoutes(tabName)[0].name, pop: true, ...rootOptions };
+      navigation.navigate('Tabs', { screen: tabName, params }, { pop: true });
+    }
     return {
-      openTab,
+      /** Opens the first screen of a tab, and closes the screens above it. */
+      openTab: (tabName) => openTabRoot(tabName, { merge: true }),
       /** Opens Plan with the given `origin` and `destination`. A field that is not given returns to its default. */
-      openPlan: (places = {}) => openTab('PlanTab', { screen: 'Plan', params: places, pop: true }),
+      openPlan: (places = {}) => openTabRoot('PlanTab', { params: places }),
       /** Like `openPlan`, but a field that is not given keeps its value. */
-      updatePlan: (places) => openTab('PlanTab', { screen: 'Plan', params: places, pop: true, merge: true }),
+      updatePlan: (places) => openTabRoot('PlanTab', { params: places, merge: true }),
+      /** Pushes a screen onto the current stack. The second tap of a double tap finds this screen covered, and is ignored. */
+      pushScreen(name, params) {
+        if (navigation.isFocused()) navigation.push(name, params);
+      },
     };
   }, [navigation]);
 }

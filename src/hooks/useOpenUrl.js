@@ -5,7 +5,7 @@ import { usePlatform } from './usePlatform';
 
 /** Returns a function that opens a URL outside the app, and shows a toast when no app handles it. */
 export function useOpenUrl() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation();
   const { linking } = usePlatform();
   const showToast = useToast();
   return (url) => linking.openUrl(url).catch(() => showToast({ message: t('linkFailure') }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAlertsQuery } from '../../hooks/alerts/useAlertsQuery';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { toServerTime } from '../../services/clock';
 import { getRegionDate } from '../../utils/regionTime';
 import { Banner } from '../common';
 
@@ -16,10 +17,8 @@ export function StaleAlertsBanner({ style }) {
   const isOnline = useIsOnline();
   if (!data || (isOnline && !isError)) return null;
 
-  const message = t('stale.message', {
-    date: formatShortDate(getRegionDate(dataUpdatedAt)),
-    time: formatTime(dataUpdatedAt),
-  });
+  const updatedAt = toServerTime(dataUpdatedAt);
+  const message = t('stale.message', { date: formatShortDate(getRegionDate(updatedAt)), time: formatTime(updatedAt) });
   if (!isOnline) return <Banner icon={WifiOff} title={t('offline.title')} message={message} style={style} />;
   return (
     <Banner

@@ -12,8 +12,9 @@ export function UnloadedAlertsState() {
   const { isError, isFetching, refetch } = useAlertsQuery();
   const isOnline = useIsOnline();
 
-  if (!isOnline)
+  if (!isOnline) {
     return <EmptyState icon={WifiOff} tone="warning" title={t('offline.title')} message={t('offline.message')} />;
-  if (isError && !isFetching) return <ErrorState title={t('error.title')} onRetry={() => refetch()} />;
+  }
+  if (isError && !isFetching) return <ErrorState title={t('error.title')} onRetry={refetch} />;
   return <AlertSkeleton />;
 }

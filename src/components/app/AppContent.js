@@ -1,12 +1,12 @@
 import { AppNavigator } from '../../navigation/AppNavigator';
-import { PersonalEffects } from '../settings/PersonalEffects';
+import { AppEffects } from './AppEffects';
 
 /** The screens, and the effects that run whichever screen is open. */
 export function AppContent() {
   return (
     <>
       <AppNavigator />
-      <PersonalEffects />
+      <AppEffects />
     </>
   );
 }

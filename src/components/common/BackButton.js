@@ -7,5 +7,11 @@ import { IconButton } from './IconButton';
 export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={() => navigation.goBack()} />;
+
+  function goBack() {
+    // The second tap of a double tap would close the screen below too.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={goBack} />;
 }

@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { RetryButton } from './RetryButton';
 
 /** A failure with its Retry button. `children` are further buttons. */
 export function ErrorState({ icon = CircleAlert, title, message, onRetry, children, style }) {
@@ -16,7 +15,7 @@ export function ErrorState({ icon = CircleAlert, title, message, onRetry, childr
       message={message ?? t('error.message')}
       style={style}
     >
-      <Button label={t('actions.retry')} icon={RotateCw} onPress={() => onRetry()} />
+      <RetryButton onPress={onRetry} />
       {children}
     </EmptyState>
   );

@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner } from './Banner';
 
-/** Renders nothing while online. */
-export function OfflineBanner({ message, style }) {
+/**
+ * Renders nothing while online. Set `hasLiveTimes` while the screen still shows an estimate: it stays until it
+ * expires, because the scheduled time would make the rider miss an early bus, or hide a late one.
+ */
+export function OfflineBanner({ hasLiveTimes, message, style }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  return isOnline ? null : <Banner icon={WifiOff} title={t('offline.title')} message={message} style={style} />;
+  if (isOnline) return null;
+  const title = t(hasLiveTimes ? 'offline.liveTitle' : 'offline.title');
+  return <Banner icon={WifiOff} title={title} message={message} style={style} />;
 }

@@ -24,6 +24,7 @@ export { ModalSheet } from './ModalSheet';
 export { OfflineBanner } from './OfflineBanner';
 export { OptionSheet } from './OptionSheet';
 export { RefreshIndicator } from './RefreshIndicator';
+export { RetryButton } from './RetryButton';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { ScreenScrollView } from './ScreenScrollView';

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { DEPARTURE_WINDOW_MS } from '../../utils/departures/mergeDepartures';
@@ -22,14 +22,14 @@ function listBookingRules(departures) {
 export function DepartureBoard({ departures, updatedAt }) {
   const { t } = useTranslation('departures');
   const { formatDate, formatTime } = useFormat();
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
   const today = useClockValue(getRegionDate);
   const soonCount = useClockValue(
     (now) => departures.filter((departure) => departure.expectedAt <= now + DEPARTURE_WINDOW_MS).length,
   );
   const openDeparture = useCallback(
-    ({ tripId, serviceDate, callIndex }) => navigation.push('DepartureDetail', { tripId, serviceDate, callIndex }),
-    [navigation],
+    ({ tripId, serviceDate, callIndex }) => pushScreen('DepartureDetail', { tripId, serviceDate, callIndex }),
+    [pushScreen],
   );
 
   function describeNextService({ expectedAt }) {

@@ -6,6 +6,7 @@ import { useDepartures } from '../../hooks/departures/useDepartures';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { isLive } from '../../utils/departures/departure';
 import { toPlace } from '../../utils/timetable/stopPlace';
 import { StopAlertBanners } from '../alerts/StopAlertBanners';
 import {
@@ -48,7 +49,7 @@ export function StopDepartures({ stop }) {
     <>
       <ScreenScrollView refreshControl={<RefreshIndicator onRefresh={refresh} />}>
         <StopLines lines={stop.lines} />
-        <OfflineBanner />
+        <OfflineBanner hasLiveTimes={departures?.some(isLive)} />
         <TimetableBanner />
         <StopAlertBanners stopId={stop.id} />
         {renderDepartures()}

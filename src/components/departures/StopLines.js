@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SCREEN_PADDING, SPACING, TOUCH_TARGET } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LineBadge, Touchable } from '../common';
 
 /** The lines of a stop, each of which opens its detail. */
 export function StopLines({ lines }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
   return (
     <ScrollView
       horizontal
@@ -20,7 +20,7 @@ export function StopLines({ lines }) {
         <Touchable
           key={line.id}
           aria-label={t('lineName', { name: line.shortName })}
-          onPress={() => navigation.push('LineDetail', { lineId: line.id })}
+          onPress={() => pushScreen('LineDetail', { lineId: line.id })}
           style={styles.target}
         >
           <LineBadge line={line} style={styles.badge} />

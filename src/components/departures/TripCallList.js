@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button, Card } from '../common';
 import { TripCallRow } from './TripCallRow';
 
 /** A trip's stops from `callIndex` on. The earlier ones are shown on request. */
 export function TripCallList({ line, calls, callIndex, isCancelled }) {
   const { t } = useTranslation('departures');
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(callIndex);
   return (
     <Card style={styles.card}>
@@ -34,7 +34,7 @@ export function TripCallList({ line, calls, callIndex, isCancelled }) {
               isFirst={index === 0}
               isLast={index === calls.length - 1}
               isHighlighted={index === callIndex}
-              onPress={() => navigation.push('StopDepartures', { stopId: call.stopId })}
+              onPress={() => pushScreen('StopDepartures', { stopId: call.stopId })}
             />
           ),
       )}

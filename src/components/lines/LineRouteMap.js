@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { useLineVehicles } from '../../hooks/lines/useLineVehicles';
 import { usePatternShapes } from '../../hooks/lines/usePatternShapes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectCoveringPatterns } from '../../utils/lines/patterns';
 import { ErrorState, Tag } from '../common';
 import { LineMap } from '../map/LineMap';
@@ -15,11 +15,11 @@ import { MapCard } from '../map/MapCard';
 /** One direction of a line on the map, with its live vehicles. It fills the height that is left. */
 export function LineRouteMap({ line, direction, patterns, lineStops }) {
   const { t } = useTranslation('lines');
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
   const { data: shapes, isError, refetch } = usePatternShapes(selectCoveringPatterns(patterns));
   const vehicles = useLineVehicles(line, direction);
   const stops = useMemo(() => lineStops.map(({ stop }) => stop), [lineStops]);
-  const openStop = useCallback((stopId) => navigation.push('StopDepartures', { stopId }), [navigation]);
+  const openStop = useCallback((stopId) => pushScreen('StopDepartures', { stopId }), [pushScreen]);
 
   if (isError) return <ErrorState onRetry={refetch} />;
   return (

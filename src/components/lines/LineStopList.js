@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText, Card } from '../common';
 import { LineBadgeList } from './LineBadgeList';
 import { TimelineRow } from './TimelineRow';
@@ -10,7 +10,7 @@ import { TimelineRow } from './TimelineRow';
 /** The stops of one direction, from `listLineStops`, with their connections. */
 export function LineStopList({ line, lineStops }) {
   const { t } = useTranslation('lines');
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
 
   function renderStop({ stop, isOccasional, isShortRunEnd }, index) {
     const isFirst = index === 0;
@@ -28,7 +28,7 @@ export function LineStopList({ line, lineStops }) {
         marker={(isTerminus && 'major') || (isOccasional ? 'occasional' : 'minor')}
         isFirst={isFirst}
         isLast={isLast}
-        onPress={() => navigation.push('StopDepartures', { stopId: stop.id })}
+        onPress={() => pushScreen('StopDepartures', { stopId: stop.id })}
       >
         <View style={styles.texts}>
           <AppText variant={isTerminus ? 'headline' : 'body'}>{stop.name}</AppText>

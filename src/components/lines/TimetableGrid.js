@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../../hooks/lines/useGridMetrics';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockValue } from '../../hooks/useNow';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getCallTime } from '../../utils/departures/tripCalls';
@@ -20,15 +20,15 @@ const getTripKey = (trip) => `${trip.tripId}|${trip.serviceDate}`;
 export function TimetableGrid({ grid: { rows, trips }, date }) {
   const { t } = useTranslation('lines');
   const styles = useStyles();
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
   const metrics = useGridMetrics();
   const isToday = useClockValue((now) => getRegionDate(now) === date);
   const nextTripIndex = useClockValue((now) => (isToday ? findNextTripIndex(trips, now) : -1));
   const [initialIndex] = useState(isToday && nextTripIndex === -1 ? trips.length - 1 : Math.max(nextTripIndex, 0));
   const dayEnd = getRegionTime(addDays(date, 1));
   const openTrip = useCallback(
-    ({ tripId, serviceDate }) => navigation.push('DepartureDetail', { tripId, serviceDate, callIndex: 0 }),
-    [navigation],
+    ({ tripId, serviceDate }) => pushScreen('DepartureDetail', { tripId, serviceDate, callIndex: 0 }),
+    [pushScreen],
   );
 
   // Short runs can leave the first screen of the grid without a time, so a header gives each trip's start.
@@ -60,7 +60,7 @@ export function TimetableGrid({ grid: { rows, trips }, date }) {
           {rows.map(({ stop }, rowIndex) => (
             <Touchable
               key={rowIndex}
-              onPress={() => navigation.push('StopDepartures', { stopId: stop.id })}
+              onPress={() => pushScreen('StopDepartures', { stopId: stop.id })}
               style={[styles.name, { height: metrics.rowHeight }]}
             >
               <AppText variant="label" weight="medium" numberOfLines={2} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>

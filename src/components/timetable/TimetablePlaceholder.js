@@ -1,5 +1,5 @@
 import { useTimetableNotice } from '../../hooks/timetable/useTimetableNotice';
-import { Button, EmptyState, ScreenScrollView, SkeletonRows } from '../common';
+import { EmptyState, RetryButton, ScreenScrollView, SkeletonRows } from '../common';
 import { InstallProgress } from './InstallProgress';
 
 /** Fills a screen that has no timetable yet. */
@@ -10,7 +10,7 @@ export function TimetablePlaceholder() {
       {notice ? (
         <EmptyState icon={notice.icon} tone={notice.tone} title={notice.title} message={notice.message}>
           {notice.phase && <InstallProgress phase={notice.phase} />}
-          {notice.action && <Button {...notice.action} />}
+          {notice.action && <RetryButton onPress={notice.action.onPress} />}
         </EmptyState>
       ) : (
         <SkeletonRows />

@@ -18,11 +18,13 @@ export function AlertDetailScreen({ route }) {
   const { openTab } = useAppNavigation();
   const timetable = useTimetable();
   const [alert] = useAlertsByIds(useMemo(() => [alertId], [alertId]));
-  const { isSuccess, isFetchedAfterMount, isPaused, refetch } = usePolledAlertsQuery();
+  const { data, isSuccess, isFetchedAfterMount, isPaused, refetch } = usePolledAlertsQuery();
 
   const networks = alert ? resolveAlertSubjects(alert, timetable).networks : [];
+  const isExpired = !alert && Boolean(data?.some(({ id }) => id === alertId));
   // Only a response received on this screen shows that the server no longer has the alert.
-  const hasEnded = !alert && isSuccess && isFetchedAfterMount && !isPaused;
+  const isWithdrawn = !alert && isSuccess && isFetchedAfterMount && !isPaused;
+  const hasEnded = isExpired || isWithdrawn;
 
   return (
     <Screen>

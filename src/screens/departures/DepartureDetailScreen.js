@@ -9,6 +9,7 @@ import {
   LineBadge,
   OfflineBanner,
   RefreshIndicator,
+  RetryButton,
   Screen,
   ScreenScrollView,
   SkeletonRows,
@@ -19,12 +20,15 @@ import { TripCallList } from '../../components/departures/TripCallList';
 import { TripMap } from '../../components/departures/TripMap';
 import { NotFoundScreen } from '../../components/timetable/NotFoundScreen';
 import { useDepartureDetail } from '../../hooks/departures/useDepartureDetail';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { isLive } from '../../utils/departures/departure';
 import { getRegionDate } from '../../utils/regionTime';
 
-export function DepartureDetailScreen({ route, navigation }) {
+export function DepartureDetailScreen({ route }) {
   const { t } = useTranslation('departures');
   const { formatDay } = useFormat();
+  const { pushScreen } = useAppNavigation();
   const { callIndex } = route.params;
   const { detail, isLoading, refresh } = useDepartureDetail(route.params);
 
@@ -44,8 +48,9 @@ export function DepartureDetailScreen({ route, navigation }) {
         screenTitle={t('trip.title')}
         title={t('trip.notFound.title')}
         message={t('trip.notFound.message')}
-        action={{ label: t('common:actions.retry'), onPress: refresh }}
-      />
+      >
+        <RetryButton onPress={refresh} />
+      </NotFoundScreen>
     );
   }
 
@@ -61,7 +66,7 @@ export function DepartureDetailScreen({ route, navigation }) {
         subtitle={`${line.network.name} · ${formatDay(getRegionDate(call.expectedAt))}`}
       />
       <ScreenScrollView refreshControl={<RefreshIndicator onRefresh={refresh} />}>
-        <OfflineBanner />
+        <OfflineBanner hasLiveTimes={calls.some(isLive)} />
         {call.status === 'cancelled' && <Banner tone="error" icon={CircleX} title={cancellationTitle} />}
         <DepartureSummary call={call} />
         {bookingRule && <BookingNotice rule={bookingRule} />}
@@ -71,7 +76,7 @@ export function DepartureDetailScreen({ route, navigation }) {
         <Button
           variant="secondary"
           label={t('trip.seeLine')}
-          onPress={() => navigation.push('LineDetail', { lineId: line.id, direction: pattern?.direction })}
+          onPress={() => pushScreen('LineDetail', { lineId: line.id, direction: pattern?.direction })}
         />
       </ScreenScrollView>
     </Screen>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Screen, StackHeader } from '../../components/common';
+import { Button, Screen, StackHeader } from '../../components/common';
 import { StopDepartures } from '../../components/departures/StopDepartures';
 import { FavoriteButton } from '../../components/favorites/FavoriteButton';
 import { NotFoundScreen } from '../../components/timetable/NotFoundScreen';
@@ -19,15 +19,9 @@ export function StopDeparturesScreen({ route }) {
 
   if (!stop) {
     return (
-      <NotFoundScreen
-        screenTitle={t('stop')}
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-        action={{
-          label: t('notFound.action'),
-          onPress: () => openTab('AroundMeTab', { screen: 'AroundMe', pop: true }),
-        }}
-      />
+      <NotFoundScreen screenTitle={t('stop')} title={t('notFound.title')} message={t('notFound.message')}>
+        <Button label={t('notFound.action')} onPress={() => openTab('AroundMeTab')} />
+      </NotFoundScreen>
     );
   }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LineBadge, Screen, StackHeader } from '../../components/common';
+import { Button, LineBadge, Screen, StackHeader } from '../../components/common';
 import { FavoriteButton } from '../../components/favorites/FavoriteButton';
 import { LineDetail } from '../../components/lines/LineDetail';
 import { NotFoundScreen } from '../../components/timetable/NotFoundScreen';
@@ -15,12 +15,9 @@ export function LineDetailScreen({ route }) {
 
   if (!line) {
     return (
-      <NotFoundScreen
-        screenTitle={t('line')}
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-        action={{ label: t('notFound.action'), onPress: () => openTab('LinesTab', { screen: 'Lines', pop: true }) }}
-      />
+      <NotFoundScreen screenTitle={t('line')} title={t('notFound.title')} message={t('notFound.message')}>
+        <Button label={t('notFound.action')} onPress={() => openTab('LinesTab')} />
+      </NotFoundScreen>
     );
   }
   return (

@@ -21,6 +21,8 @@ import { toEpochMs } from '../regionTime';
  * @property {import('../../services/api').components['schemas']['BookingRule'] | null} bookingRule
  */
 
+export const isLive = ({ status }) => status === 'live';
+
 export const getDepartureKey = ({ tripId, serviceDate, callIndex }) => `${tripId}|${serviceDate}|${callIndex}`;
 
 /** @returns {Departure} */

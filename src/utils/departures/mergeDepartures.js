@@ -1,5 +1,6 @@
 import { LIVE_ESTIMATE_MAX_AGE_MS, MINUTE_MS, SECOND_MS } from '../../config/constants';
 import { isEstimateFresh } from '../liveStatus';
+import { isLive } from './departure';
 
 // These three values are those of GET /departures.
 export const MAX_DEPARTURE_COUNT = 10;
@@ -20,7 +21,7 @@ export const DEPARTED_GRACE_MS = 30 * SECOND_MS;
 const getMatchKey = ({ lineId, stopId, scheduledAt, headsign }) => `${lineId}|${stopId}|${scheduledAt}|${headsign}`;
 
 function expireEstimate(departure, now) {
-  if (departure.status !== 'live' || isEstimateFresh(departure.receivedAt, now)) return departure;
+  if (!isLive(departure) || isEstimateFresh(departure.receivedAt, now)) return departure;
   return { ...departure, status: 'scheduled', expectedAt: departure.scheduledAt };
 }
 
@@ -61,7 +62,7 @@ export function mergeDepartures(scheduled, response, now) {
 /** Lists the instants at which the result of `mergeDepartures` can change. */
 export function listChangeTimes(scheduled, response) {
   const reported = response?.departures ?? [];
-  const estimates = reported.filter((departure) => departure.status === 'live');
+  const estimates = reported.filter(isLive);
   const departureTimes = [
     ...[...scheduled, ...reported].map((departure) => departure.scheduledAt),
     ...estimates.map((departure) => departure.expectedAt),

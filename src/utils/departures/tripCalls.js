@@ -1,5 +1,4 @@
 import { SECOND_MS } from '../../config/constants';
-import { isEstimateFresh } from '../liveStatus';
 import { toEpochMs } from '../regionTime';
 
 /**
@@ -25,10 +24,10 @@ export function listScheduledCalls(trip) {
 
 /**
  * @param {import('../../services/api').components['schemas']['TripStatus']} tripStatus
- * @returns {TripCall[]} Estimates that have expired at `now` are left out; cancellations stay.
+ * @param {boolean} isFresh When it is false, estimates revert to scheduled times. Cancellations stay.
+ * @returns {TripCall[]}
  */
-export function listLiveCalls({ calls, isCancelled, receivedAt }, now) {
-  const isFresh = isEstimateFresh(receivedAt, now);
+export function listLiveCalls({ calls, isCancelled }, isFresh) {
   function getStatus(call) {
     if (isCancelled) return 'cancelled';
     return call.status === 'live' && !isFresh ? 'scheduled' : call.status;

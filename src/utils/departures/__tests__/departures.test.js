@@ -107,14 +107,14 @@ describe('listLiveCalls', () => {
     estimatedDeparture: toText(minutes + 5),
   });
   const calls = [createCall('live', 10), createCall('cancelled', 20), createCall('live', 30)];
-  const tripStatus = { calls, isCancelled: false, receivedAt: toText(0) };
+  const tripStatus = { calls, isCancelled: false };
 
   test('uses departure times, and the arrival time at the last stop', () => {
-    expect(listLiveCalls(tripStatus, NOW).map((call) => call.expectedAt)).toEqual([15, 21, 34].map(toTime));
+    expect(listLiveCalls(tripStatus, true).map((call) => call.expectedAt)).toEqual([15, 21, 34].map(toTime));
   });
 
   test('keeps a skipped stop after the estimates expire', () => {
-    expect(listLiveCalls(tripStatus, toTime(2)).map((call) => call.status)).toEqual([
+    expect(listLiveCalls(tripStatus, false).map((call) => call.status)).toEqual([
       'scheduled',
       'cancelled',
       'scheduled',

@@ -5,7 +5,7 @@ import { useStorageFailureToast } from '../../hooks/settings/useStorageFailureTo
 import { useDeepLinks } from '../../hooks/useDeepLinks';
 
 /** Effects that run whichever screen is open. As a leaf component, their updates re-render nothing else. */
-export function PersonalEffects() {
+export function AppEffects() {
   useAlertLanguage();
   useAlertNotifications();
   useDeepLinks();
