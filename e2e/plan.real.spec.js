@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { choosePlace, getButton, getItineraryCards, openPlan, submitSearch } from './support/planScreens';
+import { getButton } from './support/navigation';
+import { choosePlace, getItineraryCards, openPlan, submitSearch } from './support/planScreens';
 
 test.use({ startTime: '2026-12-01T07:21:00+01:00' });
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { getDepartures, openLine, openLines, pushScreen } from './support/timetableScreens';
+import { pushScreen } from './support/navigation';
+import { getDepartures, openLine, openLines } from './support/timetableScreens';
 
 const BUSIEST_STOP_ID = 'palmbus:S_GSNF0A';
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/planScreens';
+import { getButton } from './support/navigation';
 import { CANNES, MINUTE_MS, moveRider, openItinerary, startTrip } from './support/tripScreens';
 
 test.use({ position: { lat: CANNES.lat, lon: CANNES.lon }, realtime: 'none' });

@@ -8,7 +8,7 @@ const { buildGtfsArchive } = require('./gtfs');
 const { encodeAlerts, encodeTripUpdates, encodeVehiclePositions } = require('./gtfsRealtime');
 const { RealtimeState } = require('./RealtimeState');
 const { buildSampleRegionFile } = require('./region');
-const { NETWORKS, getStop, listDepartures } = require('./timetable');
+const { NETWORKS, getStop, listDepartures, listStopsNear } = require('./timetable');
 
 const REALTIME_ENCODERS = {
   'trip-updates.pb': encodeTripUpdates,
@@ -56,6 +56,7 @@ async function startFeeds({ startTime, hasDemoScenario = true } = {}) {
       isReachable = value;
     },
     getStop,
+    listStopsNear,
     listDepartures: (stopId, { lineId } = {}) => listDepartures(stopId, getNow(), lineId),
     delayTrip: (tripId, delaySec) => realtime.delayTrip(tripId, delaySec),
     cancelTrip: (tripId) => realtime.cancelTrip(tripId),

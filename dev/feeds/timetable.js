@@ -111,11 +111,22 @@ function getNetwork(networkId) {
   return network;
 }
 
+function toApiStop(networkId, { id, name, lat, lon, wheelchair }) {
+  return { id: `${networkId}:${id}`, name, lat, lon, wheelchair };
+}
+
 /** Returns the parent stop called `name`, with the id that the API gives it. */
 function getStop(networkId, name) {
   const stop = getNetwork(networkId).stops.find((candidate) => candidate.name === name);
   if (!stop) throw new Error(`Sample network "${networkId}" has no stop named "${name}"`);
-  return { id: `${networkId}:${stop.id}`, name, lat: stop.lat, lon: stop.lon };
+  return toApiStop(networkId, stop);
+}
+
+/** Returns the parent stops within `radiusM` of `position`, nearest first. */
+function listStopsNear(position, radiusM) {
+  return NETWORKS.flatMap((network) => network.stops.map((stop) => toApiStop(network.id, stop)))
+    .filter((stop) => getDistanceM(position, stop) <= radiusM)
+    .sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second));
 }
 
 /** Returns the scheduled departures from the parent stop `stopId` after `nowMs`. Arguments and results use API ids. */
@@ -138,4 +149,13 @@ function listDepartures(stopId, nowMs, lineId) {
     .sort((first, second) => first.time - second.time);
 }
 
-module.exports = { NETWORKS, createSlug, formatClockTime, getNetwork, getStop, listDatedTrips, listDepartures };
+module.exports = {
+  NETWORKS,
+  createSlug,
+  formatClockTime,
+  getNetwork,
+  getStop,
+  listDatedTrips,
+  listDepartures,
+  listStopsNear,
+};

@@ -1,5 +1,6 @@
 import { defineScene, expect } from '../support/scenes';
-import { openAroundMe, waitForMaps } from '../support/tripScreens';
+import { waitForMap } from '../support/navigation';
+import { openAroundMe } from '../support/tripScreens';
 
 for (const [name, position] of [
   ['around-me-real-cannes', { lat: 43.5528, lon: 7.0172 }],
@@ -8,6 +9,6 @@ for (const [name, position] of [
   defineScene(name, { position }, async ({ page, app }) => {
     await openAroundMe({ page, app });
     await expect(page.getByText(app.t('nearby:title', { radius: '500 m' }))).toBeVisible();
-    await waitForMaps(page);
+    await waitForMap(page);
   });
 }

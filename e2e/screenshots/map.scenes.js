@@ -1,5 +1,6 @@
 import { defineScene, expect } from '../support/scenes';
-import { navigate, openAroundMe, waitForMaps } from '../support/tripScreens';
+import { pushScreen, waitForMap } from '../support/navigation';
+import { openAroundMe } from '../support/tripScreens';
 
 const CANNES_STATION = { lat: 43.5528, lon: 7.0172 };
 
@@ -7,7 +8,7 @@ function defineAroundMeScene(name, options, textKey) {
   defineScene(`around-me${name}`, options, async ({ page, app }) => {
     await openAroundMe({ page, app });
     await expect(page.getByText(app.t(textKey, { radius: '500 m' })).last()).toBeVisible({ timeout: 20_000 });
-    await waitForMaps(page);
+    await waitForMap(page);
   });
 }
 
@@ -28,13 +29,13 @@ defineScene('around-me-offline', { position: CANNES_STATION }, async ({ page, ap
   await openAroundMe({ page, app });
   await page.getByText(app.t('nearby:title', { radius: '500 m' })).waitFor();
   await app.setOffline(true);
-  await waitForMaps(page);
+  await waitForMap(page);
 });
 
 defineScene('around-me-loading', { position: CANNES_STATION }, async ({ page, app }) => {
   await page.route(`${app.apiUrl}/timetable/bundle`, () => {});
   await openAroundMe({ page, app });
-  await waitForMaps(page);
+  await waitForMap(page);
 });
 
 for (const [name, query, expectedText] of [
@@ -55,8 +56,8 @@ for (const [name, position] of [
   defineScene(name, { position }, async ({ page, app }) => {
     await app.open();
     await page.getByText(app.t('plan:sampleData')).waitFor();
-    await navigate(page, 'ChooseOnMap', { target: 'destination' });
+    await pushScreen(page, 'ChooseOnMap', { target: 'destination' });
     await expect(page.getByRole('button', { name: app.t('map:choose.confirm') })).toBeVisible();
-    await waitForMaps(page);
+    await waitForMap(page);
   });
 }

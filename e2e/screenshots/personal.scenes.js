@@ -1,17 +1,16 @@
 import bundle from '../../dev/fake-api/responses/bundle.json';
 import { createRouteFavorite, toStorageItems } from '../../dev/testing/riderData';
+import { getButton, openTab } from '../support/navigation';
 import {
   fillStorage,
   getFavorite,
   GRASSE_TO_SOPHIA,
   openSettings,
-  openTab,
   planFavoriteRoute,
   SAMPLE_FAVORITES,
   startDrag,
   swipeLeft,
 } from '../support/personalScreens';
-import { getButton } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
 
 const EDEN_ROC = { label: 'Eden Roc', lat: 43.5483, lon: 7.1213, stopId: 'envibus:eden-roc' };

@@ -1,7 +1,7 @@
 import { toStorageItems } from '../../dev/testing/riderData';
+import { waitForMap } from '../support/navigation';
 import { choosePlace, getItineraryCards, openPlan, submitSearch } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
-import { waitForMap } from '../support/timetableScreens';
 
 const OPTIONS = { startTime: '2026-12-01T07:21:00+01:00' };
 

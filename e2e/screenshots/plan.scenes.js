@@ -1,7 +1,7 @@
 import { toStorageItems } from '../../dev/testing/riderData';
+import { getButton, pushScreen, waitForMap } from '../support/navigation';
 import {
   choosePlace,
-  getButton,
   getItineraryCards,
   getPlaceField,
   openPlan,
@@ -9,7 +9,6 @@ import {
   toStopPlace,
 } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
-import { pushScreen, waitForMap } from '../support/timetableScreens';
 
 const MY_LOCATION = { isMyLocation: true };
 const IN_GRASSE = { lat: 43.6572, lon: 6.9243 };

@@ -1,6 +1,7 @@
 import bundle from '../../dev/fake-api/responses/bundle.json';
 import { defineScene, expect } from '../support/scenes';
-import { getDepartures, openLine, openLines, openStop, pushScreen, waitForMap } from '../support/timetableScreens';
+import { pushScreen, waitForMap } from '../support/navigation';
+import { getDepartures, openLine, openLines, openStop } from '../support/timetableScreens';
 
 const STOP_ID = 'palmbus:hotel-de-ville';
 const DAY_MS = 24 * 3600 * 1000;

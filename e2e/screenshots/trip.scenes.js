@@ -1,5 +1,6 @@
 import { defineScene, expect } from '../support/scenes';
-import { CANNES, MINUTE_MS, moveRider, navigate, openItinerary, startTrip, waitForMaps } from '../support/tripScreens';
+import { pushScreen, waitForMap } from '../support/navigation';
+import { CANNES, MINUTE_MS, moveRider, openItinerary, startTrip } from '../support/tripScreens';
 
 const OPTIONS = { position: { lat: CANNES.lat, lon: CANNES.lon }, realtime: 'none' };
 
@@ -7,7 +8,7 @@ const OPTIONS = { position: { lat: CANNES.lat, lon: CANNES.lon }, realtime: 'non
 function defineTripScene(name, arrangeTrip) {
   defineScene(`trip-${name}`, OPTIONS, async (fixtures) => {
     await arrangeTrip(fixtures, await startTrip(fixtures));
-    await waitForMaps(fixtures.page);
+    await waitForMap(fixtures.page);
   });
 }
 
@@ -74,14 +75,14 @@ defineScene('trip-notifications-off', OPTIONS, async (fixtures) => {
   await page.evaluate(() => window.mimosaPreview.notifications.setPermissionAnswer('denied'));
   await pressButton(page, app.t('trip:start'));
   await expect(page.getByText(app.t('trip:caveat.notificationsOff'), { exact: true })).toBeVisible();
-  await waitForMaps(page);
+  await waitForMap(page);
 });
 
 defineScene('trip-reminders', OPTIONS, async (fixtures) => {
   const { page, app } = fixtures;
   await openItinerary(fixtures);
   await page.getByRole('button', { name: app.t('trip:reminder.add') }).dispatchEvent('click');
-  await navigate(page, 'ActiveTrip');
+  await pushScreen(page, 'ActiveTrip');
   await expect(page.getByText(app.t('trip:upcoming'))).toBeVisible();
 });
 
@@ -92,12 +93,12 @@ defineScene('trip-inexact-alarms', OPTIONS, async (fixtures) => {
   });
   await startTrip(fixtures);
   await expect(page.getByText(app.t('trip:caveat.inexactAlarms'))).toBeVisible();
-  await waitForMaps(page);
+  await waitForMap(page);
 });
 
 defineScene('trip-none', {}, async ({ page, app }) => {
   await app.open();
   await page.getByRole('tab').first().waitFor();
-  await navigate(page, 'ActiveTrip');
+  await pushScreen(page, 'ActiveTrip');
   await expect(page.getByText(app.t('trip:empty.title'))).toBeVisible();
 });

@@ -1,7 +1,8 @@
 /** Data and actions shared by the tests and scenes of Alerts, Favorites and Settings. */
 import { createLineFavorite, createRouteFavorite, createStopFavorite } from '../../dev/testing/riderData';
 import { expect } from './fixtures';
-import { getButton, getItineraryCards } from './planScreens';
+import { getButton, openTab } from './navigation';
+import { getItineraryCards } from './planScreens';
 
 export const GRASSE_TO_SOPHIA = {
   origin: { label: 'Grasse Centre Ville', lat: 43.6598, lon: 6.9236, stopId: 'sillages:grasse-centre-ville' },
@@ -23,10 +24,6 @@ export const SAMPLE_FAVORITES = [
 
 export function getFavorite(page, label) {
   return page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
-}
-
-export async function openTab(page, app, name) {
-  await page.getByRole('tab', { name: app.t(`common:tabs.${name}`) }).click();
 }
 
 export async function openSettings(page, app) {

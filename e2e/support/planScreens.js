@@ -1,14 +1,10 @@
 import { expect } from './fixtures';
-import { pushScreen } from './timetableScreens';
+import { getButton, pushScreen } from './navigation';
 
 const startsWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
 export function toStopPlace({ id, name, lat, lon }) {
   return { label: name, lat, lon, stopId: id };
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Locates the Plan field of `target`, which is 'origin' or 'destination'. */
@@ -25,6 +21,15 @@ export async function choosePlace(page, app, target, text, suggestion = startsWi
 
 export function getItineraryCards(page) {
   return page.getByRole('button', { name: /(Leave at|Départ à) \d/ });
+}
+
+export async function readCardLabels(page) {
+  await expect(getItineraryCards(page).first()).toBeVisible();
+  return getItineraryCards(page).evaluateAll((cards) => cards.map((card) => card.ariaLabel));
+}
+
+export function listRides(itinerary) {
+  return itinerary.legs.filter((leg) => leg.tripId);
 }
 
 /** Taps Search and returns the body of the response. */

@@ -1,37 +1,12 @@
 import path from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { ROOT_DIRECTORY } from '../../dev/lib/paths';
+import { listAccessibilityViolations, listSmallTargets } from './accessibility';
 import { expect, test } from './fixtures';
 
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const FRAME_INTERVAL_MS = 250;
 const MAX_FRAME_COUNT = 8;
-const MIN_TARGET_SIZE = 44;
-const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'searchbox', 'slider', 'switch', 'tab']
-  .map((role) => `[role="${role}"]`)
-  .join();
-
-/** The axe-core rules for labels, roles and contrast. Its rules on document structure have no meaning on a phone. */
-const ACCESSIBILITY_RULES = [
-  'aria-command-name',
-  'aria-dialog-name',
-  'aria-input-field-name',
-  'aria-progressbar-name',
-  'aria-required-attr',
-  'aria-roles',
-  'aria-tab-name',
-  'aria-toggle-field-name',
-  'aria-valid-attr-value',
-  'button-name',
-  'color-contrast',
-  'image-alt',
-  'label',
-  'link-name',
-  'nested-interactive',
-  'role-img-alt',
-];
 
 /** Takes pictures until two in a row are equal, so that transitions have ended and the map is drawn. */
 async function saveStableScreenshot(page, filePath) {
@@ -43,28 +18,6 @@ async function saveStableScreenshot(page, filePath) {
     if (previousImage?.equals(image)) return;
     previousImage = image;
   }
-}
-
-async function listAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
-}
-
-/** Lists the controls on screen that are narrower or shorter than a touch target. */
-function listSmallTargets(page) {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll(
-      (controls, minSize) =>
-        controls
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-          .map(
-            (control) =>
-              `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth} x ${control.offsetHeight}`,
-          ),
-      MIN_TARGET_SIZE,
-    );
 }
 
 /**

@@ -1,4 +1,5 @@
 import { expect } from './fixtures';
+import { openTab, pushScreen } from './navigation';
 
 /** 250 m from Cannes station, and 150 m from the Saint-Philippe stop: a train, then a bus from Antibes. */
 export const CANNES = { label: 'Rue d’Antibes', lat: 43.5522, lon: 7.0218, stopId: null };
@@ -10,17 +11,13 @@ const SEARCH = { origin: CANNES, destination: SOPHIA, modes: ['bus', 'train'] };
 
 export const toPosition = ([lat, lon]) => ({ lat, lon });
 
-export function navigate(page, name, params) {
-  return page.evaluate((route) => window.mimosaPreview.navigationRef.navigate(...route), [name, params]);
-}
-
 export async function openAroundMe({ page, app }) {
   await app.open();
-  await page.getByRole('tab', { name: app.t('common:tabs.aroundMe') }).click();
+  await openTab(page, app, 'aroundMe');
 }
 
-export function waitForMaps(page) {
-  return expect(page.locator('[data-map-idle="true"]:visible').last()).toBeVisible({ timeout: 30_000 });
+export function getNearbyRows(page) {
+  return page.getByRole('button', { name: /min walk/ });
 }
 
 /** Opens the detail of the first train-and-bus itinerary from `CANNES` to `SOPHIA` after 08:10. Returns its legs. */
@@ -30,7 +27,7 @@ export async function openItinerary({ page, app, api }) {
   const itinerary = itineraries.find(({ legs }) => legs.map(({ mode }) => mode).join() === 'walk,train,walk,bus,walk');
   await app.open();
   await page.getByRole('tab').first().waitFor();
-  await navigate(page, 'ItineraryDetail', { itinerary, request, search: SEARCH });
+  await pushScreen(page, 'ItineraryDetail', { itinerary, request, search: SEARCH });
 
   const [firstWalk, train, transferWalk, bus, lastWalk] = itinerary.legs;
   return { firstWalk, train, transferWalk, bus, lastWalk };
