@@ -4,6 +4,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { badge: 8, banner: 12, card: 16, sheet: 24, pill: 999 };
 export const SCREEN_PADDING = SPACING.lg;
 export const TOUCH_TARGET = 44;
+/** Keeps a large target from flashing its pressed state at the start of a scroll or a swipe. */
+export const SCROLL_PRESS_DELAY_MS = 80;
 
 export const TYPOGRAPHY = {
   largeTitle: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { use, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /**
@@ -12,4 +12,12 @@ export function useAnnouncement(text) {
   useEffect(() => {
     if (text && (!navigation || navigation.isFocused())) AccessibilityInfo.announceForAccessibility(text);
   }, [text, navigation]);
+}
+
+/** Like `useAnnouncement`, but silent until `text` first changes: for a status that is already on the screen. */
+export function useChangeAnnouncement(text) {
+  const [initialText] = useState(text);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && text !== initialText) setHasChanged(true);
+  useAnnouncement(hasChanged && text);
 }

@@ -3,7 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary } from '../components/app/CrashBoundary';
 
 const Stack = createNativeStackNavigator();
-const SCREEN_OPTIONS = { headerShown: false };
+// On iOS 26, swipe back would otherwise start anywhere on the screen, and compete with maps and sliders.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function renderScreenLayout({ children, navigation, route }) {
   const isFirstScreen = navigation.getState().routes[0].key === route.key;

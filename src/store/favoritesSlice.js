@@ -1,12 +1,6 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
-import {
-  FAVORITE_KINDS,
-  getLabelError,
-  isSameFavorite,
-  MAX_FAVORITE_COUNT,
-  normalizeLabel,
-} from '../utils/favorites/favorite';
+import { getLabelError, isSameFavorite, MAX_FAVORITE_COUNT, normalizeLabel } from '../utils/favorites/favorite';
 import { isPlace } from '../utils/places';
 import { isModeList } from './preferencesSlice';
 
@@ -57,10 +51,6 @@ export const favoritesRecord = { name: 'favorites', version: 1, isValidItem: isF
 
 export const { favoriteRenamed, favoriteMoved } = favoritesSlice.actions;
 export const { selectFavorites } = favoritesSlice.selectors;
-
-export const selectFavoritesByKind = createSelector([selectFavorites], (favorites) =>
-  Object.fromEntries(FAVORITE_KINDS.map((kind) => [kind, favorites.filter((favorite) => favorite.kind === kind)])),
-);
 
 /** The thunk returns 'added', 'duplicate' or 'limitReached'. Without `index`, the favorite is appended. */
 export function insertFavorite(favorite, index) {

@@ -22,11 +22,12 @@ export function AlertPeriodRows({ alert }) {
 
   return (
     <RowGroup>
-      <ListRow icon={CalendarClock} title={t('detail.start')} subtitle={describeTime(alert.startsAt)} />
+      <ListRow accessible icon={CalendarClock} title={describeTime(alert.startsAt)} subtitle={t('detail.start')} />
       <ListRow
+        accessible
         icon={CalendarCheck}
-        title={t('detail.end')}
-        subtitle={alert.endsAt === null ? t('period.noEnd') : describeTime(alert.endsAt)}
+        title={alert.endsAt === null ? t('period.noEnd') : describeTime(alert.endsAt)}
+        subtitle={t('detail.end')}
       />
     </RowGroup>
   );

@@ -10,11 +10,12 @@ export function AlertSkeleton() {
   const { t } = useTranslation('alerts');
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+      <Skeleton width={72} height={12} style={styles.heading} />
       {TITLE_WIDTHS.map((width) => (
         <Card key={width} style={styles.card}>
-          <Skeleton width={84} height={24} radius={RADIUS.pill} />
-          <Skeleton width={width} height={18} />
-          <Skeleton width={32} height={24} radius={RADIUS.badge} />
+          <Skeleton width={84} height={23} radius={RADIUS.pill} />
+          <Skeleton width={width} height={21} />
+          <Skeleton width={32} height={22} radius={RADIUS.badge} />
         </Card>
       ))}
     </View>
@@ -22,6 +23,7 @@ export function AlertSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingTop: SPACING.sm },
-  card: { gap: SPACING.md },
+  list: { gap: SPACING.md },
+  heading: { marginLeft: SPACING.xs },
+  card: { gap: SPACING.sm },
 });

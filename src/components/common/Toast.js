@@ -1,3 +1,6 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -5,15 +8,23 @@ import { RADIUS, SCREEN_PADDING, SPACING, TOUCH_TARGET } from '../../config/them
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 /** Clears the tab bar, and the action bar of a screen without one. */
 const BOTTOM_OFFSET = 84;
 
-export function Toast({ message, actionLabel, onAction }) {
+export function Toast({ message, action, onDismiss }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { bottom } = useSafeAreaInsets();
+
+  function runAction() {
+    onDismiss();
+    action.onPress();
+  }
+
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
@@ -22,13 +33,16 @@ export function Toast({ message, actionLabel, onAction }) {
       <AppText role="alert" color="onInverse" style={styles.message}>
         {message}
       </AppText>
-      {actionLabel ? (
-        <Touchable onPress={onAction} style={styles.action}>
-          <AppText variant="headline" color="accent">
-            {actionLabel}
-          </AppText>
-        </Touchable>
-      ) : null}
+      {action && (
+        <View style={styles.buttons}>
+          <Touchable onPress={runAction} style={styles.action}>
+            <AppText variant="headline" color="accent">
+              {action.label}
+            </AppText>
+          </Touchable>
+          <IconButton icon={X} variant="plain" color="onInverse" label={t('toast.dismiss')} onPress={onDismiss} />
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -49,5 +63,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   wrappingToast: { flexWrap: 'wrap', paddingVertical: SPACING.sm },
   message: { flexShrink: 1, paddingVertical: 13 },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, marginLeft: 'auto', justifyContent: 'center' },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginLeft: 'auto',
+    marginRight: -SPACING.md,
+  },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
 }));

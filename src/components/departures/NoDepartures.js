@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { useNoDepartureReason } from '../../hooks/departures/useNoDepartureReason';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { addDays, getRegionDate } from '../../utils/regionTime';
@@ -14,14 +14,13 @@ import { NoTimetableState } from '../timetable/NoTimetableState';
 export function NoDepartures({ stop }) {
   const { t } = useTranslation('departures');
   const { formatDate } = useFormat();
-  const timetable = useTimetable();
   const today = useClockValue(getRegionDate);
-  const uncoveredDate = findFirstUncoveredDate(stop.network, today);
+  const reason = useNoDepartureReason(stop);
 
-  if (uncoveredDate === today) return <NoTimetableState network={stop.network} date={today} />;
-  if (timetable.getBoardingCalls(stop.id).length === 0) {
+  if (reason === 'noTimetable') return <NoTimetableState network={stop.network} date={today} />;
+  if (reason === 'arrivalsOnly') {
     return <EmptyState icon={LogOut} title={t('arrivalsOnly.title')} message={t('arrivalsOnly.message')} />;
   }
-  const date = formatDate(addDays(uncoveredDate, -1));
+  const date = formatDate(addDays(findFirstUncoveredDate(stop.network, today), -1));
   return <EmptyState icon={Clock} title={t('none.title')} message={t('none.message', { date })} />;
 }

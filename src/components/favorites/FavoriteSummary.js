@@ -1,18 +1,16 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../config/theme';
+import { SPACING } from '../../config/theme';
 import { useFavoriteAlertSeverity } from '../../hooks/favorites/useFavoriteAlertSeverity';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { SeverityIcon } from '../alerts/SeverityIcon';
-import { AppText, IconCircle, LineBadge, MODE_ICONS, Touchable } from '../common';
+import { AppText, IconCircle, LineBadge, MODE_ICONS } from '../common';
 
 /** The button that opens a favorite. `description` is the result of `describeFavorite`. */
-export function FavoriteSummary({ favorite, description, commands, onPress }) {
+export function FavoriteSummary({ favorite, description, commands, ...pressProps }) {
   const { t } = useTranslation('favorites');
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const severity = useFavoriteAlertSeverity(favorite);
   const { line, mode, details, isNoLongerServed } = description;
@@ -26,13 +24,13 @@ export function FavoriteSummary({ favorite, description, commands, onPress }) {
   ];
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={spokenParts.filter(Boolean).join(', ')}
       accessibilityActions={commands.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) => commands.find(({ name }) => name === nativeEvent.actionName)?.run()}
-      onPress={onPress}
       style={styles.summary}
-      pressedStyle={styles.pressed}
+      {...pressProps}
     >
       <View style={[styles.identity, isLargeText && styles.stackedIdentity]}>
         {line && <LineBadge line={line} size="large" />}
@@ -54,11 +52,11 @@ export function FavoriteSummary({ favorite, description, commands, onPress }) {
         </View>
       </View>
       {severity && <SeverityIcon severity={severity} />}
-    </Touchable>
+    </Pressable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   summary: {
     flex: 1,
     minHeight: 60,
@@ -71,5 +69,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedIdentity: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
   texts: { flexShrink: 1, maxWidth: '100%', gap: 1 },
-  pressed: { borderRadius: RADIUS.card, backgroundColor: colors.pressed },
-}));
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlatform } from '../../hooks/usePlatform';
 import { getLoopMidpointName } from '../../utils/lines/patterns';
 import { AppText, Card, IconButton } from '../common';
@@ -14,6 +15,9 @@ export function DirectionCard({ pattern, onReverse }) {
   const { stops } = pattern;
   const midpointName = getLoopMidpointName(pattern);
   const isLoop = midpointName !== null;
+  const prefix = t(isLoop ? 'direction.loop' : 'direction.to');
+  const destinationName = stops.at(-1).name;
+  useChangeAnnouncement(`${prefix} ${destinationName}`);
 
   function reverseDirection() {
     haptics.select();
@@ -22,12 +26,12 @@ export function DirectionCard({ pattern, onReverse }) {
 
   return (
     <Card style={styles.card}>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <AppText variant="headline">
           <AppText variant="callout" color="textSecondary">
-            {t(isLoop ? 'direction.loop' : 'direction.to')}
+            {prefix}
           </AppText>{' '}
-          {stops.at(-1).name}
+          {destinationName}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {isLoop ? t('direction.via', { name: midpointName }) : t('direction.from', { name: stops[0].name })}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -32,6 +32,7 @@ export function LineList() {
   const [filterText, setFilterText] = useState('');
   const items = useMemo(() => createItems(filterLines(timetable.lines, filterText)), [timetable, filterText]);
   const openLine = useCallback((line) => navigation.navigate('LineDetail', { lineId: line.id }), [navigation]);
+  useScrollToTop(listRef);
 
   function changeFilter(text) {
     setFilterText(text);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import { FONTS } from '../../config/fonts';
-import { TYPOGRAPHY } from '../../config/theme';
+import { SCROLL_PRESS_DELAY_MS, TYPOGRAPHY } from '../../config/theme';
 import { MAX_GRID_FONT_SCALE } from '../../hooks/lines/useGridMetrics';
 import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -50,8 +50,7 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHead
     <Touchable
       aria-label={isNext ? `${t('grid.nextRun')}. ${label}` : label}
       onPress={() => onPress(trip)}
-      // The delay keeps a column from flashing at the start of a scroll.
-      unstable_pressDelay={80}
+      unstable_pressDelay={SCROLL_PRESS_DELAY_MS}
       style={[{ width: metrics.columnWidth }, isNext && styles.next]}
       pressedStyle={styles.pressed}
     >

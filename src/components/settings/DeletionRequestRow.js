@@ -6,12 +6,14 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { useDeletionRequest } from '../../hooks/settings/useDeletionRequest';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText, Banner, ListRow } from '../common';
 
 export function DeletionRequestRow() {
   const { t } = useTranslation('settings');
   const { status, sendRequest } = useDeletionRequest();
   const isAccepted = status === 'accepted';
+  useChangeAnnouncement(t(`deletionRequest.${status === 'pending' ? 'pendingTitle' : status}`));
 
   return (
     <>
@@ -20,7 +22,7 @@ export function DeletionRequestRow() {
         tone={isAccepted ? 'primary' : 'neutral'}
         title={t('deletionRequest.title')}
         subtitle={
-          <AppText aria-live="polite" variant="caption" color={isAccepted ? 'primary' : 'textSecondary'}>
+          <AppText variant="caption" color={isAccepted ? 'primary' : 'textSecondary'}>
             {t(`deletionRequest.${status === 'pending' ? 'none' : status}`)}
           </AppText>
         }

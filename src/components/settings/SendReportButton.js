@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApi } from '../../hooks/useApi';
 import { sendErrorReport } from '../../store/diagnostics';
 import { AppText, Button } from '../common';
@@ -16,6 +17,7 @@ export function SendReportButton({ error }) {
     mutationFn: () => dispatch(sendErrorReport(api, error)),
     networkMode: 'always',
   });
+  useAnnouncement((isSuccess && t('report.sent')) || (isError && t('report.failure')));
 
   return (
     <>
@@ -27,7 +29,7 @@ export function SendReportButton({ error }) {
         isLoading={isPending}
         onPress={() => mutate()}
       />
-      <AppText aria-live="polite" variant="caption" color={isError ? 'error' : 'textSecondary'} align="center">
+      <AppText variant="caption" color={isError ? 'error' : 'textSecondary'} align="center">
         {t(isError ? 'report.failure' : 'report.contents')}
       </AppText>
     </>

@@ -6,7 +6,7 @@ import { persistenceStatusChanged, selectStorageProblem } from '../../store/pers
 import { synchronizeStoredState } from '../../store/storedState';
 import { Banner } from '../common';
 
-export function StorageBanner() {
+export function StorageBanner({ style }) {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
   const problem = useSelector(selectStorageProblem);
@@ -24,6 +24,7 @@ export function StorageBanner() {
         onPress: () =>
           dispatch(isDamaged ? persistenceStatusChanged({ hasDamagedRecord: false }) : synchronizeStoredState()),
       }}
+      style={style}
     />
   );
 }

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { useTimetableStatus } from '../../hooks/timetable/useTimetable';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useClockValue } from '../../hooks/useNow';
@@ -35,10 +36,13 @@ export function TimetableFreshness() {
     return [describeValidity(network), lastImport].filter(Boolean).join(' · ');
   }
 
+  const failureTitle = failure && !isUpdating && t(`${failure}.title`);
+  useChangeAnnouncement(failureTitle || describeCheck());
+
   const status = (
-    <AppText variant="caption" color="textSecondary" aria-live="polite">
+    <AppText variant="caption" color="textSecondary">
       {describeCheck()}
-      {failure && !isUpdating && <AppText variant="caption" color="error">{`\n${t(`${failure}.title`)}`}</AppText>}
+      {failureTitle && <AppText variant="caption" color="error">{`\n${failureTitle}`}</AppText>}
     </AppText>
   );
   const updateButton = (
@@ -54,7 +58,7 @@ export function TimetableFreshness() {
     <RowGroup>
       <ListRow title={t('freshness.title')} subtitle={status} trailing={updateButton} />
       {timetable?.networks.map((network) => (
-        <ListRow key={network.id} title={network.name} subtitle={describeNetwork(network)} />
+        <ListRow key={network.id} accessible title={network.name} subtitle={describeNetwork(network)} />
       ))}
     </RowGroup>
   );

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -22,6 +23,7 @@ const isSectionRow = (row) => typeof row === 'string';
 
 export function AlertsScreen() {
   const { t } = useTranslation('alerts');
+  const listRef = useRef(null);
   const [filter, setFilter] = useState(NO_ALERT_FILTER);
   const favorites = useSelector(selectFavorites);
   const timetable = useTimetable();
@@ -31,6 +33,7 @@ export function AlertsScreen() {
     () => buildAlertRows(filterAlerts(alerts, filter, favorites, timetable)),
     [alerts, filter, favorites, timetable],
   );
+  useScrollToTop(listRef);
   const refreshControl = <RefreshIndicator onRefresh={refetch} />;
 
   return (
@@ -39,6 +42,7 @@ export function AlertsScreen() {
       <AlertFilters filter={filter} onChange={setFilter} style={styles.filters} />
       {rows.length > 0 ? (
         <FlashList
+          ref={listRef}
           key={JSON.stringify(filter)}
           data={rows}
           keyExtractor={(row) => (isSectionRow(row) ? row : row.id)}

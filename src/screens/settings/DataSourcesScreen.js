@@ -16,11 +16,11 @@ export function DataSourcesScreen() {
     <ListRow
       key={name}
       accessible
-      role={url && 'link'}
+      role={url ? 'link' : undefined}
       title={name}
       subtitle={`${publisher} · ${licence}`}
-      trailing={url && <Icon icon={ExternalLink} size={16} color="control" />}
-      onPress={url && (() => openUrl(url))}
+      trailing={url ? <Icon icon={ExternalLink} size={16} color="control" /> : null}
+      onPress={url ? () => openUrl(url) : undefined}
     />
   );
 

@@ -1,3 +1,5 @@
+import { compareLineNames } from '../lines/compareLineNames';
+
 function getNamedStopIds(alert) {
   return [...alert.stopIds, ...alert.affectedStopIds];
 }
@@ -39,7 +41,9 @@ export function resolveAlertSubjects(alert, timetable) {
   const resolveIds = (ids, getEntity) => [...new Set(ids.map(getEntity))].filter(Boolean);
   return {
     networks: resolveIds(alert.networkIds, (id) => timetable?.getNetwork(id)),
-    lines: resolveIds(alert.lineIds, (id) => timetable?.getLine(id)),
+    lines: resolveIds(alert.lineIds, (id) => timetable?.getLine(id)).sort((first, second) =>
+      compareLineNames(first.shortName, second.shortName),
+    ),
     stops: resolveIds(getNamedStopIds(alert), (id) => timetable?.getParentStop(id)),
   };
 }

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import bundle from '../../../../dev/fake-api/responses/bundle.json';
-import { renderWithApp } from '../../../../dev/testing/render';
+import { renderApp, renderWithApp } from '../../../../dev/testing/render';
 import { createAlert, createLineFavorite } from '../../../../dev/testing/riderData';
 import { setUpRiderPlatform } from '../../../../dev/testing/riderPlatform';
 import { LegAlertLinks } from '../../../components/alerts/LegAlertLinks';
@@ -100,6 +100,22 @@ describe('Alert detail', () => {
   test('explains an unknown id', async () => {
     await renderDetail('unknown');
     expect(await screen.findByText('This alert is no longer available')).toBeVisible();
+  });
+
+  test('explains a cached alert that has expired, without waiting for a refresh', async () => {
+    const alerts = [ALERTS[0], createAlert('Parade', { end: '2020-02-01T00:00:00+01:00' })];
+    const { navigationRef } = await renderWithAlerts(<AlertsScreen />, { alerts });
+    await screen.findByText('Roadworks');
+    await act(async () => navigationRef.navigate('AlertDetail', { alertId: 'Parade' }));
+    expect(screen.getByText('This alert is no longer available')).toBeVisible();
+  });
+
+  test('returns from an ended alert to the list of its own tab', async () => {
+    const { navigationRef } = await renderApp({ platform: await rider.createPlatform() });
+    await act(async () => navigationRef.navigate('AlertsTab'));
+    await act(async () => navigationRef.navigate('AlertDetail', { alertId: 'unknown' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'See current alerts' }));
+    await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Alerts'));
   });
 });
 

@@ -12,6 +12,7 @@ import { createConnectivity } from '../../../../dev/testing/standins/connectivit
 import { createOpenDatabase } from '../../../../dev/testing/standins/database';
 import { createSocketStandIn } from '../../../../dev/testing/standins/socket';
 import { DepartureRow } from '../../../components/departures/DepartureRow';
+import { useDepartureDetail } from '../../../hooks/departures/useDepartureDetail';
 import { useDepartures } from '../../../hooks/departures/useDepartures';
 import { preferencesChanged } from '../../../store/preferencesSlice';
 
@@ -58,6 +59,8 @@ async function openStop({ stopId = STOP_ID, ...options } = {}) {
 }
 
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const pressTwice = (element) => [element, element].forEach((target) => fireEvent.press(target));
+const listRouteNames = (navigationRef) => navigationRef.getRootState().routes.map((route) => route.name);
 const findDeparture = (description) => screen.findByRole('button', { name: `Line A to Chancel, ${description}` });
 
 beforeEach(() => {
@@ -142,6 +145,23 @@ describe('Stop departures', () => {
     expect(await findDeparture('in 8 minutes, scheduled')).toBeOnTheScreen();
   });
 
+  test('offline, keeps an estimate until it expires and says so in the banner', async () => {
+    const { pushDepartures, platform } = await openStop();
+    await pushDepartures(createApiDeparture('08:11', { status: 'live', estimatedTime: toTime('08:09') }));
+    await findDeparture('in 8 minutes, Live, 2 min early');
+    await act(async () => platform.connectivity.setOnline(false));
+    expect(screen.getByText("You're offline — showing the last live times")).toBeOnTheScreen();
+    await advanceSeconds(121);
+    expect(screen.getByText("You're offline — showing scheduled times")).toBeOnTheScreen();
+  });
+
+  test('opens one screen on a double tap', async () => {
+    const { navigationRef } = await openStop();
+    const row = await findDeparture('in 10 minutes, scheduled');
+    await act(async () => pressTwice(row));
+    expect(listRouteNames(navigationRef)).toEqual(['Test', 'StopDepartures', 'DepartureDetail']);
+  });
+
   test('keeps a cancellation without a response', async () => {
     const { pushDepartures } = await openStop();
     await pushDepartures(createApiDeparture('08:11', { status: 'cancelled' }));
@@ -188,6 +208,31 @@ describe('Departure detail', () => {
     await pushDepartures(createApiDeparture('08:11', { status: 'cancelled' }));
     fireEvent.press(await findDeparture('in 10 minutes, Cancelled'));
     expect(await screen.findByText('This trip will not stop at Inria')).toBeOnTheScreen();
+  });
+
+  test("shows the stop's estimate when the trip cannot be fetched", async () => {
+    const { pushDepartures } = await openStop();
+    await pushDepartures(createApiDeparture('08:11', { status: 'live', estimatedTime: toTime('08:09') }));
+    fireEvent.press(await findDeparture('in 8 minutes, Live, 2 min early'));
+    expect(await screen.findByRole('button', { name: 'Inria, 08:09, Live, 2 min early' })).toBeOnTheScreen();
+  });
+
+  test('closes one screen on a double tap of Back', async () => {
+    const { navigationRef } = await openStop();
+    fireEvent.press(await findDeparture('in 10 minutes, scheduled'));
+    await screen.findByText('Leaves from');
+    await act(async () => pressTwice(screen.getByRole('button', { name: 'Back' })));
+    expect(listRouteNames(navigationRef)).toEqual(['Test', 'StopDepartures']);
+  });
+
+  test('is not re-rendered by the clock while no estimate expires', async () => {
+    const params = { tripId: 'envibus:A@08:11', serviceDate: TODAY, callIndex: 0 };
+    const platform = await createPlatform({ connectivity: createConnectivity({ isOnline: false }) });
+    const { result } = await renderHookWithApp(() => useDepartureDetail(params), { platform });
+    await waitFor(() => expect(result.current.detail).not.toBeNull());
+    const { detail } = result.current;
+    await advanceSeconds(60);
+    expect(result.current.detail).toBe(detail);
   });
 });
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildBundle } from '../../../../dev/testing/buildBundle';
 import { renderWithApp } from '../../../../dev/testing/render';
@@ -55,6 +56,26 @@ describe('the list', () => {
     await waitFor(() =>
       expect(rider.listRequests('/departures').map(({ query }) => query.getAll('stopId').length)).toEqual([50]),
     );
+  });
+
+  test('mounts only the first rows of 50 favorites', async () => {
+    await renderWithFavorites(FIFTY_NAMES.map(createStop));
+    expect((await screen.findAllByLabelText(/^Edit /)).length).toBeLessThan(20);
+  });
+
+  test('requests departures and alerts again on pull to refresh', async () => {
+    await renderWithFavorites(STOPS);
+    const countRequests = () => ['/departures', '/alerts'].map((path) => rider.listRequests(path).length);
+    await screen.findAllByText('Antibes');
+    await waitFor(() => expect(countRequests()).toEqual([1, 1]));
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    expect(countRequests()).toEqual([2, 2]);
+  });
+
+  test('does not call an expired timetable "no departures"', async () => {
+    const lines = [{ name: 'A', patterns: [{ stops: ['Inria', 'Antibes'], times: ['08:00'] }] }];
+    await renderWithFavorites([createStop('Inria')], { bundle: buildBundle({ lines, dates: ['2020-01-01'] }) });
+    expect(await screen.findByText('No timetable for this date')).toBeVisible();
   });
 
   test('marks only the stops and lines that the timetable lacks', async () => {

@@ -72,6 +72,11 @@ test('resolveAlertSubjects merges platforms and omits unknown ids', () => {
   expect(resolveAlertSubjects(alert, timetable).stops.map((stop) => stop.name)).toEqual(['Inria']);
 });
 
+test('resolveAlertSubjects lists lines in natural order', () => {
+  const alert = createAlert('alert', { lineIds: ['envibus:B', 'envibus:A'] });
+  expect(resolveAlertSubjects(alert, timetable).lines.map((line) => line.shortName)).toEqual(['A', 'B']);
+});
+
 test.each([
   ['active', '2026-11-01T08:00', null, 'Until further notice'],
   ['active', '2026-11-01T08:00', '2026-12-01T21:00', 'Until 21:00'],
