@@ -3,6 +3,7 @@ package planning
 import (
 	"math"
 	"slices"
+	"time"
 
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/streets"
@@ -15,6 +16,7 @@ type bruteForce struct {
 	source  *timetable.Timetable
 	request Request
 	updates timetable.TripUpdates
+	now     time.Time
 }
 
 // run is one dated trip with its expected times in Unix seconds.
@@ -68,14 +70,19 @@ func (b *bruteForce) isAccessible(stop timetable.StopIndex) bool {
 		access == timetable.WheelchairUnknown && b.request.AllowsUnknownAccess
 }
 
+// isBookable applies only the minimum notice of a rule, which is all that random networks have.
+func (b *bruteForce) isBookable(rule timetable.BookingRuleIndex, unixSeconds int64) bool {
+	return rule == timetable.NoIndex || unixSeconds >= b.now.Add(b.source.BookingRules[rule].MinNotice).Unix()
+}
+
 func (b *bruteForce) canBoard(r *run, callIndex int) bool {
 	call := r.pattern.Calls[callIndex]
-	return call.CanBoard && call.BoardingRule == timetable.NoIndex && !r.isSkipped[callIndex] && b.isAccessible(call.Stop)
+	return call.CanBoard && b.isBookable(call.BoardingRule, r.departures[callIndex]) && !r.isSkipped[callIndex] && b.isAccessible(call.Stop)
 }
 
 func (b *bruteForce) canAlight(r *run, callIndex int) bool {
 	call := r.pattern.Calls[callIndex]
-	return call.CanAlight && call.AlightingRule == timetable.NoIndex && !r.isSkipped[callIndex] && b.isAccessible(call.Stop)
+	return call.CanAlight && b.isBookable(call.AlightingRule, r.arrivals[callIndex]) && !r.isSkipped[callIndex] && b.isAccessible(call.Stop)
 }
 
 func (b *bruteForce) getWalkSeconds(from, to geo.Point) (seconds int64, isAllowed bool) {

@@ -185,9 +185,11 @@ func (q *query) findFasterReservedJourney(request routing.Request, journeys []ro
 	if slices.MinFunc(request.BookableFrom, time.Time.Compare).Unix() > latestRide {
 		return nil
 	}
-	return slices.DeleteFunc(q.planner.router.FindJourneys(&request), func(journey routing.Journey) bool {
-		return !isSooner(&journey.Summary, &best.Summary, request.IsArriveBy)
-	})
+	request.Deadline = time.Unix(best.Arrival-1, 0)
+	if request.IsArriveBy {
+		request.Deadline = time.Unix(best.Departure+1, 0)
+	}
+	return q.planner.router.FindJourneys(&request)
 }
 
 // listBookableTimes returns, for each booking rule, the earliest ride whose deadline has not passed.

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"strings"
 	"testing"
+	"time"
 )
 
 var seedCount = flag.Uint64("seeds", 500, "number of random networks in each property test")
@@ -20,7 +21,7 @@ func checkProperty(t *testing.T, check func(f *fixture, reference *bruteForce, r
 			continue
 		}
 		if err == nil {
-			err = check(f, &bruteForce{f.planner.Timetable, f.request, *f.live.TripUpdates}, result)
+			err = check(f, &bruteForce{f.planner.Timetable, f.request, *f.live.TripUpdates, f.live.Now}, result)
 		}
 		if err != nil {
 			t.Fatalf("seed %d: %v\nrequest: %+v\nitineraries:\n%s\ntimetable:\n%s",
@@ -30,22 +31,16 @@ func checkProperty(t *testing.T, check func(f *fixture, reference *bruteForce, r
 }
 
 func TestFirstItineraryHasTheBestTimeOfBruteForce(t *testing.T) {
-	checkProperty(t, func(f *fixture, reference *bruteForce, result Result) error {
-		expected, isFound := reference.findBestTime()
-		if isFound != (len(result.Itineraries) > 0) {
-			return fmt.Errorf("brute force found a journey: %t", isFound)
-		}
-		if !isFound {
-			return nil
-		}
-		actual := result.Itineraries[0].Arrival
-		if f.request.IsArriveBy {
-			actual = result.Itineraries[0].Departure
-		}
-		if actual != expected {
-			return fmt.Errorf("best time differs from brute force by %d s", actual-expected)
-		}
-		return nil
+	checkProperty(t, func(_ *fixture, reference *bruteForce, result Result) error {
+		return checkBestTime(reference, result)
+	})
+}
+
+func TestFirstItineraryHasTheBestTimeOfBruteForceWithOpenReservations(t *testing.T) {
+	checkProperty(t, func(f *fixture, reference *bruteForce, _ Result) error {
+		f.live.Now = f.request.Time.Add(-randomNetworkNotice - 48*time.Hour)
+		reference.now = f.live.Now
+		return checkBestTime(reference, f.planPage(""))
 	})
 }
 
@@ -117,6 +112,24 @@ func listRideLegs(itinerary Itinerary) []Leg {
 		}
 	}
 	return rides
+}
+
+func checkBestTime(reference *bruteForce, result Result) error {
+	expected, isFound := reference.findBestTime()
+	if isFound != (len(result.Itineraries) > 0) {
+		return fmt.Errorf("brute force found a journey: %t", isFound)
+	}
+	if !isFound {
+		return nil
+	}
+	actual := result.Itineraries[0].Arrival
+	if reference.request.IsArriveBy {
+		actual = result.Itineraries[0].Departure
+	}
+	if actual != expected {
+		return fmt.Errorf("best time differs from brute force by %d s", actual-expected)
+	}
+	return nil
 }
 
 func checkLegSequence(request Request, itinerary Itinerary) error {

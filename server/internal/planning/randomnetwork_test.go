@@ -11,6 +11,9 @@ import (
 	"mimosa/server/internal/timetable/timetabletest"
 )
 
+// randomNetworkNotice is so long that nothing can be reserved unless a test moves the clock back.
+const randomNetworkNotice = 1000 * time.Hour
+
 // randomNetwork writes a small text timetable of two networks that uses every feature of the model.
 type randomNetwork struct {
 	*rand.Rand
@@ -37,7 +40,7 @@ func (n *randomNetwork) pickRarely(oneIn int, text string) string {
 }
 
 func (n *randomNetwork) addNetwork(id string) {
-	n.addStatement("network %s\nbooking %s-booking notice=1000h", id, id)
+	n.addStatement("network %s\nbooking %s-booking notice=%s", id, id, randomNetworkNotice)
 	firstStop := len(n.stops)
 	for index := range 5 + n.IntN(4) {
 		stop := fmt.Sprintf("%s%d", id, index)

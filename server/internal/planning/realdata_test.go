@@ -62,7 +62,7 @@ func TestRealFeeds(t *testing.T) {
 			f.request.IsArriveBy = index%2 == 0
 			f.live.Now = request.Time.AddDate(0, 0, 2) // Every booking deadline has passed.
 			for _, itinerary := range f.planPage("").Itineraries {
-				reference := &bruteForce{source: source, request: f.request}
+				reference := &bruteForce{source: source, request: f.request, now: f.live.Now}
 				if err := errors.Join(checkLegSequence(f.request, itinerary), checkRides(reference, itinerary)); err != nil {
 					t.Errorf("%q: %v", f.formatItinerary(itinerary), err)
 				}

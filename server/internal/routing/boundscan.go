@@ -66,7 +66,7 @@ func (s *boundSearch) rideToEnd(round int, group *tripGroup, tripIndex, boardedA
 		if from.getArrival(lastCall) > s.limit {
 			return
 		}
-		for _, nextID := range s.window.continuations[s.orientation][from.id] {
+		for _, nextID := range s.window.continuations[s.orientation].get(from.id) {
 			if nextGroup, nextIndex, isFound := s.findContinuation(s.orientation, from, nextID); isFound {
 				s.rideToEnd(round, nextGroup, nextIndex, 0)
 			}

@@ -173,7 +173,7 @@ func (s *costSearch) rideTrip(rideCount int, boardingIndex int32) {
 
 func (s *costSearch) stayOnBoard(end alighting) {
 	b := s.boardings[end.boarding]
-	for _, nextID := range s.window.continuations[s.direction][b.trip.id] {
+	for _, nextID := range s.window.continuations[s.direction].get(b.trip.id) {
 		if group, index, isFound := s.findContinuation(s.direction, b.trip, nextID); isFound {
 			s.addBoarding(boarding{group: group, trip: &group.trips[index], cost: b.cost, previous: end, transfer: Transfer{IsInSeat: true}})
 		}

@@ -66,7 +66,7 @@ func (g *tripGroup) adjustFirstDeparture(index, callIndex int, time int32) int {
 
 // groupTrips returns the groups of one route, by direction. Each trip joins the first group that it
 // can follow.
-func groupTrips(entries []tripEntry, continuations [2][][]int32) (groups [2][]tripGroup) {
+func (w *window) groupTrips(entries []tripEntry) (groups [2][]tripGroup) {
 	slices.SortFunc(entries, func(a, b tripEntry) int { return cmp.Compare(a.trip[forward].startTime, b.trip[forward].startTime) })
 	for index := range entries {
 		entry := &entries[index]
@@ -84,7 +84,7 @@ func groupTrips(entries []tripEntry, continuations [2][][]int32) (groups [2][]tr
 	for groupIndex := range groups[forward] {
 		slices.Reverse(groups[backward][groupIndex].trips)
 		for d := range groups {
-			groups[d][groupIndex].indexTrips(continuations[d])
+			groups[d][groupIndex].indexTrips(&w.continuations[d])
 		}
 	}
 	return groups
@@ -105,7 +105,7 @@ func (e *tripEntry) canFollow(group tripGroup) bool {
 	return true
 }
 
-func (g *tripGroup) indexTrips(continuations [][]int32) {
+func (g *tripGroup) indexTrips(continuations *packedLists[int32]) {
 	g.minHopSeconds = newFilled(len(g.calls)-1, unreached)
 	g.startTimes = make([]int32, len(g.trips))
 	for index, t := range g.trips {
@@ -113,7 +113,7 @@ func (g *tripGroup) indexTrips(continuations [][]int32) {
 		for hop, seconds := range g.minHopSeconds {
 			g.minHopSeconds[hop] = min(seconds, t.times[hop+1].arrival-t.times[hop].departure)
 		}
-		if len(continuations[t.id]) > 0 {
+		if len(continuations.get(t.id)) > 0 {
 			g.continuing = append(g.continuing, int32(index))
 		}
 	}

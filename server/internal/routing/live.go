@@ -57,7 +57,7 @@ func (r *Router) applyUpdates(scheduled *window, updates timetable.TripUpdates) 
 				entries = append(entries, entry)
 			}
 		}
-		live.routeGroups[routeIndex] = groupTrips(entries, live.continuations)
+		live.routeGroups[routeIndex] = live.groupTrips(entries)
 	}
 	live.indexGroups(len(r.graph.nodes))
 	return &live

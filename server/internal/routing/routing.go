@@ -54,6 +54,8 @@ type Request struct {
 	IsArriveBy bool
 	// MaxOffset is how far from Time a journey can depart (or arrive). It is at most Horizon.
 	MaxOffset time.Duration
+	// Deadline, when not zero, is the latest arrival or, with IsArriveBy, the earliest departure.
+	Deadline time.Time
 	// Access leads from the origin to platforms, and Egress from platforms to the destination.
 	Access, Egress []StreetPath
 	Modes          []timetable.Mode

@@ -48,6 +48,9 @@ func (s *search) findJourneys(request *Request) []Journey {
 	s.prepare(request)
 	firstStart := s.toOriented(request.Time.Unix())
 	s.latestStart, s.latestEnd = firstStart+int32(Horizon/time.Second), firstStart+maxSpanSeconds
+	if !request.Deadline.IsZero() {
+		s.latestEnd = min(s.latestEnd, s.toOriented(request.Deadline.Unix()))
+	}
 	// Journeys after lastShownStart are still found, since they can make an earlier one pointless.
 	lastShownStart := firstStart + int32(request.MaxOffset/time.Second)
 	s.remaining.run()

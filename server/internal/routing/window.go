@@ -19,7 +19,7 @@ type window struct {
 	datedTrips []timetable.DatedTrip
 	locations  []tripLocation
 	// continuations lists, by direction and trip.id, the trips that the same vehicle goes on as.
-	continuations [2][][]int32
+	continuations [2]packedLists[int32]
 	// routeGroups holds the trips by route and direction, and groups the same by direction only.
 	routeGroups [][2][]tripGroup
 	groups      [2][]tripGroup
@@ -78,7 +78,7 @@ func (r *Router) buildWindow(date timetable.Date) *window {
 	}
 	r.linkContinuations(w)
 	for _, routeEntries := range entries {
-		w.routeGroups = append(w.routeGroups, groupTrips(routeEntries, w.continuations))
+		w.routeGroups = append(w.routeGroups, w.groupTrips(routeEntries))
 	}
 	w.indexGroups(len(r.graph.nodes))
 	return w
@@ -109,7 +109,7 @@ func (r *Router) linkContinuations(w *window) {
 			}
 		}
 	}
-	w.continuations = [2][][]int32{forward: next, backward: previous}
+	w.continuations = [2]packedLists[int32]{forward: packLists(next), backward: packLists(previous)}
 }
 
 // indexGroups derives groups, locations and visits from routeGroups.
@@ -140,7 +140,7 @@ func (w *window) linkGroups(d direction) {
 	for index := range w.groups[d] {
 		group := &w.groups[d][index]
 		for _, tripIndex := range group.continuing {
-			for _, nextID := range w.continuations[d][group.trips[tripIndex].id] {
+			for _, nextID := range w.continuations[d].get(group.trips[tripIndex].id) {
 				if next := w.locations[nextID].group; next != noIndex && !slices.Contains(group.nextGroups, next) {
 					group.nextGroups = append(group.nextGroups, next)
 				}
