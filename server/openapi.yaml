@@ -174,13 +174,13 @@ paths:
   /healthz:
     get:
       operationId: getHealth
-      summary: Check that the process is alive
+      summary: Check that the process is alive. `HEAD` works too.
       responses:
         "200": { description: The process is alive. }
   /readyz:
     get:
       operationId: getReadiness
-      summary: Check that a timetable is loaded
+      summary: Check that a timetable is loaded. `HEAD` works too.
       responses:
         "200": { description: A timetable is loaded. }
         default: { $ref: "#/components/responses/Problem" }

@@ -44,7 +44,8 @@ func main() {
 
 	environment := cli.NewEnvironment()
 	environment.Hooks = service.Hooks{
-		Now: clock.getTime,
+		Now:   clock.getTime,
+		Flags: os.Args[1 : len(os.Args)-flag.NArg()],
 		Middleware: []gin.HandlerFunc{cors.New(cors.Config{
 			AllowAllOrigins: true,
 			AllowMethods:    []string{http.MethodGet, http.MethodPost},

@@ -27,27 +27,35 @@ type Poller struct {
 	now      func() time.Time
 	snapshot atomic.Pointer[Snapshot]
 
-	// mutex guards stationsByFeed and orders the writes of snapshot.
+	// mutex guards stationsByFeed and pollTimes, and orders the writes of snapshot.
 	mutex          sync.Mutex
 	stationsByFeed [][]Station
+	pollTimes      []time.Time
 }
 
 // NewPoller returns a poller of the gbfs.json addresses feedURLs. It has no station until a task
 // of ListTasks has run.
 func NewPoller(feedURLs []string, now func() time.Time) *Poller {
-	p := &Poller{feedURLs: feedURLs, now: now, stationsByFeed: make([][]Station, len(feedURLs))}
+	p := &Poller{feedURLs: feedURLs, now: now, stationsByFeed: make([][]Station, len(feedURLs)), pollTimes: make([]time.Time, len(feedURLs))}
 	p.snapshot.Store(&Snapshot{})
 	return p
 }
 
-// Snapshot returns the current stations. It is never nil.
-func (p *Poller) Snapshot() *Snapshot { return p.snapshot.Load() }
+// GetSnapshot returns the current stations. It is never nil.
+func (p *Poller) GetSnapshot() *Snapshot { return p.snapshot.Load() }
+
+// GetPollTime returns the time of a feed's last accepted poll, or the zero time before the first.
+func (p *Poller) GetPollTime(feedIndex int) time.Time {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	return p.pollTimes[feedIndex]
+}
 
 // ListTasks returns one task for each feed. A task that fails keeps the feed's previous stations.
 func (p *Poller) ListTasks(interval time.Duration) []polling.Task {
 	tasks := make([]polling.Task, len(p.feedURLs))
 	for index, feedURL := range p.feedURLs {
-		tasks[index] = polling.Task{Name: formatSystemID(index), Interval: interval, Run: func(ctx context.Context) error {
+		tasks[index] = polling.Task{Name: FormatSystemID(index), Interval: interval, Run: func(ctx context.Context) error {
 			fetched, err := fetchSystem(ctx, feedURL)
 			if err != nil {
 				return err
@@ -70,7 +78,7 @@ func (p *Poller) publishStations(feedIndex int, stations []Station) {
 	if !slices.EqualFunc(p.stationsByFeed[feedIndex], stations, func(a, b Station) bool { return a.ID == b.ID && a.Point == b.Point }) {
 		layoutVersion++
 	}
-	p.stationsByFeed[feedIndex] = stations
+	p.stationsByFeed[feedIndex], p.pollTimes[feedIndex] = stations, p.now()
 	p.snapshot.Store(&Snapshot{Stations: slices.Concat(p.stationsByFeed...), LayoutVersion: layoutVersion})
 }
 

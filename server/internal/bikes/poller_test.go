@@ -76,7 +76,7 @@ func pollFeeds(t *testing.T, poller *bikes.Poller) *bikes.Snapshot {
 	for _, task := range poller.ListTasks(time.Minute) {
 		expect.NoError(t, task.Run(t.Context()))
 	}
-	return poller.Snapshot()
+	return poller.GetSnapshot()
 }
 
 func TestEveryVersionGivesTheSameStation(t *testing.T) {
@@ -168,7 +168,7 @@ func TestBadReplyNamesItsCauseAndKeepsThePreviousStations(t *testing.T) {
 		if err == nil || !strings.Contains(err.Error(), testCase.expected) {
 			t.Errorf("actual error %v, expected one with %q", err, testCase.expected)
 		}
-		if poller.Snapshot() != previous {
+		if poller.GetSnapshot() != previous {
 			t.Errorf("%q: the snapshot was replaced", testCase.expected)
 		}
 	}
@@ -232,6 +232,12 @@ func TestStatusExpiresAfterTenMinutes(t *testing.T) {
 			t.Errorf("after %s: CanRent %t, CanReturn %t, expected %t", age, station.CanRent(now), station.CanReturn(now), expected)
 		}
 	}
+}
+
+func TestPollTimeIsSetByAFeedWithoutStations(t *testing.T) {
+	poller := newPoller(t, newFeed("", ""))
+	pollFeeds(t, poller)
+	expect.Equal(t, poller.GetPollTime(0), pollTime)
 }
 
 func TestAgeCountsFromThePollNotFromLastUpdated(t *testing.T) {

@@ -19,7 +19,8 @@ type system struct {
 	vehicleTypes []vehicleType
 }
 
-func formatSystemID(systemIndex int) string { return "bikes" + strconv.Itoa(systemIndex+1) }
+// FormatSystemID returns the prefix of the station IDs of one feed.
+func FormatSystemID(systemIndex int) string { return "bikes" + strconv.Itoa(systemIndex+1) }
 
 // listStations returns the installed stations, ordered by id.
 func (s *system) listStations(systemIndex int, updatedAt time.Time) ([]Station, error) {
@@ -48,7 +49,7 @@ func (s *system) listStations(systemIndex int, updatedAt time.Time) ([]Station, 
 		}
 		delete(informationByID, status.ID)
 		stations = append(stations, Station{
-			ID:          formatSystemID(systemIndex) + ":" + string(status.ID),
+			ID:          FormatSystemID(systemIndex) + ":" + string(status.ID),
 			SystemIndex: systemIndex,
 			Name:        cmp.Or(strings.TrimSpace(string(information.Name)), string(status.ID)),
 			Point:       geo.Point{Lat: information.Lat, Lon: information.Lon},

@@ -11,6 +11,7 @@ import (
 	"os"
 	"os/exec"
 	"path/filepath"
+	"slices"
 	"strings"
 	"syscall"
 	"testing"
@@ -41,6 +42,8 @@ type deployment struct {
 	regionPath  string
 	startTime   string
 	variables   []string
+	// commandPrefix is a program, with its arguments, that runs each command.
+	commandPrefix []string
 }
 
 // newDeployment returns a migrated deployment. Its network "bus" has the default test feed, with
@@ -66,8 +69,15 @@ func (d *deployment) writeRegionFile(sources string) {
 	expect.NoError(d.t, os.WriteFile(d.regionPath, []byte(content), 0o600))
 }
 
+func (d *deployment) appendToRegion(line string) {
+	content, err := os.ReadFile(d.regionPath)
+	expect.NoError(d.t, err)
+	expect.NoError(d.t, os.WriteFile(d.regionPath, append(content, "\n"+line...), 0o600))
+}
+
 func (d *deployment) newCommand(arguments ...string) *exec.Cmd {
-	command := exec.Command(os.Args[0], arguments...)
+	commandLine := slices.Concat(d.commandPrefix, os.Args[:1], arguments)
+	command := exec.Command(commandLine[0], commandLine[1:]...)
 	command.Env = append(os.Environ(),
 		startTimeVariable+"="+d.startTime, "DATABASE_URL="+d.databaseURL, "REGION_CONFIG="+d.regionPath,
 		"HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0", "POLL_INTERVAL=1s", "RATE_LIMIT_PER_MINUTE=0", "REDIS_URL=", "SMTP_URL=")

@@ -3,16 +3,16 @@ package cli
 import (
 	"fmt"
 	"io"
+	"net"
 	"net/http"
 	"net/http/httptest"
-	"net/http/httptrace"
 	"strings"
-	"syscall"
 	"testing"
 	"time"
 
 	"mimosa/server/internal/expect"
-	"mimosa/server/internal/postgres/postgrestest"
+	"mimosa/server/internal/gtfs/gtfstest"
+	"mimosa/server/internal/mail/mailtest"
 	"mimosa/server/internal/realtime/realtimetest"
 )
 
@@ -41,8 +41,9 @@ func serveFeeds(t *testing.T) string {
 	return server.URL
 }
 
-func waitForDelay(t *testing.T, r *replica) {
-	expect.WaitUntil(t, "the delay changes the plan", func() bool { return strings.Contains(r.post("/plan", planBody).body, delayedArrival) })
+func waitForArrival(t *testing.T, r *replica, expectedArrival string) {
+	t.Helper()
+	expect.WaitUntil(t, "a plan has "+expectedArrival, func() bool { return strings.Contains(r.post("/plan", planBody).body, expectedArrival) })
 }
 
 func TestServeBecomesReadyAfterFirstImport(t *testing.T) {
@@ -52,29 +53,37 @@ func TestServeBecomesReadyAfterFirstImport(t *testing.T) {
 
 	d.importFeeds()
 
-	expect.WaitUntil(t, "a plan succeeds", func() bool { return strings.Contains(r.post("/plan", planBody).body, onTimeArrival) })
+	waitForArrival(t, r, onTimeArrival)
 }
 
-func TestReplicasServeTheSameVersion(t *testing.T) {
-	d, first := startImportedReplica(t, "")
-	expectReply(t, d.startReadyReplica().get("/timetable/version"), http.StatusOK, first.get("/timetable/version").body)
+func TestScheduledImportGivesTwoReplicasTheSameVersion(t *testing.T) {
+	d := newDeployment(t, "")
+	d.appendToRegion(`importSchedule: "@every 1s"`)
+	first, second := d.startReadyReplica(), d.startReadyReplica()
+	expectReply(t, second.get("/timetable/bundle"), http.StatusOK, first.get("/timetable/bundle").body)
 }
 
-func TestHangingFeedDoesNotDelayOtherFeeds(t *testing.T) {
-	feedsURL := serveFeeds(t)
-	_, r := startImportedReplica(t, fmt.Sprintf(`rtFeedUrl: "%[1]s/delay", alertsFeedUrl: "%[1]s/hang"`, feedsURL))
-	waitForDelay(t, r)
-	expectReply(t, r.get("/departures?stopId=bus:A"), http.StatusOK, `"delaySec":240`)
+func TestScheduledImportMailsTheCauseOfItsFailure(t *testing.T) {
+	d, mailServer := newDeployment(t, ""), mailtest.NewServer(t)
+	d.writeRegion(gtfstest.Feed{"trips.txt": ""}.WriteFile(t), "")
+	d.appendToRegion(`importSchedule: "@every 1s"`)
+	d.variables = []string{"SMTP_URL=smtp://" + mailServer.Address, "MAIL_FROM=mimosa@example.org", "OPERATOR_EMAIL=operator@example.org"}
+
+	d.startReplica()
+
+	expect.WaitUntil(t, "a mail arrives", func() bool { return len(mailServer.ListMessages()) > 0 })
+	expect.Contains(t, mailServer.ListMessages()[0].Body, "required file agency.txt is missing")
 }
 
 func TestMetricsReportFeedsAndTimetable(t *testing.T) {
 	_, r := startImportedReplica(t, fmt.Sprintf(`rtFeedUrl: "%s/delay"`, serveFeeds(t)))
-	waitForDelay(t, r)
+	waitForArrival(t, r, delayedArrival)
 
 	metrics := readReply(http.Get(r.metricsURL))
 
 	expectReply(t, metrics, http.StatusOK, `mimosa_realtime_match_ratio{feed="tripUpdates",network="bus"} 1`)
 	expectReply(t, metrics, http.StatusOK, `mimosa_realtime_age_seconds{feed="tripUpdates",network="bus"}`)
+	expectReply(t, metrics, http.StatusOK, `mimosa_timetable_age_seconds{network="bus"}`)
 	expectReply(t, metrics, http.StatusOK, `mimosa_timetable_days_left{network="bus"} 304`)
 	expectReply(t, metrics, http.StatusOK, `mimosa_http_request_duration_seconds_count{route="/plan",status="200"}`)
 }
@@ -83,62 +92,29 @@ func TestMetricsAreNotOnThePublicListener(t *testing.T) {
 	expectReply(t, newDeployment(t, "").startReplica().get("/metrics"), http.StatusNotFound, "notFound")
 }
 
-func TestReadsWorkDuringDatabaseOutage(t *testing.T) {
-	d, r := startImportedReplica(t, "")
-	defer postgrestest.BeginOutage(t, d.databaseURL)()
-
-	expectReply(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
-	expectReply(t, r.get("/departures?stopId=bus:A"), http.StatusOK, "bus:T1")
-}
-
-func TestWritesResumeAfterDatabaseOutage(t *testing.T) {
-	d, r := startImportedReplica(t, "")
-	endOutage := postgrestest.BeginOutage(t, d.databaseURL)
-	expectReply(t, r.post("/deletion-requests", deletionBody), http.StatusServiceUnavailable, "unavailable")
-
-	endOutage()
-
-	expect.WaitUntil(t, "a write succeeds", func() bool { return r.post("/deletion-requests", deletionBody).status == http.StatusAccepted })
-}
-
-func TestEndpointsWorkWhileRedisIsDown(t *testing.T) {
-	closedServer := httptest.NewServer(nil)
-	closedServer.Close()
+func TestMetricsReportABikeFeedThatNeverAnswered(t *testing.T) {
 	d := newDeployment(t, "")
-	d.variables = []string{"REDIS_URL=redis://" + closedServer.Listener.Addr().String()}
-	d.importFeeds()
-	r := d.startReadyReplica()
-
-	expectReply(t, r.post("/deletion-requests", deletionBody), http.StatusAccepted, "")
-	expectReply(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
+	d.appendToRegion(fmt.Sprintf(`bikeFeedUrls: ["%s/hang"]`, serveFeeds(t)))
+	expectReply(t, readReply(http.Get(d.startReplica().metricsURL)), http.StatusOK, `mimosa_realtime_age_seconds{feed="bikes",network="bikes1"} +Inf`)
 }
 
-// startPlanRequest returns once the server waits for the request's body, which finish then sends.
-func startPlanRequest(t *testing.T, r *replica) (finish func() reply) {
-	bodyReader, bodyWriter := io.Pipe()
-	isWaiting, result := make(chan struct{}), make(chan reply, 1)
-	ctx := httptrace.WithClientTrace(t.Context(), &httptrace.ClientTrace{Got100Continue: func() { close(isWaiting) }})
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, r.url+"/plan", bodyReader)
+func TestOversizedHeadersGet431(t *testing.T) {
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, newDeployment(t, "").startReplica().url+"/healthz", nil)
 	expect.NoError(t, err)
-	request.Header = http.Header{"Content-Type": {"application/json"}, "Expect": {"100-continue"}}
-	go func() { result <- readReply(http.DefaultClient.Do(request)) }()
-	<-isWaiting
-	return func() reply {
-		_, err := io.WriteString(bodyWriter, planBody)
-		bodyWriter.CloseWithError(err)
-		return <-result
-	}
+	request.Header.Set("Padding", strings.Repeat("x", 40<<10))
+	expectReply(t, readReply(http.DefaultClient.Do(request)), http.StatusRequestHeaderFieldsTooLarge, "Too Large")
 }
 
-func TestSIGTERMLetsRunningRequestFinish(t *testing.T) {
-	_, r := startImportedReplica(t, "")
-	finishRequest := startPlanRequest(t, r)
+func TestIncompleteRequestIsDisconnected(t *testing.T) {
+	t.Parallel()
+	connection, err := net.Dial("tcp", strings.TrimPrefix(newDeployment(t, "").startReplica().url, "http://"))
+	expect.NoError(t, err)
+	defer connection.Close()
+	expect.NoError(t, connection.SetDeadline(time.Now().Add(time.Minute)))
+	_, err = io.WriteString(connection, "GET /healthz HTTP/1.1\r\n")
+	expect.NoError(t, err)
 
-	expect.NoError(t, r.command.Process.Signal(syscall.SIGTERM))
-	expect.WaitUntil(t, "new connections are refused", func() bool { return r.get("/healthz").status == 0 })
+	_, err = io.ReadAll(connection)
 
-	expectReply(t, finishRequest(), http.StatusOK, onTimeArrival)
-	if err := r.command.Wait(); err != nil {
-		t.Errorf("serve ended with %v, expected exit code 0", err)
-	}
+	expect.NoError(t, err)
 }

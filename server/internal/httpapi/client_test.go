@@ -36,7 +36,9 @@ func newTestClient(t testing.TB, handlers api.ServerInterface, overrides ...func
 	}
 	router, err := NewRouter(handlers, options)
 	expect.NoError(t, err)
-	return &testClient{t, router}
+	handler, err := CompressResponses(router)
+	expect.NoError(t, err)
+	return &testClient{t, handler}
 }
 
 func (c *testClient) get(target string) *httptest.ResponseRecorder {

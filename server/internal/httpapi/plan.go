@@ -50,7 +50,8 @@ func (h *PlanHandler) PlanTrip(c *gin.Context) {
 	case err != nil:
 		writeInternalError(c, err)
 	default:
-		c.JSON(http.StatusOK, toAPIPlanResponse(snapshot, &result))
+		// Unlike JSON, PureJSON writes the encoder's pooled buffer without copying it.
+		c.PureJSON(http.StatusOK, toAPIPlanResponse(snapshot, &result))
 	}
 }
 

@@ -1,8 +1,13 @@
 package httpapi
 
 import (
+	"bytes"
+	"compress/gzip"
+	"encoding/json"
+	"io"
 	"maps"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -10,6 +15,7 @@ import (
 
 	"mimosa/server/internal/api"
 	"mimosa/server/internal/bikes"
+	"mimosa/server/internal/expect"
 	"mimosa/server/internal/geo"
 	"mimosa/server/internal/planning"
 	"mimosa/server/internal/realtime"
@@ -99,6 +105,21 @@ func TestPlanDescribesALiveRide(t *testing.T) {
 	if diff := cmp.Diff(expected, postPlan(t, nil).Itineraries[0].Legs[1]); diff != "" {
 		t.Errorf("leg (-expected +actual):\n%s", diff)
 	}
+}
+
+func TestPlanIsCompressedForAClientThatAcceptsGzip(t *testing.T) {
+	client := newPlanClient(t)
+	body, err := json.Marshal(newPlanBody(nil))
+	expect.NoError(t, err)
+	request := httptest.NewRequest(http.MethodPost, "/plan", bytes.NewReader(body))
+	request.Header.Set("Accept-Encoding", "gzip")
+
+	decompressor, err := gzip.NewReader(client.do(request).Body)
+
+	expect.NoError(t, err)
+	decompressed, err := io.ReadAll(decompressor)
+	expect.NoError(t, err)
+	expect.Equal(t, string(decompressed), client.post("/plan", string(body)).Body.String())
 }
 
 func TestPlanGivesTheMinimumTimeOfATransfer(t *testing.T) {

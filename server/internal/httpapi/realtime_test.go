@@ -231,3 +231,11 @@ func TestSocketRefusesOversizedSubscription(t *testing.T) {
 func TestSocketAnswersPlainRequestWithProblem(t *testing.T) {
 	expectProblem(t, newSmallRealtimeFixture(t).get("/realtime"), http.StatusBadRequest, api.ProblemCodeInvalidRequest)
 }
+
+func TestSocketPastTheConnectionLimitGets503(t *testing.T) {
+	client := newTestClient(t, struct {
+		*SocketHandler
+		otherHandlers
+	}{SocketHandler: NewSocketHandler(nil, 0)})
+	expectProblem(t, client.get("/realtime"), http.StatusServiceUnavailable, api.ProblemCodeUnavailable)
+}

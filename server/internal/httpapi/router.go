@@ -3,13 +3,14 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net/http"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 
 	"mimosa/server/internal/api"
 )
@@ -58,8 +59,7 @@ func NewRouter(handlers api.ServerInterface, options Options) (*gin.Engine, erro
 	}
 
 	router.Use(options.Middleware...)
-	// Recovery comes after compression, which would otherwise commit a 200 status during a panic.
-	router.Use(logRequests(options.Logger), compressResponses(), recoverPanics(), setServerTime(options.Now))
+	router.Use(logRequests(options.Logger), recoverPanics(), setServerTime(options.Now))
 	if options.RateLimitPerMinute > 0 {
 		router.Use(newRateLimiter(options.RateLimitPerMinute, time.Now).limitRequest)
 	}
@@ -76,6 +76,9 @@ func NewRouter(handlers api.ServerInterface, options Options) (*gin.Engine, erro
 			writeProblem(c, status, api.ProblemCodeInvalidRequest, err.Error())
 		},
 	})
+	// Many uptime monitors probe with HEAD.
+	router.HEAD("/healthz", handlers.GetHealth)
+	router.HEAD("/readyz", requireTimetable(options.IsReady), handlers.GetReadiness)
 	return router, nil
 }
 
@@ -95,8 +98,12 @@ func requireTimetable(isReady func() bool) gin.HandlerFunc {
 	}
 }
 
-// compressResponses leaves out the bundle, which is compressed once when it is built. It sets no
-// minimum length: with one, gin-contrib/gzip labels a short uncompressed body as gzip.
-func compressResponses() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPaths([]string{"/timetable/bundle", "/realtime"}))
+// CompressResponses wraps router with gzip. It leaves short responses alone, as well as the bundle, which
+// is compressed once when it is built.
+func CompressResponses(router http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrap(router), nil
 }

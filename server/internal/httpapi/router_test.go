@@ -12,6 +12,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"mimosa/server/internal/api"
+	"mimosa/server/internal/expect"
 )
 
 // routerTestHandlers accepts every request that passes the router.
@@ -97,6 +98,15 @@ func TestRouterIsAliveButNotReadyWithoutTimetable(t *testing.T) {
 		t.Errorf("/healthz status = %d, expected 200", status)
 	}
 	expectProblem(t, client.get("/readyz"), http.StatusServiceUnavailable, api.ProblemCodeNotReady)
+}
+
+func TestProbesAnswerHEADAsTheyAnswerGET(t *testing.T) {
+	for _, isReady := range []bool{false, true} {
+		client := newTestClient(t, routerTestHandlers{}, func(options *Options) { options.IsReady = func() bool { return isReady } })
+		for _, target := range []string{"/healthz", "/readyz"} {
+			expect.Equal(t, client.do(httptest.NewRequest(http.MethodHead, target, nil)).Code, client.get(target).Code)
+		}
+	}
 }
 
 func TestRouterSendsServerTime(t *testing.T) {

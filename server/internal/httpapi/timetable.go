@@ -40,7 +40,6 @@ func (h *TimetableHandler) GetTimetableVersion(c *gin.Context) {
 // GetTimetableBundle serves GET /timetable/bundle.
 func (h *TimetableHandler) GetTimetableBundle(c *gin.Context) {
 	current := h.GetBundle()
-	c.Writer.Header().Add("Vary", "Accept-Encoding")
 	if respondIfNotModified(c, current.Version) {
 		return
 	}

@@ -43,26 +43,18 @@ type source struct {
 // Run waits for any other import of the database to end, then imports every source. A source that fails
 // keeps its previous data and is marked in the report. On an error, nothing is stored.
 func (i *Importer) Run(ctx context.Context) (*Report, error) {
-	i.newProgressLogger().Print("acquiring the import lock")
+	progress := log.New(cmp.Or(i.Progress, io.Discard), "", 0)
+	progress.Print("acquiring the import lock")
 	session, err := i.Store.BeginImport(ctx)
 	if err != nil {
 		return nil, err
 	}
 	defer session.Close()
-	return i.runInSession(ctx, session, runtime.GOMAXPROCS(0))
-}
-
-func (i *Importer) newProgressLogger() *log.Logger {
-	return log.New(cmp.Or(i.Progress, io.Discard), "", 0)
-}
-
-func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSession, coreCount int) (*Report, error) {
 	sources, err := listSources(ctx, i.Region, session)
 	if err != nil {
 		return nil, err
 	}
-	progress := i.newProgressLogger()
-	results, errs := i.compileSources(ctx, sources, coreCount, progress)
+	results, errs := i.compileSources(ctx, sources, progress)
 	if ctx.Err() != nil {
 		return nil, context.Cause(ctx)
 	}
@@ -77,7 +69,7 @@ func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSes
 		}
 		data.Artifacts = append(data.Artifacts, result.artifacts...)
 	}
-	previousValidUntil, err := session.GetValidUntil(ctx)
+	previousValidUntil, err := i.Store.GetValidUntil(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -93,10 +85,10 @@ func (i *Importer) runInSession(ctx context.Context, session *postgres.ImportSes
 	return report, nil
 }
 
-// compileSources downloads all sources at once, and compiles up to coreCount at a time.
-func (i *Importer) compileSources(ctx context.Context, sources []source, coreCount int, progress *log.Logger) ([]compiledSource, []error) {
+// compileSources downloads all sources at once, and compiles one for each core at a time.
+func (i *Importer) compileSources(ctx context.Context, sources []source, progress *log.Logger) ([]compiledSource, []error) {
 	results, errs := make([]compiledSource, len(sources)), make([]error, len(sources))
-	cores := semaphore.NewWeighted(int64(coreCount))
+	cores := semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
 	var group sync.WaitGroup
 	for index, source := range sources {
 		source.request.Timeout = cmp.Or(i.DownloadTimeout, source.request.Timeout)
@@ -107,7 +99,7 @@ func (i *Importer) compileSources(ctx context.Context, sources []source, coreCou
 }
 
 func (s source) downloadAndCompile(ctx context.Context, cores *semaphore.Weighted, progress *log.Logger) (_ compiledSource, err error) {
-	// A decoder that panics on one source must not end the process that serves requests.
+	// A decoder that panics on one source must not fail the others.
 	defer func() {
 		if cause := recover(); cause != nil {
 			err = fmt.Errorf("internal error: %v\n%s", cause, debug.Stack())

@@ -24,8 +24,6 @@ type SourceReport struct {
 	Err      error
 	Summary  string
 	Warnings []string
-	// IsExpiring means that the network's timetable has expired or has less than 7 days left.
-	IsExpiring bool
 }
 
 func newSourceReport(name string, result compiledSource, err error) SourceReport {
@@ -55,25 +53,22 @@ func (r *SourceReport) checkValidity(previousValidUntil timetable.Date, feed *gt
 			r.addWarning("no timetable covers %s to %s", firstMissingDate, network.ValidFrom-1)
 		}
 	}
-	switch remainingDays := int(validUntil-today) + 1; {
+	switch {
 	case validUntil == 0:
 		r.addWarning("the network has no timetable")
-	case remainingDays <= 0:
-		r.IsExpiring = true
+	case validUntil < today:
 		r.addWarning("the timetable expired after %s", validUntil)
-	case remainingDays < minRemainingDays:
-		r.IsExpiring = true
+	case isExpiring(validUntil, today):
 		r.addWarning("the timetable expires after %s, in less than %d days", validUntil, minRemainingDays)
 	}
 }
 
+// isExpiring reports whether a timetable has expired or has less than minRemainingDays left.
+func isExpiring(validUntil, today timetable.Date) bool { return validUntil-today+1 < minRemainingDays }
+
 // HasFailure reports whether any source failed.
 func (r *Report) HasFailure() bool {
 	return slices.ContainsFunc(r.Sources, func(source SourceReport) bool { return source.Err != nil })
-}
-
-func (r *Report) hasExpiringTimetable() bool {
-	return slices.ContainsFunc(r.Sources, func(source SourceReport) bool { return source.IsExpiring })
 }
 
 // String returns one line for each source, followed by its warnings.

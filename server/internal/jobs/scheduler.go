@@ -1,19 +1,33 @@
 package jobs
 
 import (
+	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
+	"os"
+	"os/exec"
+	"slices"
 	"time"
 
 	"github.com/robfig/cron/v3"
 
 	"mimosa/server/internal/mail"
+	"mimosa/server/internal/postgres"
+	"mimosa/server/internal/region"
+	"mimosa/server/internal/timetable"
 )
 
-// Scheduler runs the import on the region's schedule, once for all replicas of a database.
+// Scheduler runs the import on the region's schedule, once for all replicas of a database. The import
+// is a child process of the lowest priority, so that requests do not wait for its CPU time or its
+// garbage collection, and outlive its crash.
 type Scheduler struct {
-	Importer *Importer
+	Region *region.Region
+	Store  *postgres.Store
+	// ImportCommand is the program and the arguments of `mimosa import`.
+	ImportCommand []string
+	Now           func() time.Time
 	// Mailer and OperatorAddress are optional. With both, a failure or an expiring timetable yields a mail.
 	Mailer          *mail.Sender
 	OperatorAddress string
@@ -22,13 +36,12 @@ type Scheduler struct {
 
 // Run works until ctx is cancelled.
 func (s *Scheduler) Run(ctx context.Context) {
-	area := s.Importer.Region
-	schedule, err := cron.ParseStandard(area.ImportSchedule)
+	schedule, err := cron.ParseStandard(s.Region.ImportSchedule)
 	if err != nil {
 		s.Logger.Error("no import is scheduled", "error", err)
 		return
 	}
-	scheduler := cron.New(cron.WithLocation(area.Location), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	scheduler := cron.New(cron.WithLocation(s.Region.Location), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	scheduler.Schedule(schedule, cron.FuncJob(func() { s.runScheduledImport(ctx, schedule, time.Now()) }))
 	scheduler.Start()
 	<-ctx.Done()
@@ -36,43 +49,58 @@ func (s *Scheduler) Run(ctx context.Context) {
 }
 
 func (s *Scheduler) runScheduledImport(ctx context.Context, schedule cron.Schedule, startedAt time.Time) {
-	report, err := s.importIfDue(ctx, schedule, startedAt)
+	var output bytes.Buffer
+	wasDue, err := s.importIfDue(ctx, schedule, startedAt, &output)
+	needsRenewal := false
+	if wasDue && err == nil {
+		needsRenewal, err = s.hasExpiringTimetable(ctx)
+	}
 	switch {
 	case ctx.Err() != nil:
 	case err != nil:
-		s.notifyOperator(ctx, "import failed", fmt.Sprintf("The import did not complete: %v\n", err))
-	case report == nil:
+		s.notifyOperator(ctx, "import failed", fmt.Sprintf("%sThe scheduled import failed: %v\n", &output, err))
+	case !wasDue:
 		s.Logger.Info("another replica has run the scheduled import")
-	case report.HasFailure():
-		s.notifyOperator(ctx, "import failed", report.String())
-	case report.hasExpiringTimetable():
-		s.notifyOperator(ctx, fmt.Sprintf("a timetable has less than %d days left", minRemainingDays), report.String())
+	case needsRenewal:
+		s.notifyOperator(ctx, fmt.Sprintf("a timetable has less than %d days left", minRemainingDays), output.String())
 	default:
-		s.Logger.Info("import succeeded", "report", report.String())
+		s.Logger.Info("import succeeded", "report", output.String())
 	}
 }
 
-// importIfDue returns a nil report when another replica has finished this run of the schedule. A replica
-// that waits for the lock takes over from one that dies.
-func (s *Scheduler) importIfDue(ctx context.Context, schedule cron.Schedule, startedAt time.Time) (*Report, error) {
-	session, err := s.Importer.Store.BeginImport(ctx)
+// importIfDue does nothing when another replica has finished this run of the schedule. A replica that
+// waits for the lock takes over from one that dies, or whose import is killed.
+func (s *Scheduler) importIfDue(ctx context.Context, schedule cron.Schedule, startedAt time.Time, output *bytes.Buffer) (wasDue bool, err error) {
+	session, err := s.Store.BeginScheduledRun(ctx)
 	if err != nil {
-		return nil, err
+		return false, err
 	}
 	defer session.Close()
-	lastRunAt, err := session.GetLastScheduledRun(ctx)
-	if err != nil {
-		return nil, err
+	lastRunAt, err := session.GetLastRun(ctx)
+	if err != nil || schedule.Next(lastRunAt.In(s.Region.Location)).After(startedAt) {
+		return false, err
 	}
-	if schedule.Next(lastRunAt.In(s.Importer.Region.Location)).After(startedAt) {
-		return nil, nil
+
+	command := exec.CommandContext(ctx, s.ImportCommand[0], s.ImportCommand[1:]...)
+	// A container's CPU quota ignores priorities, so the import also keeps to one core.
+	command.Env = append(os.Environ(), "GOMAXPROCS=1")
+	command.Stdout, command.Stderr = output, output
+	if err := startAtLowestPriority(command); err != nil {
+		return true, err
 	}
-	// The other cores stay free for requests.
-	report, err := s.Importer.runInSession(ctx, session, 1)
-	if err != nil {
-		return nil, err
+	err = command.Wait()
+	if command.ProcessState.Exited() {
+		err = errors.Join(err, session.SetLastRun(ctx, startedAt))
 	}
-	return report, session.SetLastScheduledRun(ctx, startedAt)
+	return true, err
+}
+
+func (s *Scheduler) hasExpiringTimetable(ctx context.Context) (bool, error) {
+	validUntil, err := s.Store.GetValidUntil(ctx)
+	today := timetable.DateAt(s.Now(), s.Region.Location)
+	return slices.ContainsFunc(s.Region.Networks, func(network region.Network) bool {
+		return isExpiring(validUntil[network.ID], today)
+	}), err
 }
 
 func (s *Scheduler) notifyOperator(ctx context.Context, subject, body string) {

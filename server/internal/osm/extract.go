@@ -1,7 +1,7 @@
 // Package osm reads the streets and the named places of an OpenStreetMap extract.
 //
 // It decodes the PBF format itself. github.com/paulmach/osm panics on a malformed block, in a goroutine
-// that no caller can recover, which would stop the server during its daily import.
+// that no caller can recover, which would fail the import of every other source too.
 package osm
 
 import "mimosa/server/internal/geo"

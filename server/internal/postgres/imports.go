@@ -10,13 +10,9 @@ import (
 	"mimosa/server/internal/timetable"
 )
 
-// importLockKey is an arbitrary key in the database's advisory lock space.
-const importLockKey = 0x6d696d6f7361
-
-// ImportSession holds the lock that lets one process at a time import into a database. All its writes
-// use the connection that holds the lock, so none can follow the loss of that lock.
+// ImportSession holds the lock that lets one process at a time import into a database.
 type ImportSession struct {
-	connection *pgx.Conn
+	lockSession
 }
 
 // Import is everything that one import stores.
@@ -35,34 +31,13 @@ type Artifact struct {
 	Content       []byte
 }
 
-// BeginImport waits for the import lock. PostgreSQL releases it on Close, or when the process dies.
+// BeginImport waits for the import lock.
 func (s *Store) BeginImport(ctx context.Context) (*ImportSession, error) {
-	pooled, err := s.pool.Acquire(ctx)
+	session, err := s.acquireLock(ctx, importLockKey)
 	if err != nil {
-		return nil, wrapError("connect to the database", err)
+		return nil, err
 	}
-	session := &ImportSession{pooled.Hijack()}
-	if _, err := session.connection.Exec(ctx, "SELECT pg_advisory_lock($1)", importLockKey); err != nil {
-		session.Close()
-		return nil, wrapError("acquire the import lock", err)
-	}
-	return session, nil
-}
-
-// Close releases the import lock.
-func (s *ImportSession) Close() { _ = s.connection.Close(context.Background()) }
-
-// GetLastScheduledRun returns the time last given to SetLastScheduledRun by any replica.
-func (s *ImportSession) GetLastScheduledRun(ctx context.Context) (time.Time, error) {
-	var startedAt time.Time
-	err := s.connection.QueryRow(ctx, "SELECT last_scheduled_run_at FROM import_state").Scan(&startedAt)
-	return startedAt, wrapError("read the last scheduled import", err)
-}
-
-// SetLastScheduledRun records that the scheduled import that started at startedAt has ended.
-func (s *ImportSession) SetLastScheduledRun(ctx context.Context, startedAt time.Time) error {
-	_, err := s.connection.Exec(ctx, "UPDATE import_state SET last_scheduled_run_at = $1", startedAt)
-	return wrapError("record the scheduled import", err)
+	return &ImportSession{session}, nil
 }
 
 // ListParentAssignments returns the parent stops that earlier imports of a network generated.
@@ -76,19 +51,6 @@ func (s *ImportSession) ListParentAssignments(ctx context.Context, networkID str
 		return assignment, err
 	})
 	return assignments, wrapError("read parent assignments", err)
-}
-
-// GetValidUntil returns, by network ID, the last date of each stored timetable.
-func (s *ImportSession) GetValidUntil(ctx context.Context) (map[string]timetable.Date, error) {
-	rows, _ := s.connection.Query(ctx, "SELECT DISTINCT ON (network_id) network_id, valid_until FROM feeds ORDER BY network_id, id DESC")
-	validUntil := map[string]timetable.Date{}
-	var networkID string
-	var date time.Time
-	_, err := pgx.ForEachRow(rows, []any{&networkID, &date}, func() error {
-		validUntil[networkID] = timetable.DateAt(date, time.UTC)
-		return nil
-	})
-	return validUntil, wrapError("read feed validity", err)
 }
 
 // Save stores an import in one transaction, so that readers see all of it or none.

@@ -10,14 +10,13 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 
 	"mimosa/server/migrations"
 )
-
-const undefinedTableCode = "42P01"
 
 // Store is a pool of connections to one database. It is safe for concurrent use.
 type Store struct {
@@ -72,12 +71,13 @@ func applyMigrations(database *sql.DB) error {
 	return migrator.Up()
 }
 
-// wrapError prefixes a non-nil err with the operation, and names the remedy for a missing table.
+// wrapError prefixes a non-nil err with the operation, and names the remedy for a missing table or column.
 func wrapError(operation string, err error) error {
 	if err == nil {
 		return nil
 	}
-	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); isServerError && serverError.Code == undefinedTableCode {
+	serverError, isServerError := errors.AsType[*pgconn.PgError](err)
+	if isServerError && (serverError.Code == pgerrcode.UndefinedTable || serverError.Code == pgerrcode.UndefinedColumn) {
 		return fmt.Errorf("%s: the database is not migrated, run `mimosa migrate`: %w", operation, err)
 	}
 	return fmt.Errorf("%s: %w", operation, err)

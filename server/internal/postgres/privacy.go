@@ -2,15 +2,19 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 )
 
-// maxReportCount bounds the disk space of reports, which any client can send.
-const maxReportCount = 20_000
+// Any client can send reports and deletion requests, so these bound their disk space and their mail.
+const (
+	maxReportCount          = 20_000
+	maxDeletionRequestCount = 20_000
+	maxReceiptsPerHour      = 10
+	maxRequestsPerReceipt   = 1000
+)
 
 // DiagnosticReport is an error report that a rider chose to send.
 type DiagnosticReport struct {
@@ -23,6 +27,7 @@ type DiagnosticReport struct {
 
 // DeletionRequest is a rider's request to delete the reports of one install.
 type DeletionRequest struct {
+	ID                 uuid.UUID
 	InstallID          uuid.UUID
 	RequestedAt        time.Time
 	DeletedReportCount int
@@ -47,50 +52,76 @@ func (s *Store) AddDeletionRequest(ctx context.Context, installID uuid.UUID) err
 		INSERT INTO deletion_requests AS request (install_id) VALUES ($1)
 		ON CONFLICT (install_id) DO UPDATE SET
 			id = excluded.id,
-			requested_at = CASE WHEN request.completed_at IS NULL THEN request.requested_at ELSE now() END,
-			deleted_report_count = CASE WHEN request.completed_at IS NULL THEN request.deleted_report_count ELSE 0 END,
-			completed_at = NULL
+			requested_at = CASE WHEN request.has_receipt THEN now() ELSE request.requested_at END,
+			deleted_report_count = CASE WHEN request.has_receipt THEN 0 ELSE request.deleted_report_count END,
+			completed_at = NULL,
+			has_receipt = false
 		WHERE EXISTS (SELECT FROM diagnostic_reports WHERE install_id = $1)`, installID)
 	return wrapError("store the deletion request", err)
 }
 
-// ListPendingDeletionRequests returns the ids of up to maxCount pending requests, newest first, so that
-// requests that wait only for their receipt do not delay a deletion.
+// ListPendingDeletionRequests returns the ids of up to maxCount pending requests, oldest first.
 func (s *Store) ListPendingDeletionRequests(ctx context.Context, maxCount int) ([]uuid.UUID, error) {
-	rows, _ := s.pool.Query(ctx, "SELECT id FROM deletion_requests WHERE completed_at IS NULL ORDER BY requested_at DESC LIMIT $1", maxCount)
+	rows, _ := s.pool.Query(ctx, "SELECT id FROM deletion_requests WHERE completed_at IS NULL ORDER BY requested_at LIMIT $1", maxCount)
 	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 	return ids, wrapError("list pending deletion requests", err)
 }
 
-// DeleteRequestedReports deletes the reports of a pending request, which stays pending. It returns nil
-// when no pending request has the id.
-func (s *Store) DeleteRequestedReports(ctx context.Context, requestID uuid.UUID) (*DeletionRequest, error) {
-	rows, _ := s.pool.Query(ctx, `
+// CompleteDeletionRequest deletes the reports of the pending request with this id, if there is one.
+func (s *Store) CompleteDeletionRequest(ctx context.Context, requestID uuid.UUID) error {
+	_, err := s.pool.Exec(ctx, `
 		WITH deleted AS (
 			DELETE FROM diagnostic_reports
 			WHERE install_id = (SELECT install_id FROM deletion_requests WHERE id = $1 AND completed_at IS NULL)
 			RETURNING id
 		)
-		UPDATE deletion_requests SET deleted_report_count = deleted_report_count + (SELECT count(*) FROM deleted)
-		WHERE id = $1 AND completed_at IS NULL
-		RETURNING install_id, requested_at, deleted_report_count`, requestID)
-	request, err := pgx.CollectOneRow(rows, pgx.RowToAddrOfStructByPos[DeletionRequest])
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, nil
-	}
-	return request, wrapError("delete the requested reports", err)
-}
-
-// CompleteDeletionRequest marks a request as carried out.
-func (s *Store) CompleteDeletionRequest(ctx context.Context, requestID uuid.UUID) error {
-	_, err := s.pool.Exec(ctx, "UPDATE deletion_requests SET completed_at = now() WHERE id = $1", requestID)
+		UPDATE deletion_requests SET completed_at = now(), deleted_report_count = deleted_report_count + (SELECT count(*) FROM deleted)
+		WHERE id = $1 AND completed_at IS NULL`, requestID)
 	return wrapError("complete the deletion request", err)
 }
 
-// DeleteExpiredRiderData deletes the reports and the completed requests that are older than retention.
+// SendDueReceipt calls send with the completed requests that have no receipt, and records its success.
+// It does nothing without such a request, while another replica sends, or after maxReceiptsPerHour.
+func (s *Store) SendDueReceipt(ctx context.Context, send func([]DeletionRequest) error) error {
+	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		var hasLock bool
+		if err := tx.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock($1)", receiptLockKey).Scan(&hasLock); err != nil || !hasLock {
+			return err
+		}
+		rows, _ := tx.Query(ctx, `
+			SELECT id, install_id, requested_at, deleted_report_count FROM deletion_requests
+			WHERE NOT has_receipt AND completed_at IS NOT NULL
+			  AND (SELECT count(*) FROM deletion_receipts WHERE sent_at > now() - interval '1 hour') < $1
+			ORDER BY requested_at LIMIT $2`, maxReceiptsPerHour, maxRequestsPerReceipt)
+		requests, err := pgx.CollectRows(rows, pgx.RowToStructByPos[DeletionRequest])
+		if err != nil || len(requests) == 0 {
+			return err
+		}
+		if err := send(requests); err != nil {
+			return err
+		}
+		requestIDs := make([]uuid.UUID, len(requests))
+		for index, request := range requests {
+			requestIDs[index] = request.ID
+		}
+		_, err = tx.Exec(ctx, `
+			WITH receipt AS (INSERT INTO deletion_receipts DEFAULT VALUES)
+			UPDATE deletion_requests SET has_receipt = true WHERE id = ANY ($1)`, requestIDs)
+		return err
+	})
+	return wrapError("send the deletion receipt", err)
+}
+
+// DeleteExpiredRiderData deletes the reports, completed requests and receipts that are older than retention.
+// It also deletes each request past the latest maxDeletionRequestCount whose install has no report left.
 func (s *Store) DeleteExpiredRiderData(ctx context.Context, retention time.Duration) error {
 	batch := &pgx.Batch{}
 	batch.Queue("DELETE FROM diagnostic_reports WHERE received_at < now() - $1::interval", retention)
 	batch.Queue("DELETE FROM deletion_requests WHERE completed_at < now() - $1::interval", retention)
+	batch.Queue("DELETE FROM deletion_receipts WHERE sent_at < now() - $1::interval", retention)
+	batch.Queue(`
+		DELETE FROM deletion_requests AS request
+		WHERE id IN (SELECT id FROM deletion_requests ORDER BY requested_at DESC OFFSET $1)
+		  AND NOT EXISTS (SELECT FROM diagnostic_reports WHERE install_id = request.install_id)`, maxDeletionRequestCount)
 	return wrapError("delete expired rider data", s.pool.SendBatch(ctx, batch).Close())
 }

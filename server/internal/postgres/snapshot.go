@@ -28,6 +28,19 @@ func (s *Store) GetRevision(ctx context.Context) (int64, error) {
 	return revision, wrapError("read the import revision", err)
 }
 
+// GetValidUntil returns, by network ID, the last date of each stored timetable.
+func (s *Store) GetValidUntil(ctx context.Context) (map[string]timetable.Date, error) {
+	rows, _ := s.pool.Query(ctx, "SELECT DISTINCT ON (network_id) network_id, valid_until FROM feeds ORDER BY network_id, id DESC")
+	validUntil := map[string]timetable.Date{}
+	var networkID string
+	var date time.Time
+	_, err := pgx.ForEachRow(rows, []any{&networkID, &date}, func() error {
+		validUntil[networkID] = timetable.DateAt(date, time.UTC)
+		return nil
+	})
+	return validUntil, wrapError("read feed validity", err)
+}
+
 // LoadSnapshot reads the feeds of the given networks, and every artifact, in one transaction.
 func (s *Store) LoadSnapshot(ctx context.Context, networkIDs []string) (*Snapshot, error) {
 	snapshot := &Snapshot{ImportedAt: map[string]time.Time{}}

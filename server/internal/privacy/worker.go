@@ -37,13 +37,13 @@ type Worker struct {
 	Store *postgres.Store
 	// RedisURL can be empty, which leaves requests pending.
 	RedisURL string
-	// Mailer and ContactAddress are optional. With both, each request yields a receipt.
+	// Mailer and ContactAddress are optional. With both, each request appears in a receipt.
 	Mailer         *mail.Sender
 	ContactAddress string
 	Logger         *slog.Logger
 	// QueueName is "privacy" when empty.
 	QueueName string
-	// RetryInterval is the time after which a failed or lost task is enqueued again: 1 min when zero.
+	// RetryInterval is the time after which a failed or lost task, or a receipt, is tried again: 1 min when zero.
 	RetryInterval time.Duration
 }
 
@@ -64,6 +64,7 @@ func (w *Worker) Run(ctx context.Context) error {
 		client := asynq.NewClient(connection)
 		defer client.Close()
 		scheduler.Schedule(cron.Every(dispatchInterval), w.newDispatchJob(ctx, client))
+		scheduler.Schedule(cron.Every(dispatchInterval), w.newReceiptJob(ctx))
 	}
 	w.purgeExpiredData(ctx)
 	scheduler.Schedule(cron.Every(purgeInterval), cron.FuncJob(func() { w.purgeExpiredData(ctx) }))
@@ -74,6 +75,10 @@ func (w *Worker) Run(ctx context.Context) error {
 }
 
 func (w *Worker) getQueueName() string { return cmp.Or(w.QueueName, defaultQueueName) }
+
+func (w *Worker) getRetryInterval() time.Duration {
+	return cmp.Or(w.RetryInterval, defaultRetryInterval)
+}
 
 func (w *Worker) newTaskServer(connection asynq.RedisConnOpt) *asynq.Server {
 	return asynq.NewServer(connection, asynq.Config{
@@ -107,7 +112,7 @@ func (w *Worker) dispatchRequests(ctx context.Context, client *asynq.Client) err
 	for _, requestID := range requestIDs {
 		// The next dispatch after the uniqueness lock expires is the retry.
 		_, err := client.EnqueueContext(ctx, asynq.NewTask(deletionTaskType, requestID[:]), asynq.Queue(w.getQueueName()),
-			asynq.Unique(cmp.Or(w.RetryInterval, defaultRetryInterval)), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+			asynq.Unique(w.getRetryInterval()), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
 		if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
 			return fmt.Errorf("enqueue the deletion request: %w", err)
 		}
@@ -115,26 +120,12 @@ func (w *Worker) dispatchRequests(ctx context.Context, client *asynq.Client) err
 	return nil
 }
 
-// processTask deletes the reports before it sends the receipt, so a mail failure does not delay that.
 func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
 	requestID, err := uuid.FromBytes(task.Payload())
 	if err != nil {
 		return fmt.Errorf("decode the request id: %w", err)
 	}
-	request, err := w.Store.DeleteRequestedReports(ctx, requestID)
-	if err != nil || request == nil {
-		return err
-	}
-	if err := w.Mailer.Send(ctx, w.ContactAddress, "Mimosa: deletion request completed", formatReceipt(request)); err != nil {
-		return err
-	}
 	return w.Store.CompleteDeletionRequest(ctx, requestID)
-}
-
-func formatReceipt(request *postgres.DeletionRequest) string {
-	return fmt.Sprintf("The diagnostic reports of one install were deleted at its request.\n\n"+
-		"Install ID: %s\nRequested at: %s\nReports deleted: %d\n",
-		request.InstallID, request.RequestedAt.UTC().Format(time.RFC3339), request.DeletedReportCount)
 }
 
 func (w *Worker) purgeExpiredData(ctx context.Context) {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/mail"
 	"strconv"
 	"strings"
 	"time"
@@ -58,6 +59,12 @@ func ReadConfig(getenv func(name string) string) (Config, error) {
 	parseVariable("LOG_LEVEL", "info", "debug, info, warn or error", func(value string) bool {
 		return config.LogLevel.UnmarshalText([]byte(value)) == nil
 	})
+	for _, name := range []string{"OPERATOR_EMAIL", "PRIVACY_EMAIL"} {
+		parseVariable(name, "", "one mail address", func(value string) bool {
+			_, err := mail.ParseAddress(value)
+			return value == "" || err == nil
+		})
+	}
 	if config.DatabaseURL == "" {
 		errs = append(errs, errors.New("DATABASE_URL is not set; expected postgres://user:password@host/database"))
 	}

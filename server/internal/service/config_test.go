@@ -1,7 +1,6 @@
 package service
 
 import (
-	"strings"
 	"testing"
 	"time"
 
@@ -21,10 +20,8 @@ func TestConfigDefaults(t *testing.T) {
 }
 
 func TestConfigErrorNamesEveryInvalidVariable(t *testing.T) {
-	_, err := readTestConfig(map[string]string{"RATE_LIMIT_PER_MINUTE": "-1", "POLL_INTERVAL": "15", "LOG_LEVEL": "loud"})
-	for _, expected := range []string{"DATABASE_URL", `RATE_LIMIT_PER_MINUTE is "-1"`, `POLL_INTERVAL is "15"`, `LOG_LEVEL is "loud"`} {
-		if err == nil || !strings.Contains(err.Error(), expected) {
-			t.Errorf("error = %v, expected it to contain %s", err, expected)
-		}
+	_, err := readTestConfig(map[string]string{"RATE_LIMIT_PER_MINUTE": "-1", "POLL_INTERVAL": "15", "LOG_LEVEL": "loud", "PRIVACY_EMAIL": "dpo"})
+	for _, expected := range []string{"DATABASE_URL", `RATE_LIMIT_PER_MINUTE is "-1"`, `POLL_INTERVAL is "15"`, `LOG_LEVEL is "loud"`, `PRIVACY_EMAIL is "dpo"`} {
+		expect.ErrorText(t, err, expected)
 	}
 }

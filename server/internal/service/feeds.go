@@ -67,7 +67,7 @@ func (s *Service) pollRealtime(ctx context.Context, source realtimeSource) error
 	if err != nil {
 		return err
 	}
-	if err := s.realtime.Accept(source.feed, body, s.now()); err != nil {
+	if err := s.realtime.Accept(source.feed, body, s.hooks.Now()); err != nil {
 		return err
 	}
 	s.hub.PublishChanges()

@@ -26,16 +26,16 @@ type handlers struct {
 
 func (s *Service) newHandlers() handlers {
 	realtimeHandler := &httpapi.RealtimeHandler{
-		Now:         s.now,
+		Now:         s.hooks.Now,
 		GetSnapshot: func(now time.Time) *realtime.Snapshot { return s.state.Load().overlay.GetSnapshot(now) },
 	}
 	return handlers{
-		PlanHandler:      &httpapi.PlanHandler{Now: s.now, GetPlanner: s.getPlanner, GetBikes: s.bikes.Snapshot},
+		PlanHandler:      &httpapi.PlanHandler{Now: s.hooks.Now, GetPlanner: s.getPlanner, GetBikes: s.bikes.GetSnapshot},
 		RealtimeHandler:  realtimeHandler,
 		SocketHandler:    httpapi.NewSocketHandler(realtimeHandler, s.config.MaxSockets),
 		TimetableHandler: &httpapi.TimetableHandler{GetBundle: func() *bundle.Bundle { return s.state.Load().Bundle }},
 		GeocodeHandler:   &httpapi.GeocodeHandler{GetIndex: func() *geocode.Index { return s.state.Load().Addresses }},
-		BikesHandler:     &httpapi.BikesHandler{Now: s.now, Location: s.region.Location, GetStations: s.bikes.Snapshot},
+		BikesHandler:     &httpapi.BikesHandler{Now: s.hooks.Now, Location: s.region.Location, GetStations: s.bikes.GetSnapshot},
 		PrivacyHandler:   &httpapi.PrivacyHandler{Store: s.store},
 	}
 }
@@ -45,22 +45,23 @@ func (s *Service) getPlanner(now time.Time) (*planning.Planner, *realtime.Snapsh
 	return current.planner, current.overlay.GetSnapshot(now)
 }
 
-func (s *Service) buildRouter(hooks Hooks) error {
+func (s *Service) buildRouter() error {
 	apiHandlers := s.newHandlers()
 	router, err := httpapi.NewRouter(apiHandlers, httpapi.Options{
-		Now:                s.now,
+		Now:                s.hooks.Now,
 		Logger:             s.logger,
 		IsReady:            func() bool { return s.state.Load() != nil },
 		RateLimitPerMinute: s.config.RateLimitPerMinute,
 		TrustedProxies:     s.config.TrustedProxies,
-		Middleware:         append([]gin.HandlerFunc{s.metrics.ObserveRequest}, hooks.Middleware...),
+		Middleware:         append([]gin.HandlerFunc{s.metrics.ObserveRequest}, s.hooks.Middleware...),
 	})
 	if err != nil {
 		return err
 	}
-	if hooks.AddRoutes != nil {
-		hooks.AddRoutes(router, s)
+	if s.hooks.AddRoutes != nil {
+		s.hooks.AddRoutes(router, s)
 	}
-	s.router, s.hub = router, apiHandlers.Hub
-	return nil
+	s.hub = apiHandlers.Hub
+	s.router, err = httpapi.CompressResponses(router)
+	return err
 }

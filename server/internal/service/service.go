@@ -3,9 +3,11 @@ package service
 
 import (
 	"context"
-	"io"
+	"fmt"
 	"log/slog"
 	"net/http"
+	"os"
+	"slices"
 	"sync/atomic"
 	"time"
 
@@ -27,7 +29,9 @@ import (
 
 // Hooks is what an entry point hands in. Only Now is required.
 type Hooks struct {
-	Now        func() time.Time
+	Now func() time.Time
+	// Flags are the entry point's arguments before the subcommand. The scheduled import gets them too.
+	Flags      []string
 	Middleware []gin.HandlerFunc
 	AddRoutes  func(router *gin.Engine, service *Service)
 }
@@ -39,7 +43,9 @@ type Service struct {
 	store  *postgres.Store
 	mailer *mail.Sender
 	logger *slog.Logger
-	now    func() time.Time
+	hooks  Hooks
+	// executablePath is the running program, which the scheduled import runs again.
+	executablePath string
 
 	realtime  *realtime.Store
 	bikes     *bikes.Poller
@@ -64,20 +70,25 @@ func New(config Config, regionConfig *region.Region, store *postgres.Store, logg
 	if err != nil {
 		return nil, err
 	}
+	executablePath, err := os.Executable()
+	if err != nil {
+		return nil, fmt.Errorf("find the running program: %w", err)
+	}
 	s := &Service{
-		config:   config,
-		region:   regionConfig,
-		store:    store,
-		mailer:   mailer,
-		logger:   logger,
-		now:      hooks.Now,
-		realtime: realtime.NewStore(),
-		bikes:    bikes.NewPoller(regionConfig.BikeFeedURLs, hooks.Now),
-		metrics:  metrics.NewRegistry(),
+		executablePath: executablePath,
+		config:         config,
+		region:         regionConfig,
+		store:          store,
+		mailer:         mailer,
+		logger:         logger,
+		hooks:          hooks,
+		realtime:       realtime.NewStore(),
+		bikes:          bikes.NewPoller(regionConfig.BikeFeedURLs, hooks.Now),
+		metrics:        metrics.NewRegistry(),
 	}
 	s.scheduler = polling.NewScheduler(s.listPollingTasks(), logger)
 	s.registerGauges()
-	if err := s.buildRouter(hooks); err != nil {
+	if err := s.buildRouter(); err != nil {
 		return nil, err
 	}
 	return s, nil
@@ -111,8 +122,11 @@ func (s *Service) Run(ctx context.Context) error {
 func (s *Service) PollFeeds(ctx context.Context) { s.scheduler.PollNow(ctx) }
 
 func (s *Service) runImportSchedule(ctx context.Context) {
-	importer := &jobs.Importer{Region: s.region, Store: s.store, Now: s.now, Progress: io.Discard}
-	scheduler := &jobs.Scheduler{Importer: importer, Mailer: s.mailer, OperatorAddress: s.config.OperatorEmail, Logger: s.logger}
+	scheduler := &jobs.Scheduler{
+		Region: s.region, Store: s.store, Now: s.hooks.Now, Logger: s.logger,
+		ImportCommand: slices.Concat([]string{s.executablePath}, s.hooks.Flags, []string{"import"}),
+		Mailer:        s.mailer, OperatorAddress: s.config.OperatorEmail,
+	}
 	scheduler.Run(ctx)
 }
 
@@ -125,7 +139,12 @@ func (s *Service) runPrivacyWorker(ctx context.Context) error {
 
 func (s *Service) useDataset(dataset *jobs.Dataset) {
 	planner := planning.New(dataset.Timetable, dataset.Streets, s.region.BoundingBox)
-	go planner.Prepare(s.now())
+	if s.state.Load() == nil {
+		go planner.Prepare(s.hooks.Now())
+	} else {
+		// The previous planner serves until no request has to wait for the new one's tables.
+		planner.Prepare(s.hooks.Now())
+	}
 	s.state.Store(&state{Dataset: dataset, planner: planner, overlay: s.realtime.AttachTimetable(dataset.Timetable)})
 	s.logger.Info("timetable loaded", "revision", dataset.Revision, "tripCount", len(dataset.Timetable.Trips))
 	s.hub.PublishChanges()

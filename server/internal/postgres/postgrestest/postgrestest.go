@@ -11,9 +11,11 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"mimosa/server/internal/expect"
 	"mimosa/server/internal/postgres"
+	"mimosa/server/internal/tcptest"
 )
 
 const defaultServerURL = "postgres://localhost:5432/postgres"
@@ -52,14 +54,29 @@ func OpenStore(tb testing.TB, databaseURL string) *postgres.Store {
 	return store
 }
 
-// BeginOutage terminates a temporary database's connections and refuses new ones, as a restart of
-// PostgreSQL does, until endOutage is called.
+// BeginOutage terminates a temporary database's connections and refuses new ones, as PostgreSQL
+// does while it shuts down, until endOutage is called.
 func BeginOutage(tb testing.TB, databaseURL string) (endOutage func()) {
 	tb.Helper()
 	name := strings.TrimPrefix(parseURL(tb, databaseURL).Path, "/")
 	Exec(tb, getServerURL(), "ALTER DATABASE "+name+" ALLOW_CONNECTIONS false")
 	Exec(tb, getServerURL(), "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", name)
 	return func() { Exec(tb, getServerURL(), "ALTER DATABASE "+name+" ALLOW_CONNECTIONS true") }
+}
+
+// NewProxy returns a proxy in front of a database, and the database's address through that proxy.
+func NewProxy(tb testing.TB, databaseURL string) (proxy *tcptest.Proxy, proxiedURL string) {
+	tb.Helper()
+	config, err := pgconn.ParseConfig(databaseURL)
+	expect.NoError(tb, err)
+	targetNetwork, targetAddress := pgconn.NetworkAddress(config.Host, config.Port)
+	proxy = tcptest.NewProxy(tb, targetNetwork, targetAddress)
+	address := parseURL(tb, databaseURL)
+	query := address.Query()
+	query.Del("host")
+	query.Del("port")
+	address.Host, address.RawQuery = proxy.Address, query.Encode()
+	return proxy, address.String()
 }
 
 // Exec runs one statement on a connection of its own.
