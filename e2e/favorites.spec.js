@@ -26,6 +26,15 @@ test.describe('with three favorite lines', () => {
     await expect(getLabels(page)).toHaveText(['Second', 'Third', 'First']);
   });
 
+  test('a drop above the heading leaves the first favorite in place', async ({ page }) => {
+    const favorite = getFavorite(page, 'First');
+    const initialBox = await favorite.boundingBox();
+    await startDrag(page, page.getByTestId('drag-handle').first(), { y: -60 });
+    await page.mouse.up();
+    await expect.poll(() => favorite.boundingBox()).toEqual(initialBox);
+    await expect(getLabels(page)).toHaveText(LABELS);
+  });
+
   test('a favorite is renamed from its menu', async ({ page }) => {
     await getButton(page, 'Edit Second').click();
     await getButton(page, 'Rename').click();

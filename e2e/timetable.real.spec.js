@@ -24,6 +24,16 @@ test('the short and full runs of Palm Bus 22 merge without a repeated stop', asy
   expect(names).toEqual([...new Set(names)]);
 });
 
+test('the grid of Palm Bus 22 opens on times when its next trips are short runs', async ({ page, app }) => {
+  await openLine(page, app, 'palmbus:22', 'timetable');
+  await expect(
+    page
+      .getByRole('button', { name: /^Next departure/ })
+      .getByText('08:48')
+      .first(),
+  ).toBeInViewport();
+});
+
 test("offline departures at the busiest stop are the server's", async ({ page, app, api }) => {
   await openLines(page, app);
   await app.setOffline(true);

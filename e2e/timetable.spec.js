@@ -7,7 +7,7 @@ const STOP_ID = 'palmbus:hotel-de-ville';
 
 test.use({ realtime: 'none' });
 
-test('the socket brings a cancellation while polling fails', async ({ page, app, feeds }) => {
+test('the socket delivers a cancellation while polling fails', async ({ page, app, feeds }) => {
   await page.route(/\/departures\?/, (route) => route.abort());
   await openStop(page, app, STOP_ID);
   await expect(getDepartures(page)).toHaveCount(10);
@@ -18,7 +18,7 @@ test('the socket brings a cancellation while polling fails', async ({ page, app,
   await expect(getDepartures(page, 'Cancelled')).toBeVisible();
 });
 
-test('a cancellation survives a restart without signal', async ({ page, app, feeds }) => {
+test('a cancellation survives an offline restart', async ({ page, app, feeds }) => {
   feeds.cancelTrip(feeds.listDepartures(STOP_ID)[7].tripId);
   await app.pollFeeds();
   await openStop(page, app, STOP_ID);

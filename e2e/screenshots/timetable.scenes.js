@@ -1,32 +1,31 @@
 import bundle from '../../dev/fake-api/responses/bundle.json';
+import { DAY_MS } from '../../src/config/constants';
+import { getButton, openTab, pushScreen, waitForMap } from '../support/navigation';
 import { defineScene, expect } from '../support/scenes';
-import { pushScreen, waitForMap } from '../support/navigation';
 import { getDepartures, openLine, openLines, openStop } from '../support/timetableScreens';
 
 const STOP_ID = 'palmbus:hotel-de-ville';
-const DAY_MS = 24 * 3600 * 1000;
 
 const expectText = (page, app, key) => expect(page.getByText(app.t(key)).last()).toBeVisible();
-const openLinesTab = (page, app) => page.getByRole('tab', { name: app.t('common:tabs.lines') }).click();
 
 defineScene('timetable-downloading', {}, async ({ page, app }) => {
   await page.route(`${app.apiUrl}/timetable/bundle`, () => {});
   await app.open();
-  await openLinesTab(page, app);
+  await openTab(page, app, 'lines');
   await expectText(page, app, 'timetable:phases.downloading');
 });
 
 defineScene('timetable-first-launch-offline', {}, async ({ page, app }) => {
   await app.setOffline(true);
   await app.open();
-  await openLinesTab(page, app);
+  await openTab(page, app, 'lines');
   await expectText(page, app, 'timetable:offline.title');
 });
 
 defineScene('timetable-failed', {}, async ({ page, app }) => {
   await page.route(`${app.apiUrl}/timetable/bundle`, (route) => route.abort());
   await app.open();
-  await openLinesTab(page, app);
+  await openTab(page, app, 'lines');
   await expectText(page, app, 'timetable:network.title');
 });
 
@@ -40,7 +39,7 @@ defineScene('timetable-storage-full', {}, async ({ page, app }) => {
     await route.fallback();
   });
   await app.open();
-  await openLinesTab(page, app);
+  await openTab(page, app, 'lines');
   await expectText(page, app, 'timetable:storageFull.title');
 });
 
@@ -116,6 +115,20 @@ defineScene('stop-offline', {}, async ({ page, app }) => {
   await expect(getDepartures(page).first()).toBeVisible();
 });
 
+defineScene('stop-offline-live', {}, async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await expect(getDepartures(page, app.t('common:status.live')).first()).toBeVisible();
+  await app.setOffline(true);
+  await expectText(page, app, 'common:offline.liveTitle');
+});
+
+defineScene('stop-reservation', {}, async ({ page, app }) => {
+  await openStop(page, app, 'palmbus:capitou');
+  await getButton(page, app.t('favorites:star.stop')).click();
+  await getButton(page, app.t('favorites:star.saved')).click();
+  await expectText(page, app, 'favorites:toast.duplicate');
+});
+
 defineScene('stop-next-service', { startTime: '2026-12-01T23:30:00+01:00' }, async ({ page, app }) => {
   await openStop(page, app, 'envibus:biot-village');
   await expectText(page, app, 'departures:noneSoon.title');
@@ -145,6 +158,23 @@ defineScene('stop-not-found', {}, async ({ page, app }) => {
 defineScene('departure-detail', {}, async ({ page, app }) => {
   await openStop(page, app, STOP_ID);
   await getDepartures(page, app.t('common:status.live')).first().click();
+  await waitForMap(page);
+});
+
+defineScene('departure-skipped-stop', {}, async ({ page, app }) => {
+  await openStop(page, app, 'envibus:super-antibes');
+  await getDepartures(page, app.t('common:status.cancelled')).first().click();
+  await expectText(page, app, 'departures:trip.notServed');
+  await waitForMap(page);
+});
+
+defineScene('departure-past', { startTime: '2026-12-01T23:30:00+01:00' }, async ({ page, app }) => {
+  await openLine(page, app, 'envibus:20', 'timetable');
+  await page
+    .getByRole('button', { name: /^(Leaves|Départ de) / })
+    .last()
+    .click();
+  await expectText(page, app, 'departures:trip.wasDueFrom');
   await waitForMap(page);
 });
 

@@ -12,7 +12,7 @@ export function AlertBanner({ alert, lines }) {
   const openAlert = useOpenAlert();
   const isLargeText = useIsLargeText();
   const period = useAlertPeriod(alert);
-  const names = lines.map((line) => line.shortName || line.longName).join(', ');
+  const names = lines.map((line) => line.shortName).join(', ');
 
   const { icon, tone } = SEVERITY_STYLES[alert.severity];
   const isUpcoming = alert.state === 'upcoming';

@@ -22,7 +22,7 @@ export const AlertCard = memo(function AlertCard({ alert }) {
 
   const stopSummary = stops.length > 1 ? t('stopCount', { count: stops.length }) : stops[0]?.name;
   const scope = [...networks.map((network) => network.name), stopSummary].filter(Boolean).join(' · ');
-  const names = lines.map((line) => line.shortName || line.longName).join(', ');
+  const names = lines.map((line) => line.shortName).join(', ');
   const spokenParts = [
     t(`severityLabel.${alert.severity}`),
     alert.header,
@@ -44,7 +44,7 @@ export const AlertCard = memo(function AlertCard({ alert }) {
       </AppText>
       <View style={styles.footer}>
         <View style={styles.subjects}>
-          {lines.length > 0 && <LineBadgeList lines={lines} max={MAX_BADGE_COUNT} style={styles.badges} />}
+          {lines.length > 0 && <LineBadgeList lines={lines} maxCount={MAX_BADGE_COUNT} style={styles.badges} />}
           <AppText variant="caption" color="textSecondary" style={styles.scope}>
             {scope}
           </AppText>

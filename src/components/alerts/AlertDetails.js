@@ -7,6 +7,7 @@ import { SPACING } from '../../config/theme';
 import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { resolveAlertSubjects } from '../../utils/alerts/alertMatching';
+import { getLineName } from '../../utils/lines/lineName';
 import { AppText, Button, Card, LineBadge, ListRow, RowGroup, SectionTitle, Tag } from '../common';
 import { StopRow } from '../timetable/StopRow';
 import { AlertPeriodRows } from './AlertPeriodRows';
@@ -44,7 +45,7 @@ export function AlertDetails({ alert }) {
               <ListRow
                 key={line.id}
                 leading={<LineBadge line={line} size="large" />}
-                title={line.longName || line.shortName}
+                title={getLineName(line)}
                 subtitle={line.network.name}
                 hasChevron
                 onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}

@@ -18,7 +18,7 @@ export function Banner({ title, message, tone = 'warning', icon = TriangleAlert,
   const containerProps = onPress ? { onPress } : { 'aria-live': 'polite' };
   return (
     <Container style={[styles.banner, { backgroundColor: colors[background] }, style]} {...containerProps} {...props}>
-      {!isLargeText && <Icon icon={icon} color={foreground} />}
+      {!isLargeText && <Icon icon={icon} color={foreground} style={action && styles.topIcon} />}
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         {message ? (
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.banner,
   },
+  topIcon: { alignSelf: 'flex-start' },
   texts: { flex: 1, gap: 2 },
   action: {
     minHeight: TOUCH_TARGET,

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { DEPARTURE_WINDOW_MS } from '../../utils/departures/mergeDepartures';
-import { getRegionDate } from '../../utils/regionTime';
+import { addDays, getRegionDate } from '../../utils/regionTime';
 import { Banner, BookingNotice, RowGroup, SectionTitle } from '../common';
 import { DepartureRow } from './DepartureRow';
 import { UpdatedAgo } from './UpdatedAgo';
@@ -24,7 +24,7 @@ export function DepartureBoard({ departures, updatedAt }) {
   const { formatDate, formatTime } = useFormat();
   const { pushScreen } = useAppNavigation();
   const today = useClockValue(getRegionDate);
-  const soonCount = useClockValue(
+  const inWindowCount = useClockValue(
     (now) => departures.filter((departure) => departure.expectedAt <= now + DEPARTURE_WINDOW_MS).length,
   );
   const openDeparture = useCallback(
@@ -34,15 +34,17 @@ export function DepartureBoard({ departures, updatedAt }) {
 
   function describeNextService({ expectedAt }) {
     const date = getRegionDate(expectedAt);
-    const key = date === today ? 'noneSoon.message' : 'noneSoon.messageOtherDay';
-    return t(key, { date: formatDate(date), time: formatTime(expectedAt) });
+    const time = formatTime(expectedAt);
+    if (date === today) return t('noneSoon.today', { time });
+    if (date === addDays(today, 1)) return t('noneSoon.tomorrow', { time });
+    return t('noneSoon.otherDay', { date: formatDate(date), time });
   }
 
   const firstRunningIndex = departures.findIndex((departure) => departure.status !== 'cancelled');
-  const isNextServiceLater = firstRunningIndex >= soonCount;
+  const isNextServiceLater = firstRunningIndex >= inWindowCount;
   const visibleDepartures = departures.slice(
     0,
-    isNextServiceLater ? firstRunningIndex + LATER_DEPARTURE_COUNT : soonCount,
+    isNextServiceLater ? firstRunningIndex + LATER_DEPARTURE_COUNT : inWindowCount,
   );
   return (
     <>
@@ -54,7 +56,7 @@ export function DepartureBoard({ departures, updatedAt }) {
           message={describeNextService(departures[firstRunningIndex])}
         />
       )}
-      <SectionTitle title={t(soonCount > 0 ? 'next' : 'later')} trailing={<UpdatedAgo time={updatedAt} />} />
+      <SectionTitle title={t(inWindowCount > 0 ? 'next' : 'later')} trailing={<UpdatedAgo time={updatedAt} />} />
       <RowGroup>
         {visibleDepartures.map((departure) => (
           <DepartureRow key={departure.key} departure={departure} onPress={openDeparture} />

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -6,15 +7,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlatform } from '../../hooks/usePlatform';
 import { capitalizeText } from '../../utils/formatter';
 import { addDays, getRegionDate, getRegionTime } from '../../utils/regionTime';
-import { AppText, IconButton, Touchable } from '../common';
+import { AppText, Icon, IconButton, Touchable } from '../common';
 
 /** Steps through, or picks from, the dates that the network's timetable covers. */
 export function DateSelector({ network, date, onChange }) {
   const { t } = useTranslation('lines');
   const { formatDate } = useFormat();
+  const isLargeText = useIsLargeText();
   const { DateTimePicker } = usePlatform();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { validFrom, validUntil } = network;
@@ -41,7 +44,8 @@ export function DateSelector({ network, date, onChange }) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.date}
       >
-        <AppText variant="headline" align="center">
+        {!isLargeText && <Icon icon={CalendarDays} size={18} color="primary" />}
+        <AppText variant="headline" align="center" style={styles.dateText}>
           {capitalizeText(dateText)}
         </AppText>
       </Touchable>
@@ -70,5 +74,14 @@ export function DateSelector({ network, date, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm },
-  date: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACING.sm },
+  date: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  dateText: { flexShrink: 1 },
 });

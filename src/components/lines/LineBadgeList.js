@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { AppText, LineBadge } from '../common';
 
-/** Small badges for the first `max` of `lines`, followed by the number of the others. */
-export function LineBadgeList({ lines, max = 6, style }) {
-  const hiddenCount = lines.length - max;
+/** Small badges for the first `maxCount` of `lines`, followed by the number of the others. */
+export function LineBadgeList({ lines, maxCount = 6, style }) {
+  const hiddenCount = lines.length - maxCount;
   return (
     <View style={[styles.list, style]}>
-      {lines.slice(0, max).map((line) => (
+      {lines.slice(0, maxCount).map((line) => (
         <LineBadge key={line.id} line={line} size="small" />
       ))}
       {hiddenCount > 0 && (

@@ -11,6 +11,7 @@ import { filterLines } from '../../utils/search/filterLines';
 import { Button, EmptyState, RefreshIndicator, SearchField, SectionTitle } from '../common';
 import { TimetableBanner } from '../timetable/TimetableBanner';
 import { LineRow } from './LineRow';
+import { NetworkChips } from './NetworkChips';
 
 /** Flattens `lines`, which are in network order, into a heading for each network followed by its lines. */
 function createItems(lines) {
@@ -23,19 +24,26 @@ function createItems(lines) {
   });
 }
 
-/** Every line, by network, under a filter field. */
+/** Every line, by network, under a filter field and a network selector. */
 export function LineList() {
   const { t } = useTranslation('lines');
   const navigation = useNavigation();
   const { timetable, refresh } = useTimetableStatus();
   const listRef = useRef(null);
   const [filterText, setFilterText] = useState('');
-  const items = useMemo(() => createItems(filterLines(timetable.lines, filterText)), [timetable, filterText]);
+  const [networkId, setNetworkId] = useState(null);
+  const networks = useMemo(() => [...new Set(timetable.lines.map((line) => line.network))], [timetable]);
+  const items = useMemo(() => {
+    const lines = timetable.lines.filter((line) => networkId === null || line.networkId === networkId);
+    return createItems(filterLines(lines, filterText));
+  }, [timetable, networkId, filterText]);
   const openLine = useCallback((line) => navigation.navigate('LineDetail', { lineId: line.id }), [navigation]);
   useScrollToTop(listRef);
 
   function changeFilter(text) {
     setFilterText(text);
+    // The text searches every network, so that a selected one hides no match.
+    setNetworkId(null);
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -61,7 +69,14 @@ export function LineList() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={<RefreshIndicator onRefresh={refresh} />}
-        ListHeaderComponent={<TimetableBanner style={styles.banner} />}
+        ListHeaderComponent={
+          <>
+            {filterText === '' && networks.length > 1 && (
+              <NetworkChips networks={networks} selectedId={networkId} onSelect={setNetworkId} style={styles.chips} />
+            )}
+            <TimetableBanner style={styles.banner} />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
@@ -79,6 +94,7 @@ export function LineList() {
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xs },
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  chips: { marginHorizontal: -SCREEN_PADDING, marginTop: SPACING.xs, marginBottom: -SPACING.xs },
   banner: { marginTop: SPACING.sm },
   heading: { paddingTop: SPACING.lg, marginBottom: SPACING.sm },
 });

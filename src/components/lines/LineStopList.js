@@ -38,7 +38,7 @@ export function LineStopList({ line, lineStops }) {
             </AppText>
           )}
         </View>
-        {connections.length > 0 && <LineBadgeList lines={connections} max={3} style={styles.connections} />}
+        {connections.length > 0 && <LineBadgeList lines={connections} maxCount={3} style={styles.connections} />}
       </TimelineRow>
     );
   }

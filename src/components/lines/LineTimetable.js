@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 
+import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { useTimetableQuery } from '../../hooks/timetable/useTimetableQuery';
 import { useFormat } from '../../hooks/useFormat';
 import { queryTimetableGrid } from '../../services/timetable/gridQueries';
@@ -17,10 +18,12 @@ export function LineTimetable({ line, direction, patterns, date, onChangeDate })
     queryTimetableGrid(timetable, patterns, date),
   );
   const grid = gridQuery.data;
+  // The grid keeps its viewport in state, which is valid for one set of rows only.
+  const gridKey = `${useTimetable().version}:${direction}:${date}`;
 
   if (!coversDate(line.network, date)) return <NoTimetableState network={line.network} date={date} />;
   if (!grid) return gridQuery.isError ? <ErrorState onRetry={gridQuery.refetch} /> : <SkeletonRows count={8} />;
-  if (grid.trips.length > 0) return <TimetableGrid key={`${direction}:${date}`} grid={grid} date={date} />;
+  if (grid.trips.length > 0) return <TimetableGrid key={gridKey} grid={grid} date={date} />;
 
   const { nextServiceDate } = grid;
   const message = nextServiceDate

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
@@ -8,110 +7,102 @@ import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../../hooks/lines/useGridMe
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockValue } from '../../hooks/useNow';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { getCallTime } from '../../utils/departures/tripCalls';
-import { findNextTripIndex } from '../../utils/lines/buildTimetableGrid';
+import { getNow } from '../../services/clock';
+import { findNextTripIndex, getInitialViewport } from '../../utils/lines/gridViewport';
 import { addDays, getRegionDate, getRegionTime } from '../../utils/regionTime';
-import { AppText, Card, Touchable } from '../common';
+import { AppText, Card, Divider, Touchable } from '../common';
+import { EarlierStopsButton } from './EarlierStopsButton';
+import { EdgeFade } from './EdgeFade';
+import { GridLegend } from './GridLegend';
 import { TripColumn } from './TripColumn';
+
+/** Hiding fewer rows than this would save no more room than their button takes. */
+const MIN_HIDDEN_ROW_COUNT = 2;
 
 const getTripKey = (trip) => `${trip.tripId}|${trip.serviceDate}`;
 
-/** One day's trips as columns that scroll beside the pinned stop names. Today's grid opens at the next trip. */
-export function TimetableGrid({ grid: { rows, trips }, date }) {
-  const { t } = useTranslation('lines');
+/**
+ * One day's trips as columns that scroll beside the pinned stop names. Today's grid opens at the next trips. When
+ * they all start further down the line, the stops before them are shown on request.
+ */
+export function TimetableGrid({ grid, date }) {
   const styles = useStyles();
   const { pushScreen } = useAppNavigation();
   const metrics = useGridMetrics();
+  const { rows, trips } = grid;
   const isToday = useClockValue((now) => getRegionDate(now) === date);
-  const nextTripIndex = useClockValue((now) => (isToday ? findNextTripIndex(trips, now) : -1));
-  const [initialIndex] = useState(isToday && nextTripIndex === -1 ? trips.length - 1 : Math.max(nextTripIndex, 0));
-  const dayEnd = getRegionTime(addDays(date, 1));
+  const [{ columnIndex, rowIndex }] = useState(() =>
+    getInitialViewport(grid, isToday ? getNow() : getRegionTime(date), metrics.columnCount),
+  );
+  const [hiddenRowCount, setHiddenRowCount] = useState(rowIndex >= MIN_HIDDEN_ROW_COUNT ? rowIndex : 0);
+  const nextTripIndex = useClockValue((now) => (isToday ? findNextTripIndex(trips, rows[rowIndex], now) : -1));
   const openTrip = useCallback(
     ({ tripId, serviceDate }) => pushScreen('DepartureDetail', { tripId, serviceDate, callIndex: 0 }),
     [pushScreen],
   );
-
-  // Short runs can leave the first screen of the grid without a time, so a header gives each trip's start.
-  const hasHeader = trips.some((trip) => !rows[0].callIndexes.has(trip.pattern));
-  const rowCount = rows.length + (hasHeader ? 1 : 0);
-  const legend = [
-    t('grid.hint'),
-    hasHeader && t('grid.startsLater'),
-    trips.some((trip) => trip.departures.length < rows.length) && t('grid.notServed'),
-    trips.some((trip) => getCallTime(trip, trip.departures.length - 1) >= dayEnd) && t('grid.afterMidnight'),
-  ];
+  const visibleRows = rows.slice(hiddenRowCount);
+  const dayEnd = getRegionTime(addDays(date, 1));
 
   return (
     <>
-      <Card style={[styles.card, { height: rowCount * metrics.rowHeight }]}>
-        <View style={{ width: metrics.nameWidth }}>
-          {hasHeader && (
-            <View style={[styles.name, styles.header, { height: metrics.rowHeight }]}>
-              <AppText
-                variant="label"
-                color="textSecondary"
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      <Card style={styles.card}>
+        {hiddenRowCount > 0 && (
+          <>
+            <EarlierStopsButton count={hiddenRowCount} onPress={() => setHiddenRowCount(0)} />
+            <Divider />
+          </>
+        )}
+        <View style={[styles.table, { height: visibleRows.length * metrics.rowHeight }]}>
+          <View style={{ width: metrics.nameWidth }}>
+            {visibleRows.map(({ stop }, index) => (
+              <Touchable
+                key={hiddenRowCount + index}
+                onPress={() => pushScreen('StopDepartures', { stopId: stop.id })}
+                style={[styles.name, { height: metrics.rowHeight }]}
               >
-                {t('grid.tripStart')}
-              </AppText>
-            </View>
-          )}
-          {rows.map(({ stop }, rowIndex) => (
-            <Touchable
-              key={rowIndex}
-              onPress={() => pushScreen('StopDepartures', { stopId: stop.id })}
-              style={[styles.name, { height: metrics.rowHeight }]}
-            >
-              <AppText variant="label" weight="medium" numberOfLines={2} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-                {stop.name}
-              </AppText>
-            </Touchable>
+                <AppText variant="label" weight="medium" numberOfLines={2} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                  {stop.name}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+          <View style={styles.columns}>
+            <FlashList
+              horizontal
+              data={trips}
+              keyExtractor={getTripKey}
+              initialScrollIndex={columnIndex}
+              snapToInterval={metrics.columnWidth}
+              ListFooterComponent={<View style={{ width: metrics.partialColumnWidth }} />}
+              drawDistance={2 * metrics.columnWidth}
+              renderItem={({ item, index }) => (
+                <TripColumn
+                  trip={item}
+                  rows={rows}
+                  hiddenRowCount={hiddenRowCount}
+                  dayEnd={dayEnd}
+                  isNext={index === nextTripIndex}
+                  metrics={metrics}
+                  onPress={openTrip}
+                />
+              )}
+            />
+            <EdgeFade width={metrics.partialColumnWidth} />
+          </View>
+          {visibleRows.slice(1).map((_, index) => (
+            <Divider key={index} style={[styles.rowDivider, { top: (index + 1) * metrics.rowHeight }]} />
           ))}
         </View>
-        <View style={styles.columns}>
-          <FlashList
-            horizontal
-            data={trips}
-            keyExtractor={getTripKey}
-            initialScrollIndex={initialIndex}
-            drawDistance={2 * metrics.columnWidth}
-            renderItem={({ item, index }) => (
-              <TripColumn
-                trip={item}
-                rows={rows}
-                dayEnd={dayEnd}
-                hasHeader={hasHeader}
-                isNext={index === nextTripIndex}
-                metrics={metrics}
-                onPress={openTrip}
-              />
-            )}
-          />
-        </View>
-        {Array.from({ length: rowCount - 1 }, (_, index) => (
-          <View key={index} style={[styles.divider, { top: (index + 1) * metrics.rowHeight }]} />
-        ))}
       </Card>
-      <AppText variant="caption" color="textSecondary" style={styles.legend}>
-        {legend.filter(Boolean).join('\n')}
-      </AppText>
+      <GridLegend rows={rows} trips={trips} dayEnd={dayEnd} />
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
+  card: { padding: 0, overflow: 'hidden' },
+  table: { flexDirection: 'row' },
   name: { justifyContent: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  header: { backgroundColor: colors.fill },
   columns: { flex: 1, borderLeftWidth: 1, borderColor: colors.border },
-  divider: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 1,
-    backgroundColor: colors.border,
-    pointerEvents: 'none',
-  },
-  legend: { paddingHorizontal: SPACING.xs },
+  rowDivider: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
 }));

@@ -9,18 +9,16 @@ import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getCallTime } from '../../utils/departures/tripCalls';
 import { getCellTime } from '../../utils/lines/buildTimetableGrid';
+import { findFirstRowIndex } from '../../utils/lines/gridViewport';
 import { Touchable } from '../common';
 
-/**
- * One trip of the timetable grid, under its start time with `hasHeader`. Times from `dayEnd` on are marked as being
- * on the next day.
- */
-export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHeader, isNext, metrics, onPress }) {
+/** One trip of the timetable grid, without its first `hiddenRowCount` rows. Times from `dayEnd` on are marked +1. */
+export const TripColumn = memo(function TripColumn({ trip, rows, hiddenRowCount, dayEnd, isNext, metrics, onPress }) {
   const { t } = useTranslation('lines');
   const { formatTime } = useFormat();
   const styles = useStyles();
   const { stops } = trip.pattern;
-  const label = t('grid.run', {
+  const label = t('grid.trip', {
     origin: stops[0].name,
     start: formatTime(getCallTime(trip, 0)),
     destination: stops.at(-1).name,
@@ -28,12 +26,14 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHead
   });
   const cellStyle = [styles.cell, { height: metrics.rowHeight }];
   const timeStyle = [styles.time, isNext && styles.nextTime];
-  const firstRowIndex = rows.findIndex((row) => row.callIndexes.has(trip.pattern));
+  const firstRowIndex = findFirstRowIndex(trip, rows);
 
   // A column has dozens of cells and is recycled while scrolling, so cells are plain Text without hooks.
-  function renderCell(time, key, placeholder) {
+  function renderCell(row, index) {
+    const time = getCellTime(trip, row);
+    const placeholder = index < firstRowIndex ? '↓' : '–';
     return (
-      <View key={key} style={cellStyle}>
+      <View key={index} style={cellStyle}>
         <Text maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={time === null ? styles.note : timeStyle}>
           {time === null ? placeholder : formatTime(time)}
         </Text>
@@ -48,14 +48,13 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHead
 
   return (
     <Touchable
-      aria-label={isNext ? `${t('grid.nextRun')}. ${label}` : label}
+      aria-label={isNext ? `${t('grid.nextTrip')}. ${label}` : label}
       onPress={() => onPress(trip)}
       unstable_pressDelay={SCROLL_PRESS_DELAY_MS}
       style={[{ width: metrics.columnWidth }, isNext && styles.next]}
       pressedStyle={styles.pressed}
     >
-      {hasHeader && <View style={!isNext && styles.header}>{renderCell(getCallTime(trip, 0))}</View>}
-      {rows.map((row, index) => renderCell(getCellTime(trip, row), index, index < firstRowIndex ? '↓' : '–'))}
+      {rows.map(renderCell).slice(hiddenRowCount)}
     </Touchable>
   );
 });
@@ -63,7 +62,6 @@ export const TripColumn = memo(function TripColumn({ trip, rows, dayEnd, hasHead
 const useStyles = createThemedStyles(({ colors }) => ({
   next: { backgroundColor: colors.primaryTint },
   pressed: { backgroundColor: colors.pressed },
-  header: { backgroundColor: colors.fill },
   cell: { alignItems: 'center', justifyContent: 'center' },
   time: { ...TYPOGRAPHY.callout, color: colors.text, fontVariant: ['tabular-nums'] },
   nextTime: { fontFamily: FONTS.bold, color: colors.primary },

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { namesLineOfStop, namesStop } from '../../utils/alerts/alertMatching';
+import { referencesLineOfStop, referencesStop } from '../../utils/alerts/alertMatching';
 import { compareAlerts, getAlertState } from '../../utils/alerts/alertState';
 import { useTimetable } from '../timetable/useTimetable';
 import { useClockValue } from '../useNow';
@@ -30,14 +30,14 @@ export function useLineAlerts(lineId) {
   return useMatchingAlerts(useCallback((alert) => alert.lineIds.includes(lineId), [lineId]));
 }
 
-/** Returns the alerts that name the stop, followed by the other alerts of its lines. */
+/** Returns the alerts that reference the stop, followed by the other alerts of its lines. */
 export function useStopAlerts(stopId) {
   const stop = useTimetable()?.getParentStop(stopId);
   const alerts = useMatchingAlerts(
-    useCallback((alert) => Boolean(stop) && (namesStop(alert, stop) || namesLineOfStop(alert, stop)), [stop]),
+    useCallback((alert) => Boolean(stop) && (referencesStop(alert, stop) || referencesLineOfStop(alert, stop)), [stop]),
   );
   return useMemo(
-    () => [...alerts].sort((first, second) => namesStop(second, stop) - namesStop(first, stop)),
+    () => [...alerts].sort((first, second) => referencesStop(second, stop) - referencesStop(first, stop)),
     [alerts, stop],
   );
 }

@@ -16,7 +16,7 @@ const useIsEstimateFresh = (receivedAt) => useClockValue((now) => isEstimateFres
 
 /**
  * Returns the `status` and `expectedAt` of the departure in the stop's own list, when that is a cancellation or a
- * fresh estimate and is newer than `tripStatus`, as when the signal was lost since. Otherwise returns null.
+ * fresh estimate and is newer than `tripStatus`, as when the connection was lost since. Otherwise returns null.
  */
 function useNewerStopUpdate(stopId, departureKey, tripStatus) {
   const { data: response } = useQuery(getDepartureResponseQuery(stopId));

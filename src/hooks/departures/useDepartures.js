@@ -17,19 +17,19 @@ import { useApi } from '../useApi';
 import { useIsScreenActive } from '../useIsScreenActive';
 import { useClockValue } from '../useNow';
 
-// SQLite is read once a period, with spare rows to replace the departures that leave during it.
+// SQLite is read once a period, with extra rows to replace the departures that leave during it.
 const READ_PERIOD_MS = 5 * MINUTE_MS;
-const SPARE_DEPARTURE_COUNT = 20;
+const EXTRA_DEPARTURE_COUNT = 20;
 
 const selectData = (results) => results.map((result) => result.data);
 
 function useSortedIds(ids) {
-  const serialisedIds = JSON.stringify([...new Set(ids)].sort());
-  return useMemo(() => JSON.parse(serialisedIds), [serialisedIds]);
+  const serializedIds = JSON.stringify([...new Set(ids)].sort());
+  return useMemo(() => JSON.parse(serializedIds), [serializedIds]);
 }
 
 function useScheduledDepartures(stopIds, periodStart, limit) {
-  const range = { from: periodStart - DEPARTED_GRACE_MS, limit: limit + SPARE_DEPARTURE_COUNT };
+  const range = { from: periodStart - DEPARTED_GRACE_MS, limit: limit + EXTRA_DEPARTURE_COUNT };
   async function readDepartures(timetable) {
     const readStop = async (stopId) => [stopId, await queryNextDepartures(timetable, stopId, range)];
     return new Map(await Promise.all(stopIds.map(readStop)));

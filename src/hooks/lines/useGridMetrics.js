@@ -12,9 +12,9 @@ const COLUMN_WIDTH_12H = 84;
 const MIN_NAME_WIDTH = 124;
 const MAX_NAME_WIDTH = 260;
 /** Part of one more column stays visible, to show that the grid scrolls. */
-const PARTIAL_COLUMN = 0.35;
+const PARTIAL_COLUMN = 0.55;
 
-/** Returns the fixed sizes that keep the pinned stop names aligned with the scrolling times. */
+/** Returns the fixed sizes that keep the pinned stop names aligned with the scrolling times, and the visible `columnCount`. */
 export function useGridMetrics() {
   const { width, fontScale } = useWindowDimensions();
   const { is24Hour } = useFormat();
@@ -24,6 +24,7 @@ export function useGridMetrics() {
     const gridWidth = width - 2 * SCREEN_PADDING;
     const columnCount = Math.max(1, Math.floor((gridWidth - MIN_NAME_WIDTH) / columnWidth - PARTIAL_COLUMN));
     const nameWidth = Math.min(MAX_NAME_WIDTH, Math.round(gridWidth - (columnCount + PARTIAL_COLUMN) * columnWidth));
-    return { rowHeight: Math.round(TOUCH_TARGET * scale), columnWidth, nameWidth };
+    const partialColumnWidth = Math.round(PARTIAL_COLUMN * columnWidth);
+    return { rowHeight: Math.round(TOUCH_TARGET * scale), columnWidth, columnCount, partialColumnWidth, nameWidth };
   }, [width, fontScale, is24Hour]);
 }

@@ -15,7 +15,7 @@ import { useTimetableStatus } from './useTimetable';
 const FAILURE_ICONS = { network: CloudAlert, install: CloudAlert, storageFull: HardDrive };
 
 /**
- * Returns what the rider should know about the phone's timetable, or null when all is well.
+ * Returns what the rider should know about the phone's timetable, or null when there is nothing to report.
  *
  * @returns {{icon: Function, tone: string, title: string, message: string, action?: {label: string, onPress: Function},
  *   phase?: string} | null} `phase` is present during the first install.

@@ -1,12 +1,12 @@
 import { i18n } from '../../locales';
-import { touchesFavorite } from '../../utils/alerts/alertMatching';
+import { affectsFavorite } from '../../utils/alerts/alertMatching';
 import { getAlertState } from '../../utils/alerts/alertState';
 import { buildDeepLink } from '../../utils/deepLinks';
 import { getNow } from '../clock';
 import { markAlertsAsSeen } from './seenAlerts';
 
 /**
- * Shows one notification for each alert that is new to this phone and touches one of `favorites`. Every alert is
+ * Shows one notification for each alert that is new to this phone and affects one of `favorites`. Every alert is
  * marked as seen first, so neither a restart nor a later favorite announces it again.
  */
 export async function notifyNewAlerts(platform, { alerts, favorites, timetable }) {
@@ -14,9 +14,9 @@ export async function notifyNewAlerts(platform, { alerts, favorites, timetable }
   const currentAlerts = alerts.filter((alert) => getAlertState(alert, now) !== 'expired');
 
   for (const alert of await markAlertsAsSeen(platform, currentAlerts, now)) {
-    const touchedFavorites = favorites.filter((favorite) => touchesFavorite(alert, favorite, timetable));
-    if (touchedFavorites.length === 0) continue;
-    const labels = touchedFavorites.map((favorite) => favorite.label).join(', ');
+    const affectedFavorites = favorites.filter((favorite) => affectsFavorite(alert, favorite, timetable));
+    if (affectedFavorites.length === 0) continue;
+    const labels = affectedFavorites.map((favorite) => favorite.label).join(', ');
     await platform.notifications.show({
       id: `alert:${alert.id}`,
       channel: { id: 'alerts', name: i18n.t('alerts:notificationChannel') },

@@ -11,7 +11,7 @@ const TRIP_STATUS_PERSISTENCE_MS = 6 * HOUR_MS;
 
 /**
  * Options of the cache entry that holds a stop's `DepartureResponse`. Polling and the socket both write to it.
- * It is persisted, so that a cancellation survives a restart without signal.
+ * It is persisted, so that a cancellation survives an offline restart.
  */
 export function getDepartureResponseQuery(stopId) {
   return {
@@ -22,7 +22,7 @@ export function getDepartureResponseQuery(stopId) {
   };
 }
 
-/** Stores the API's `departures` as of `fetchedAt`, unless the entry is newer: the socket can overtake a slow poll. */
+/** Stores the API's `departures` as of `fetchedAt`, unless the entry is newer: a socket message can arrive during a slow poll. */
 export function storeDepartures(queryClient, stopId, departures, fetchedAt) {
   const { queryKey } = getDepartureResponseQuery(stopId);
   const storedFetchedAt = queryClient.getQueryData(queryKey)?.fetchedAt;

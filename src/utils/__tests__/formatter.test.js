@@ -2,7 +2,7 @@ import { setClock } from '../../../dev/testing/buildItinerary';
 import { i18n } from '../../locales';
 import { createFormatter } from '../formatter';
 
-function format(functionName, value, { language = 'en', is24Hour = true } = {}) {
+function formatValue(functionName, value, { language = 'en', is24Hour = true } = {}) {
   const formatter = createFormatter({ t: i18n.getFixedT(language), language, is24Hour });
   return formatter[functionName](value).replaceAll('\u00A0', ' ');
 }
@@ -25,7 +25,7 @@ test.each([
   ['formatDelay', 0, 'On time'],
   ['formatDelay', -2, '2 min early'],
 ])('%s(%j) is "%s" in English', (functionName, value, expectedText) => {
-  expect(format(functionName, value)).toBe(expectedText);
+  expect(formatValue(functionName, value)).toBe(expectedText);
 });
 
 test.each([
@@ -33,12 +33,12 @@ test.each([
   ['formatDate', '2026-12-21', 'lundi 21 décembre'],
   ['formatDistance', 1240, '1,2 km'],
 ])('%s(%j) is "%s" in French', (functionName, value, expectedText) => {
-  expect(format(functionName, value, { language: 'fr' })).toBe(expectedText);
+  expect(formatValue(functionName, value, { language: 'fr' })).toBe(expectedText);
 });
 
 test.each([
   ['2026-12-01T00:05:00+01:00', '12:05 AM'],
   ['2026-12-01T12:00:00+01:00', '12:00 PM'],
 ])('%s is "%s" on a 12-hour clock', (time, expectedText) => {
-  expect(format('formatTime', time, { is24Hour: false })).toBe(expectedText);
+  expect(formatValue('formatTime', time, { is24Hour: false })).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import { touchesFavorite } from './alertMatching';
+import { affectsFavorite } from './alertMatching';
 
 export const NO_ALERT_FILTER = { isFavoritesOnly: false, networkIds: [] };
 
@@ -10,7 +10,7 @@ export function filterAlerts(alerts, { isFavoritesOnly, networkIds }, favorites,
   return alerts.filter(
     (alert) =>
       (networkIds.length === 0 || alert.networkIds.some((id) => networkIds.includes(id))) &&
-      (!isFavoritesOnly || favorites.some((favorite) => touchesFavorite(alert, favorite, timetable))),
+      (!isFavoritesOnly || favorites.some((favorite) => affectsFavorite(alert, favorite, timetable))),
   );
 }
 

@@ -1,28 +1,30 @@
-import { compareLineNames } from '../lines/compareLineNames';
+import { compareLineNames } from '../lines/lineName';
 
-function getNamedStopIds(alert) {
+function getReferencedStopIds(alert) {
   return [...alert.stopIds, ...alert.affectedStopIds];
 }
 
-/** Tests whether `alert` names the parent stop `stop` or one of its platforms. */
-export function namesStop(alert, stop) {
-  return getNamedStopIds(alert).some((id) => id === stop.id || stop.platforms.some((platform) => platform.id === id));
+/** Tests whether `alert` references the parent stop `stop` or one of its platforms. */
+export function referencesStop(alert, stop) {
+  return getReferencedStopIds(alert).some(
+    (id) => id === stop.id || stop.platforms.some((platform) => platform.id === id),
+  );
 }
 
-export function namesLineOfStop(alert, stop) {
+export function referencesLineOfStop(alert, stop) {
   return stop.lines.some((line) => alert.lineIds.includes(line.id));
 }
 
-/** An alert touches a stop when it names the stop, or names one of its lines and no particular stop. */
-function touchesStop(alert, stop) {
+/** An alert affects a stop when it references the stop, or one of its lines and no particular stop. */
+function affectsStop(alert, stop) {
   if (!stop) return false;
-  return namesStop(alert, stop) || (getNamedStopIds(alert).length === 0 && namesLineOfStop(alert, stop));
+  return referencesStop(alert, stop) || (getReferencedStopIds(alert).length === 0 && referencesLineOfStop(alert, stop));
 }
 
-export function touchesFavorite(alert, favorite, timetable) {
+export function affectsFavorite(alert, favorite, timetable) {
   switch (favorite.kind) {
     case 'stop':
-      return touchesStop(alert, timetable?.getParentStop(favorite.refId));
+      return affectsStop(alert, timetable?.getParentStop(favorite.refId));
     case 'line':
       return alert.lineIds.includes(favorite.refId);
     default:
@@ -30,7 +32,7 @@ export function touchesFavorite(alert, favorite, timetable) {
         favorite.lineIds.some((lineId) => alert.lineIds.includes(lineId)) ||
         [favorite.origin, favorite.destination].some(({ stopId }) => {
           const stop = stopId && timetable?.getParentStop(stopId);
-          return Boolean(stop) && namesStop(alert, stop);
+          return Boolean(stop) && referencesStop(alert, stop);
         })
       );
   }
@@ -44,6 +46,6 @@ export function resolveAlertSubjects(alert, timetable) {
     lines: resolveIds(alert.lineIds, (id) => timetable?.getLine(id)).sort((first, second) =>
       compareLineNames(first.shortName, second.shortName),
     ),
-    stops: resolveIds(getNamedStopIds(alert), (id) => timetable?.getParentStop(id)),
+    stops: resolveIds(getReferencedStopIds(alert), (id) => timetable?.getParentStop(id)),
   };
 }

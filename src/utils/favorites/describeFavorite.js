@@ -1,4 +1,5 @@
-import { formatRouteLabel, getLineName, toLabel } from './favorite';
+import { getLineName } from '../lines/lineName';
+import { formatRouteLabel, toLabel } from './favorite';
 
 const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
 

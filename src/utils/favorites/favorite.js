@@ -1,3 +1,4 @@
+import { getLineName } from '../lines/lineName';
 import { hasSameEndpoints, toStoredPlace } from '../places';
 
 /**
@@ -47,10 +48,6 @@ export function toLabel(name, maxLength = MAX_LABEL_LENGTH) {
 export function isSameFavorite(first, second) {
   if (first.kind !== second.kind) return false;
   return first.kind === 'route' ? hasSameEndpoints(first, second) : first.refId === second.refId;
-}
-
-export function getLineName(line) {
-  return line.longName || line.shortName;
 }
 
 export function buildStopFavorite(stop) {

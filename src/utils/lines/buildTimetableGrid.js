@@ -20,14 +20,14 @@ function compareAtSharedRow(first, second, rows) {
 function orderTrips(trips, rows) {
   const orderedTrips = [];
   for (const trip of [...trips].sort((a, b) => getCallTime(a, 0) - getCallTime(b, 0))) {
-    let position = orderedTrips.length;
-    for (let index = position - 1; index >= 0; index -= 1) {
+    let insertionIndex = orderedTrips.length;
+    for (let index = insertionIndex - 1; index >= 0; index -= 1) {
       const difference = compareAtSharedRow(orderedTrips[index], trip, rows);
       if (difference === null) continue;
       if (difference <= 0) break;
-      position = index;
+      insertionIndex = index;
     }
-    orderedTrips.splice(position, 0, trip);
+    orderedTrips.splice(insertionIndex, 0, trip);
   }
   return orderedTrips;
 }
@@ -36,9 +36,4 @@ function orderTrips(trips, rows) {
 export function buildTimetableGrid(trips) {
   const rows = alignPatterns([...new Set(trips.map((trip) => trip.pattern))]);
   return { rows, trips: orderTrips(trips, rows) };
-}
-
-/** Returns the column of the first trip that has not left its first stop at `now`, or -1. */
-export function findNextTripIndex(trips, now) {
-  return trips.findIndex((trip) => getCallTime(trip, 0) >= now);
 }

@@ -1,4 +1,4 @@
-import { expandAbbreviation, normaliseSearchText, splitWords } from './normaliseSearchText';
+import { expandAbbreviation, normalizeSearchText, splitWords } from './normalizeSearchText';
 
 const ARTICLES = new Set(['d', 'de', 'des', 'du', 'l', 'la', 'le', 'les']);
 const MAX_QUERY_LENGTH = 100;
@@ -6,7 +6,7 @@ const MIN_TYPO_WORD_LENGTH = 4;
 
 /** Returns the text that a query is matched against: each normalised word follows a space. */
 export function toSearchableText(text) {
-  return ` ${normaliseSearchText(text)}`;
+  return ` ${normalizeSearchText(text)}`;
 }
 
 /** Returns the words of a query, without its articles unless it has nothing else. */

@@ -1,4 +1,4 @@
-import { compareLineNames } from '../lines/compareLineNames';
+import { compareLineNames } from '../lines/lineName';
 import { findMainPattern, getLoopMidpointName } from '../lines/patterns';
 
 /** @typedef {import('../../services/api').components['schemas']} Schemas */

@@ -42,14 +42,14 @@ test("downloads the timetable again when an open screen's query finds corruption
   fakeApi.setResponse('GET /timetable/version', { body: { version: bundle.version, networks: [] } });
   fakeApi.setResponse('GET /timetable/bundle', { body: bundle });
   fakeApi.setResponse('GET /departures', { status: 503 });
-  const openSoundDatabase = createOpenDatabase();
-  await seedTimetable(openSoundDatabase, bundle, getNow());
-  const database = await openSoundDatabase('timetable.db');
+  const openValidDatabase = createOpenDatabase();
+  await seedTimetable(openValidDatabase, bundle, getNow());
+  const database = await openValidDatabase('timetable.db');
   const query = (sql, parameters) =>
     sql.includes('trips')
       ? Promise.reject(new Error('database disk image is malformed'))
       : database.query(sql, parameters);
-  const openDatabase = jest.fn(openSoundDatabase).mockResolvedValueOnce({ ...database, query });
+  const openDatabase = jest.fn(openValidDatabase).mockResolvedValueOnce({ ...database, query });
 
   const { navigationRef } = await renderWithApp(null, { platform: { apiUrl: fakeApi.url, openDatabase } });
   await act(async () => navigationRef.navigate('StopDepartures', { stopId: 'envibus:Inria' }));

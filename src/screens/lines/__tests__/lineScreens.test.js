@@ -57,6 +57,19 @@ describe('Lines', () => {
     expect(getLineNames()).toEqual(['10']);
   });
 
+  test('filters lines by network', async () => {
+    await renderLines();
+    fireEvent.press(await screen.findByRole('radio', { name: 'Palm Bus' }));
+    expect(getLineNames()).toEqual(['21']);
+  });
+
+  test('searches every network when the filter text changes', async () => {
+    await renderLines();
+    fireEvent.press(await screen.findByRole('radio', { name: 'Palm Bus' }));
+    fireEvent.changeText(screen.getByPlaceholderText('Line number or name'), '10');
+    expect(getLineNames()).toEqual(['10']);
+  });
+
   test('warns about a copy that was not confirmed for more than 7 days', async () => {
     await renderLines({ confirmedAt: NOW - 8 * DAY_MS });
     expect(await screen.findByText('Timetables may be out of date')).toBeOnTheScreen();
@@ -114,13 +127,16 @@ describe('Line detail', () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  test('heads the grid with start times when a trip starts mid-route', async () => {
+  test('opens the grid at the first stop of the next trips, and shows the earlier stops on request', async () => {
     const patterns = [
-      { stops: STOPS, times: ['08:00'] },
+      { stops: ['Bel Air', ...STOPS], times: ['08:00'] },
       { stops: STOPS.slice(1), times: ['08:30'] },
     ];
     await openLine('envibus:2', 'Timetable', { lines: [{ name: '2', patterns }] });
-    expect(await screen.findByRole('button', { name: /Leaves Trianon/ })).toHaveTextContent('08:30↓08:3008:35');
+    const column = await screen.findByRole('button', { name: /Leaves Trianon/ });
+    expect(column).toHaveTextContent('08:3008:35');
+    fireEvent.press(screen.getByRole('button', { name: 'Show 2 earlier stops' }));
+    expect(column).toHaveTextContent('↓↓08:3008:35');
   });
 
   test('shows the grid of a picked date', async () => {

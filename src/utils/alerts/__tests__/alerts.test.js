@@ -8,7 +8,7 @@ import {
 import { i18n } from '../../../locales';
 import { createFormatter } from '../../formatter';
 import { createTimetable } from '../../timetable/createTimetable';
-import { resolveAlertSubjects, touchesFavorite } from '../alertMatching';
+import { resolveAlertSubjects, affectsFavorite } from '../alertMatching';
 import { describeAlertPeriod } from '../alertPeriod';
 import { compareAlerts, getAlertState } from '../alertState';
 
@@ -40,7 +40,7 @@ test('active alerts sort by severity, before upcoming alerts by start', () => {
   expect([...expectedOrder].reverse().sort(compareAlerts)).toEqual(expectedOrder);
 });
 
-describe('touchesFavorite', () => {
+describe('affectsFavorite', () => {
   const favorites = {
     stop: createStopFavorite('envibus:Inria', 'Inria'),
     removedStop: createStopFavorite('envibus:Removed', 'Removed'),
@@ -60,9 +60,9 @@ describe('touchesFavorite', () => {
     [{ lineIds: ['envibus:A'], affectedStopIds: ['envibus:Inria:1'] }, ['stop', 'line', 'route']],
     [{ lineIds: ['envibus:B'] }, ['route']],
     [{ networkIds: ['envibus'] }, []],
-  ])('an alert on %j touches %j', (selector, expectedNames) => {
+  ])('an alert on %j affects %j', (selector, expectedNames) => {
     const alert = createAlert('alert', selector);
-    const names = Object.keys(favorites).filter((name) => touchesFavorite(alert, favorites[name], timetable));
+    const names = Object.keys(favorites).filter((name) => affectsFavorite(alert, favorites[name], timetable));
     expect(names).toEqual(expectedNames);
   });
 });

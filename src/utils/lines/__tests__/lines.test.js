@@ -1,6 +1,7 @@
 import { alignPatterns } from '../alignPatterns';
-import { buildTimetableGrid, findNextTripIndex, getCellTime } from '../buildTimetableGrid';
-import { compareLineNames } from '../compareLineNames';
+import { buildTimetableGrid, getCellTime } from '../buildTimetableGrid';
+import { compareLineNames } from '../lineName';
+import { findNextTripIndex, getInitialViewport } from '../gridViewport';
 import { listLineStops } from '../listLineStops';
 import { selectCoveringPatterns } from '../patterns';
 
@@ -74,9 +75,31 @@ describe('timetable grid', () => {
     const { rows } = buildTimetableGrid([createTrip(createPattern('abc'), 0), shortRun]);
     expect(rows.map((row) => getCellTime(shortRun, row))).toEqual([null, 30 * MINUTE_MS, 40 * MINUTE_MS]);
   });
+});
 
-  test('finds the first trip that has not left', () => {
-    const trips = [0, 30, 60].map((minute) => createTrip(createPattern('ab'), minute));
-    expect(findNextTripIndex(trips, MINUTE_MS)).toBe(1);
+describe('grid viewport', () => {
+  const [fullRun, shortRun, firstHalfRun] = ['abcde', 'cde', 'abc'].map((stops) => createPattern(stops));
+  const grid = buildTimetableGrid([
+    createTrip(fullRun, 0),
+    createTrip(shortRun, 60),
+    createTrip(shortRun, 120),
+    createTrip(fullRun, 180),
+  ]);
+
+  test.each([
+    ['the first stop when a visible trip serves it', 0, { columnIndex: 0, rowIndex: 0 }],
+    ['the first stop of the visible trips when they are short runs', 30, { columnIndex: 1, rowIndex: 2 }],
+    ['the last trip after the end of service', 300, { columnIndex: 3, rowIndex: 0 }],
+  ])('opens at %s', (_, minute, expectedViewport) => {
+    expect(getInitialViewport(grid, minute * MINUTE_MS, 2)).toEqual(expectedViewport);
+  });
+
+  test('the next trip at a stop is not a short run that starts after it', () => {
+    expect(findNextTripIndex(grid.trips, grid.rows[0], MINUTE_MS)).toBe(3);
+  });
+
+  test('the next trip at a stop is not one that ends there', () => {
+    const { trips, rows } = buildTimetableGrid([createTrip(firstHalfRun, 0), createTrip(shortRun, 30)]);
+    expect(findNextTripIndex(trips, rows[2], 0)).toBe(1);
   });
 });

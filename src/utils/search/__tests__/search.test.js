@@ -1,8 +1,8 @@
 import { buildBundle } from '../../../../dev/testing/buildBundle';
-import normalisationVectors from '../../../../testdata/search-normalisation.json';
+import normalizationVectors from '../../../../testdata/search-normalisation.json';
 import { createTimetable } from '../../timetable/createTimetable';
 import { filterLines } from '../filterLines';
-import { normaliseSearchText } from '../normaliseSearchText';
+import { normalizeSearchText } from '../normalizeSearchText';
 import { getStopSearchIndex, searchStops } from '../searchStops';
 
 const createLine = (networkId, name, stops, mode) => ({
@@ -27,8 +27,8 @@ const timetable = createTimetable(
 
 const findStops = (text, near) => searchStops(getStopSearchIndex(timetable), text, { limit: 10, near });
 
-test.each(normalisationVectors)('normalises "$text" as the server does', ({ text, expected }) => {
-  expect(normaliseSearchText(text)).toBe(expected);
+test.each(normalizationVectors)('normalises "$text" as the server does', ({ text, expected }) => {
+  expect(normalizeSearchText(text)).toBe(expected);
 });
 
 describe('searchStops', () => {

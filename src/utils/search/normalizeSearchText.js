@@ -28,6 +28,6 @@ export function expandAbbreviation(word) {
   return EXPANSIONS.get(word) ?? word;
 }
 
-export function normaliseSearchText(text) {
+export function normalizeSearchText(text) {
   return splitWords(text).map(expandAbbreviation).join(' ');
 }

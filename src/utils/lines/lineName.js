@@ -12,3 +12,7 @@ export function compareLineNames(first, second) {
   if (firstKey === secondKey) return 0;
   return firstKey < secondKey ? -1 : 1;
 }
+
+export function getLineName(line) {
+  return line.longName || line.shortName;
+}
