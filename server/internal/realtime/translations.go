@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"net/url"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -64,20 +63,29 @@ var tagSeparators = map[string][2]string{
 	"h4": {"\n\n", "\n\n"}, "h5": {"\n\n", "\n\n"}, "h6": {"\n\n", "\n\n"},
 }
 
-var (
-	repeatedBlankLines = regexp.MustCompile(`\n{3,}`)
-	bulletWithoutText  = regexp.MustCompile(`•\n+`)
-)
-
 // convertHTMLToText returns the plain text of source, with its paragraphs and line breaks. Source
 // that is plain text already keeps its own line breaks.
 func convertHTMLToText(source string) string {
-	lines := strings.Split(stripMarkup(source), "\n")
-	for index, line := range lines {
-		lines[index] = collapseSpaces(line)
+	stripped := stripMarkup(source)
+	var text strings.Builder
+	text.Grow(len(stripped))
+	separator := "" // It precedes the next word.
+	for line := range strings.Lines(stripped) {
+		for word := range strings.FieldsSeq(line) {
+			text.WriteString(separator)
+			text.WriteString(word)
+			separator = " "
+		}
+		switch {
+		case text.Len() == 0 || strings.HasSuffix(text.String(), "•"):
+			// A bullet stays on the line of its text.
+		case separator == " ":
+			separator = "\n"
+		default:
+			separator = "\n\n"
+		}
 	}
-	joined := bulletWithoutText.ReplaceAllString(strings.Join(lines, "\n"), "• ")
-	return strings.TrimSpace(repeatedBlankLines.ReplaceAllString(joined, "\n\n"))
+	return text.String()
 }
 
 // stripMarkup decodes entities and replaces each tag with its separator.
@@ -106,11 +114,9 @@ func stripMarkup(source string) string {
 	}
 }
 
-func convertHTMLToLine(source string) string { return collapseSpaces(stripMarkup(source)) }
+func convertHTMLToLine(source string) string { return strings.Join(strings.Fields(stripMarkup(source)), " ") }
 
 func extractFirstLine(source string) string {
 	line, _, _ := strings.Cut(convertHTMLToText(source), "\n")
 	return line
 }
-
-func collapseSpaces(text string) string { return strings.Join(strings.Fields(text), " ") }
