@@ -16,13 +16,17 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platformName) {
+/** Code that does not depend on the operating system is tested with one preset. */
+const PLATFORM_INDEPENDENT_PATTERNS = ['<rootDir>/dev/', '<rootDir>/src/(locales|services|store|utils)/'];
+
+function createProject(platformName, testPathIgnorePatterns = []) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platformName}/jest-preset`);
   return {
     ...preset,
     displayName: platformName,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/__tests__/**/*.test.js', `**/__tests__/**/*.test.${platformName}.js`],
+    testPathIgnorePatterns,
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
@@ -44,7 +48,11 @@ function createProject(platformName) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/dev/testing/mockNativeViews.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/checkEachTest.js'],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android', PLATFORM_INDEPENDENT_PATTERNS)],
+  testTimeout: 60_000,
+};

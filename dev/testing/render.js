@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { timeoutManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import { cleanup, configure, render, waitFor } from '@testing-library/react-native';
+import { configure, render, waitFor } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
@@ -14,12 +14,6 @@ import { createTestPlatform } from './createTestPlatform';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// The whole app runs here, with its clock and real HTTP, so it also updates between the steps of a test. React then
-// schedules those updates as on a phone. `render`, `fireEvent` and `act` still flush their own.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 // The timers of garbage collection, retries and the persister outlive a test, and must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
@@ -30,10 +24,7 @@ timeoutManager.setTimeoutProvider({
 
 const queryClients = [];
 
-afterEach(() => {
-  cleanup();
-  queryClients.splice(0).forEach((queryClient) => queryClient.clear());
-});
+afterEach(() => queryClients.splice(0).forEach((queryClient) => queryClient.clear()));
 
 /** Dispatches `actions` once the stored state has loaded, and only then renders `children`. */
 function TestSetup({ actions, onReady, children }) {

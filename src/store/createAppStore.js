@@ -4,6 +4,9 @@ import { createPersistor, recordsLoaded } from './persistence/createPersistor';
 import { RECORDS, SLICES } from './slices';
 import { personalStateReset } from './storedState';
 
+/** By default these checks warn when they take 32 ms, which a busy machine exceeds with any state. */
+const DEVELOPMENT_CHECK_OPTIONS = { warnAfter: Infinity };
+
 const reduceSlices = combineSlices(...SLICES);
 
 function reduceRoot(state, action) {
@@ -19,7 +22,12 @@ export function createAppStore(platform) {
   const extraArgument = { platform };
   const store = configureStore({
     reducer: reduceRoot,
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: DEVELOPMENT_CHECK_OPTIONS,
+      }),
   });
   extraArgument.persistor = createPersistor(store, platform, RECORDS);
   return store;

@@ -17,6 +17,8 @@ import { findButton, getButton, HOME, OFFICE, setUpPlanTests } from './planTestS
 
 const { openScreen, setResponse, listRequests } = setUpPlanTests();
 
+afterEach(() => jest.useRealTimers());
+
 const DIRECT = buildItinerary(buildWalk('08:11', '08:20'), buildRide('A', '08:20', '09:20'));
 const WITH_TRANSFER = buildItinerary(buildRide('B', '08:30', '08:40'), buildRide('C', '08:50', '09:00'));
 
@@ -178,11 +180,14 @@ describe('failures', () => {
 
   test('no response within 15 s reads "Planning took too long"', async () => {
     setResponse('POST /plan', { hang: true });
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     await openResults();
+    await waitFor(() => expect(listRequests('/plan')).toHaveLength(1));
+    expect(screen.queryByText('Planning took too long')).toBeNull();
 
-    expect(
-      await screen.findByText('Planning took too long', {}, { timeout: 2 * PLAN_TIMEOUT_MS, interval: 500 }),
-    ).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(PLAN_TIMEOUT_MS));
+
+    expect(screen.getByText('Planning took too long')).toBeOnTheScreen();
     expect(listRequests('/plan')).toHaveLength(1);
   });
 

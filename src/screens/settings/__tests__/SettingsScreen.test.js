@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, renderWithApp } from '../../../../dev/testing/render';
 import { createStopFavorite } from '../../../../dev/testing/riderData';
@@ -11,7 +11,7 @@ import { selectPreferences } from '../../../store/preferencesSlice';
 const rider = setUpRiderPlatform();
 const FAVORITES = [createStopFavorite('envibus:Inria', 'Inria', 'My therapist')];
 
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const pressControl = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 async function openSettings(options) {
   const result = await renderApp({ platform: await rider.createPlatform(options) });
