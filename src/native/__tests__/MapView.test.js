@@ -59,6 +59,28 @@ test('converts every layer of an overlay and attaches it to its source', () => {
   );
 });
 
+test('passes a numeric icon-padding as the array that Android reads', () => {
+  const layers = [{ id: 'markers', type: 'symbol', layout: { 'icon-padding': 3 } }];
+  renderMap({ overlays: [{ ...createRiderOverlay(null, PALETTE), layers }] });
+  expect(findNativeViews(/^MLRNLayer$/)[0].props.reactStyle.iconPadding.stylevalue).toEqual({
+    type: 'array',
+    value: [{ type: 'number', value: 3 }],
+  });
+});
+
+test('mounts the overlays again once a second style has loaded', () => {
+  const getSource = () => findNativeViews(/^MLRNGeoJSONSource$/)[0];
+  const updateMap = renderMap({ overlays: [createRiderOverlay(null, PALETTE)] });
+  const firstSource = getSource();
+  emitEvent(getNativeMap(), 'onDidFinishLoadingStyle');
+  expect(getSource() === firstSource).toBe(true);
+
+  updateMap({ mapStyle: { version: 8, name: 'dark' } });
+  emitEvent(getNativeMap(), 'onDidFinishLoadingStyle');
+
+  expect(getSource() === firstSource).toBe(false);
+});
+
 test('enables clustering, and presses only on an overlay that handles them', () => {
   renderMap({ overlays: [createStopOverlay(STOPS, PALETTE, jest.fn()), createRiderOverlay(null, PALETTE)] });
   const [stops, rider] = findNativeViews(/^MLRNGeoJSONSource$/);
