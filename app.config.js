@@ -50,6 +50,7 @@ const config = {
     // Expo's template and the libraries request these, and the app uses none of them.
     blockedPermissions: [
       'ACCESS_NOTIFICATION_POLICY',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'FOREGROUND_SERVICE',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',

@@ -61,6 +61,7 @@ describe('the Android project', () => {
   test('removes the unused permissions that libraries merge in', () => {
     assert.deepEqual(listPermissions({ isRemoved: true }), [
       'ACCESS_NOTIFICATION_POLICY',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'FOREGROUND_SERVICE',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
