@@ -6,7 +6,8 @@ import { GLYPH_PACK, MAP_ARCHIVE } from '../config/map/assets';
 
 /** Unpacks the glyph ranges once per asset hash, and resolves with their directory. */
 async function unpackGlyphs(glyphPack) {
-  const directory = new Directory(Paths.cache, `glyphs-${glyphPack.hash}`);
+  // Android evicts cache files one at a time, and one missing range blanks every tile that needs it.
+  const directory = new Directory(Paths.document, `glyphs-${glyphPack.hash}`);
   // Written last, so that an interrupted run starts again.
   const completionMarker = new File(directory, 'complete');
   if (completionMarker.exists) return directory;

@@ -9,10 +9,10 @@ jest.mock('expo-asset', () => ({
   Asset: { loadAsync: async () => [{ localUri: 'file:///bundle/riviera.pmtiles' }, mockGlyphPack] },
 }));
 
-const getRangeFile = () => new File(Paths.cache, 'glyphs-abc/Outfit/0-255.pbf');
+const getRangeFile = () => new File(Paths.document, 'glyphs-abc/Outfit/0-255.pbf');
 
 beforeEach(() => {
-  const directory = new Directory(Paths.cache, 'glyphs-abc');
+  const directory = new Directory(Paths.document, 'glyphs-abc');
   if (directory.exists) directory.delete();
   const packFile = new File(Paths.cache, 'glyphs.zip');
   packFile.create({ intermediates: true, overwrite: true });

@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, Share } from 'react-native';
 
+import { resolveLanguage } from '../../locales';
 import { connectivity } from '../connectivity';
 import { haptics } from '../haptics';
 import { locale } from '../locale';
@@ -34,6 +35,15 @@ test('haptics resolves on a phone that has none', async () => {
   Haptics.selectionAsync.mockRejectedValue(new Error('Unavailable'));
 
   await expect(haptics.select()).resolves.toBeUndefined();
+});
+
+test.each([
+  [['it', 'fr', 'en'], 'fr'],
+  [['it'], 'en'],
+])('a phone whose languages are %j gets the app in %s', (languageCodes, expectedLanguage) => {
+  getLocales.mockReturnValue(languageCodes.map((languageCode) => ({ languageCode })));
+
+  expect(resolveLanguage('system', locale)).toBe(expectedLanguage);
 });
 
 test('locale uses a 24-hour clock when the phone does not say', () => {
