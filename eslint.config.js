@@ -64,7 +64,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message: WEB_CHECK_MESSAGE }] },
   },
   {
-    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', 'scripts/**', ...JEST_FILES],
+    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', ...JEST_FILES],
     languageOptions: { globals: globals.node },
   },
   { files: ['dev/testing/**', ...JEST_FILES], languageOptions: { globals: globals.jest } },

@@ -43,7 +43,7 @@ function createProblem(status) {
  * @property {boolean} [hang] Never answer, so that the client times out.
  */
 
-async function startFakeApi({ port } = {}) {
+async function startFakeApi() {
   /** @type {Map<string, FakeResponse>} */
   const overrides = new Map();
   const requests = [];
@@ -73,9 +73,8 @@ async function startFakeApi({ port } = {}) {
     response.end(JSON.stringify(body ?? (isProblem ? createProblem(status) : defaults.body)));
   }
 
-  const server = await startHttpServer(
-    (request, response) => handleRequest(request, response).catch((error) => response.destroy(error)),
-    port,
+  const server = await startHttpServer((request, response) =>
+    handleRequest(request, response).catch((error) => response.destroy(error)),
   );
 
   return {

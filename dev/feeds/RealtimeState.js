@@ -19,11 +19,6 @@ class RealtimeState {
     this.#updateTrip(tripId, { isCancelled: true });
   }
 
-  /** @param {string} stopId A parent stop. */
-  skipStop(tripId, stopId) {
-    this.#updateTrip(tripId, { skippedStopIds: [...(this.#tripStates.get(tripId)?.skippedStopIds ?? []), stopId] });
-  }
-
   /**
    * @param {object} alert `{networkId, lineIds?, stopIds?, severity, header, description?, start?, end?}`, where
    *   `header` and `description` map a language to its text.
@@ -33,12 +28,6 @@ class RealtimeState {
     const id = `alert-${this.#alerts.length + 1}`;
     this.#alerts.push({ ...alert, id });
     return `${alert.networkId}:${id}`;
-  }
-
-  clear() {
-    this.#hasDemoScenario = false;
-    this.#tripStates.clear();
-    this.#alerts = [];
   }
 
   /** Returns `{delaySec, isCancelled, skippedStopIds}` for a dated trip, or null when it sends no update. */

@@ -33,8 +33,8 @@ async function startFeeds({ startTime, hasDemoScenario = true } = {}) {
     if (pathname === '/addresses.csv.gz') return { body: gzipSync(buildAddressFile()) };
     if (network && fileName === 'gtfs.zip') return { body: buildGtfsArchive(network, getNow()) };
     if (!isReachable) return { status: 503 };
-    if (network && fileName in REALTIME_ENCODERS)
-      return { body: REALTIME_ENCODERS[fileName](network, realtime, getNow()) };
+    const encodeFeed = REALTIME_ENCODERS[fileName];
+    if (network && encodeFeed) return { body: encodeFeed(network, realtime, getNow()) };
     const body = directory === 'gbfs' && buildGbfsFile(fileName.replace('.json', ''), `${server.url}/gbfs`, getNow());
     return body ? { body } : { status: 404 };
   }
@@ -60,9 +60,7 @@ async function startFeeds({ startTime, hasDemoScenario = true } = {}) {
     listDepartures: (stopId, { lineId } = {}) => listDepartures(stopId, getNow(), lineId),
     delayTrip: (tripId, delaySec) => realtime.delayTrip(tripId, delaySec),
     cancelTrip: (tripId) => realtime.cancelTrip(tripId),
-    skipStop: (tripId, stopId) => realtime.skipStop(tripId, stopId),
     addAlert: (alert) => realtime.addAlert(alert),
-    clearRealtime: () => realtime.clear(),
   };
 }
 

@@ -3,7 +3,9 @@ const path = require('node:path');
 
 const YAML = require('yaml');
 
-const PRODUCTION_REGION_PATH = path.join(__dirname, '../../server/config/riviera.yaml');
+const { SERVER_DIRECTORY } = require('../lib/paths');
+
+const PRODUCTION_REGION_PATH = path.join(SERVER_DIRECTORY, 'config/riviera.yaml');
 
 function readProductionRegion() {
   return YAML.parse(fs.readFileSync(PRODUCTION_REGION_PATH, 'utf8'));
@@ -34,4 +36,4 @@ function buildSampleRegionFile(baseUrl) {
   });
 }
 
-module.exports = { PRODUCTION_REGION_PATH, buildSampleRegionFile, readProductionRegion };
+module.exports = { buildSampleRegionFile, readProductionRegion };

@@ -1,6 +1,6 @@
 const os = require('node:os');
 
-const { Client, defaults, escapeIdentifier } = require('pg');
+const { Client, DatabaseError, defaults, escapeIdentifier } = require('pg');
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -35,8 +35,10 @@ async function findPostgresUrl() {
       errors.push(error);
     }
   }
+  // A refusal by the server, such as a missing role, says more than a closed port or a missing password.
+  const { message, code } = errors.find((error) => error instanceof DatabaseError) ?? errors[0];
   throw new Error(
-    `PostgreSQL is not available (${errors[0].message || errors[0].code}). Start it, or set DATABASE_URL for a role that can create databases.`,
+    `PostgreSQL is not available (${message || code}). Start it and create your role as in docs/development.md, or set DATABASE_URL.`,
   );
 }
 

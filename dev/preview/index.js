@@ -7,13 +7,13 @@ import { openSocket } from '../../src/native/socket';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { defineAlertRefreshTask } from '../../src/services/alerts/alertRefreshTask';
 import { accessibilityInfo } from '../testing/standins/accessibilityInfo';
+import { createBackgroundTask } from '../testing/standins/backgroundTask';
+import { createKeepAwake } from '../testing/standins/keepAwake';
 import { emulateFontScale } from './emulateFontScale';
 import { exposeToTests } from './exposeToTests';
-import { backgroundTask } from './standins/backgroundTask';
 import { connectivity } from './standins/connectivity';
 import { openDatabase } from './standins/database';
 import { DateTimePicker } from './standins/DateTimePicker';
-import { keepAwake } from './standins/keepAwake';
 import { linking } from './standins/linking';
 import { locale } from './standins/locale';
 import { location } from './standins/location';
@@ -36,13 +36,13 @@ const platform = {
   system: { name: 'android', version: 'preview' },
   storage: AsyncStorage,
   accessibilityInfo,
-  backgroundTask,
+  backgroundTask: createBackgroundTask(),
   connectivity,
   createUuid: () => crypto.randomUUID(),
   DateTimePicker,
   haptics: { select: doNothing, confirm: doNothing, warn: doNothing },
   hideSplashScreen: doNothing,
-  keepAwake,
+  keepAwake: createKeepAwake(),
   linking,
   loadMapAssets,
   locale,

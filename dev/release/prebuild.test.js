@@ -16,10 +16,12 @@ const readText = (...segments) => fs.readFileSync(resolvePath(...segments), 'utf
 
 // Prebuild writes into the project, so it runs on a copy and leaves a developer's android/ and ios/ alone.
 before(async () => {
-  for (const name of ['app.config.js', 'package.json'])
+  for (const name of ['app.config.js', 'package.json']) {
     fs.copyFileSync(path.join(ROOT_DIRECTORY, name), resolvePath(name));
-  for (const name of ['assets', 'node_modules', 'plugins'])
+  }
+  for (const name of ['assets', 'node_modules', 'plugins']) {
     fs.symlinkSync(path.join(ROOT_DIRECTORY, name), resolvePath(name));
+  }
   await runExpo(['prebuild', '--no-install'], { cwd: projectDirectory });
 });
 

@@ -1,3 +1,4 @@
+/** Itineraries with a geometry, for tests of trip progress. Those of buildItinerary.js have only times. */
 import polyline from '@mapbox/polyline';
 
 import { translatePoint } from '../../src/utils/geo/distance';

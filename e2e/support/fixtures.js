@@ -9,6 +9,7 @@ import { startFeeds } from '../../dev/feeds';
 import { startHttpServer } from '../../dev/lib/httpServer';
 import { findPostgresUrl } from '../../dev/lib/postgres';
 import { buildRealRegionFile } from '../../dev/lib/realRegion';
+import { toStorageItems } from '../../dev/testing/riderData';
 import { ApiGate } from './ApiGate';
 import { AppDriver } from './AppDriver';
 import { watchPage } from './pageGuard';
@@ -124,10 +125,7 @@ export const test = base.extend({
     await page.addInitScript(preparePreview, {
       config: { apiUrl, fontScale },
       location: { permission: position ? 'granted' : 'denied', position, ...location },
-      storage: {
-        ...(preferences && { 'mimosa/preferences': JSON.stringify({ version: 1, state: preferences }) }),
-        ...storage,
-      },
+      storage: { ...(preferences && toStorageItems({ preferences })), ...storage },
     });
     await page.clock.install({ time: startTime });
     const apiGate = new ApiGate();

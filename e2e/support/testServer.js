@@ -39,7 +39,7 @@ function waitForAddress(child, logLines) {
   });
 }
 
-/** Starts the server on a free port and waits until it has loaded the timetable. */
+/** Starts the server on a free port, and resolves once it listens. */
 export async function startTestServer({ databaseUrl, regionPath, startTime }) {
   const child = spawn(SERVER_BINARY_PATH, getServerArgs('serve', { regionPath, startTime }), {
     env: {

@@ -25,8 +25,8 @@ async function loadSqlite() {
   // Metro cannot bundle this module, so the browser loads it as a static file.
   const moduleUrl = '/sqlite3.mjs';
   globalThis.sqlite3ApiConfig = { warn: () => {} };
-  const { default: initialise } = await import(/* @metro-ignore */ moduleUrl);
-  return initialise();
+  const { default: initializeSqlite } = await import(/* @metro-ignore */ moduleUrl);
+  return initializeSqlite();
 }
 
 export async function openDatabase(name) {

@@ -52,9 +52,6 @@ export function createNotifications({ permission = 'undetermined', allowsExactAl
       const { url } = shown.find((notification) => notification.id === id);
       tapListeners.forEach((listener) => listener(url));
     },
-    setPermission(status) {
-      currentPermission = status;
-    },
     setPermissionAnswer(status) {
       permissionAnswer = status;
     },

@@ -1,14 +1,8 @@
-import { AppState } from 'react-native';
-
+import { setAppState } from '../../../dev/testing/appState';
+import { MINUTE_MS } from '../../config/constants';
 import { getNow, subscribeToClock, synchronizeClock } from '../clock';
 
 const PHONE_TIME = Date.parse('2026-12-01T08:04:00+01:00');
-const MINUTE_MS = 60_000;
-
-function setAppState(state) {
-  AppState.currentState = state;
-  AppState.addEventListener.mock.calls.at(-1)[1](state);
-}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: PHONE_TIME });
@@ -29,15 +23,15 @@ test('is not shifted by a response that took a minute to arrive', () => {
   expect(getNow()).toBe(PHONE_TIME);
 });
 
-test('does not tick in the background, and ticks at once on return', () => {
+test('does not tick in the background, and ticks at once on return', async () => {
   const listener = jest.fn();
   const unsubscribe = subscribeToClock(listener);
-  setAppState('background');
+  await setAppState('background');
   listener.mockClear();
 
   jest.advanceTimersByTime(MINUTE_MS);
   expect(listener).not.toHaveBeenCalled();
-  setAppState('active');
+  await setAppState('active');
   expect(listener).toHaveBeenCalledTimes(1);
 
   unsubscribe();

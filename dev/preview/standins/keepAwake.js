@@ -1,3 +1,0 @@
-import { createKeepAwake } from '../../testing/standins/keepAwake';
-
-export const keepAwake = createKeepAwake();
