@@ -126,14 +126,14 @@ func (v vehicleType) validate() error {
 func parseData(content []byte) (map[string]json.RawMessage, error) {
 	content = bytes.TrimSpace(bytes.TrimPrefix(content, []byte("\ufeff")))
 	if len(content) == 0 {
-		return nil, errors.New("the reply is empty")
+		return nil, errors.New("the response is empty")
 	}
 	var file struct{ Data map[string]json.RawMessage }
 	if err := json.Unmarshal(content, &file); err != nil {
-		return nil, fmt.Errorf("the reply, which starts with %.30q, is not a GBFS file: %w", content, err)
+		return nil, fmt.Errorf("the response, which starts with %.30q, is not a GBFS file: %w", content, err)
 	}
 	if file.Data == nil {
-		return nil, errors.New("the reply has no data object")
+		return nil, errors.New("the response has no data object")
 	}
 	return file.Data, nil
 }
@@ -153,7 +153,7 @@ func parseDiscovery(content []byte) (map[string]string, error) {
 	}
 	var feeds []struct{ Name, URL string }
 	if json.Unmarshal(data["feeds"], &feeds) != nil {
-		return nil, errors.New("the reply has no valid list of feeds")
+		return nil, errors.New("the response has no valid list of feeds")
 	}
 	addresses := map[string]string{}
 	for _, feed := range feeds {
@@ -171,7 +171,7 @@ func parseRecords[T record](content []byte, key string) ([]T, error) {
 	}
 	var elements []json.RawMessage
 	if json.Unmarshal(data[key], &elements) != nil || elements == nil {
-		return nil, fmt.Errorf("the reply has no list data.%s", key)
+		return nil, fmt.Errorf("the response has no list data.%s", key)
 	}
 	if len(elements) > maxRecordCount {
 		return nil, fmt.Errorf("data.%s has %d elements; the limit is %d", key, len(elements), maxRecordCount)

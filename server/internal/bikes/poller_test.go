@@ -39,7 +39,7 @@ func newFeed(information, status string) feed {
 
 func wrapStations(stations string) string { return `{"data": {"stations": [` + stations + `]}}` }
 
-func (f feed) with(name, content string) feed {
+func (f feed) withFile(name, content string) feed {
 	f[name] = content
 	return f
 }
@@ -92,7 +92,7 @@ func TestEveryVersionGivesTheSameStation(t *testing.T) {
 			`{"station_id": "12", "num_bikes_available": 3, "num_docks_available": 7, `+flags+`}`),
 		"3.0": newFeed(`{"station_id": "12", "name": [{"text": "Station", "language": "en"}, {"text": "Gare", "language": "fr"}], `+position+`}`,
 			`{"station_id": "12", "num_vehicles_available": 3, "num_docks_available": 7, `+flags+`}`).
-			with("gbfs", `{"data": {"feeds": [{"name": "station_information", "url": "station_information.json"},
+			withFile("gbfs", `{"data": {"feeds": [{"name": "station_information", "url": "station_information.json"},
 				{"name": "station_status", "url": "station_status.json"}]}}`),
 	} {
 		if difference := cmp.Diff(expected, pollFeeds(t, newPoller(t, f)).Stations); difference != "" {
@@ -132,9 +132,9 @@ func TestStationCounts(t *testing.T) {
 		{"zone without a dock count", newFeed(zoneInformation, zoneStatus), "3 bikes, unlimited slots"},
 		{"zone with a dock count of zero", newFeed(zoneInformation, fullStatus), "3 bikes, unlimited slots"},
 		{"zone with a capacity", newFeed(strings.Replace(zoneInformation, "}", `, "capacity": 5}`, 1), zoneStatus), "3 bikes, 2 slots"},
-		{"bicycles among scooters", newFeed(dockInformation, mixedStatus).with("vehicle_types", mixedTypes), "1 bikes, 2 slots"},
-		{"mixed fleet without counts by type", newFeed(dockInformation, dockStatus).with("vehicle_types", mixedTypes), "0 bikes, 7 slots"},
-		{"scooters only", newFeed(dockInformation, dockStatus).with("vehicle_types", strings.Replace(mixedTypes, "bicycle", "moped", 1)), ""},
+		{"bicycles among scooters", newFeed(dockInformation, mixedStatus).withFile("vehicle_types", mixedTypes), "1 bikes, 2 slots"},
+		{"mixed fleet without counts by type", newFeed(dockInformation, dockStatus).withFile("vehicle_types", mixedTypes), "0 bikes, 7 slots"},
+		{"scooters only", newFeed(dockInformation, dockStatus).withFile("vehicle_types", strings.Replace(mixedTypes, "bicycle", "moped", 1)), ""},
 		{"one invalid station", newFeed(dockInformation+`, {"station_id": "b", "lat": "north"}`, dockStatus), "3 bikes, 7 slots"},
 		{"repeated station", newFeed(dockInformation, dockStatus+","+dockStatus), "3 bikes, 7 slots"},
 	} {
@@ -146,18 +146,18 @@ func TestStationCounts(t *testing.T) {
 	}
 }
 
-func TestBadReplyNamesItsCauseAndKeepsThePreviousStations(t *testing.T) {
+func TestInvalidResponseNamesItsCauseAndKeepsThePreviousStations(t *testing.T) {
 	for _, testCase := range []struct{ name, content, expected string }{
-		{"gbfs", "<!DOCTYPE html>", `gbfs.json: the reply, which starts with "<!DOCTYPE html>", is not a GBFS file`},
-		{"gbfs", `{"data": {}}`, "gbfs.json: the reply has no valid list of feeds"},
+		{"gbfs", "<!DOCTYPE html>", `gbfs.json: the response, which starts with "<!DOCTYPE html>", is not a GBFS file`},
+		{"gbfs", `{"data": {}}`, "gbfs.json: the response has no valid list of feeds"},
 		{"gbfs", `{"data": {"feeds": []}}`, "station_information: gbfs.json does not list it"},
 		{"station_information", wrapStations(`{"station_id": "a"}`), "data.stations[0]: lat 0 and lon 0 are missing"},
 		{"station_information", wrapStations(""), "no station_id of station_status is in station_information"},
-		{"station_status", "", "station_status: the reply is empty"},
+		{"station_status", "", "station_status: the response is empty"},
 		{"station_status", "503", "HTTP status 503"},
 		{"station_status", wrapStations(dockStatus)[:40], "unexpected end of JSON input"},
-		{"station_status", `{"error": "invalid key"}`, "the reply has no data object"},
-		{"station_status", `{"data": {"stations": null}}`, "the reply has no list data.stations"},
+		{"station_status", `{"error": "invalid key"}`, "the response has no data object"},
+		{"station_status", `{"data": {"stations": null}}`, "the response has no list data.stations"},
 		{"station_status", wrapStations(strings.Repeat("{},", 20_000) + "{}"), "the limit is 20000"},
 	} {
 		f := newFeed(dockInformation, dockStatus)
@@ -165,9 +165,7 @@ func TestBadReplyNamesItsCauseAndKeepsThePreviousStations(t *testing.T) {
 		previous := pollFeeds(t, poller)
 		f[testCase.name] = testCase.content
 		err := poller.ListTasks(time.Minute)[0].Run(t.Context())
-		if err == nil || !strings.Contains(err.Error(), testCase.expected) {
-			t.Errorf("actual error %v, expected one with %q", err, testCase.expected)
-		}
+		expect.ErrorText(t, err, testCase.expected)
 		if poller.GetSnapshot() != previous {
 			t.Errorf("%q: the snapshot was replaced", testCase.expected)
 		}
@@ -182,7 +180,7 @@ func writeLocalFeed(t *testing.T) (address, discovery string) {
 	address = "file://" + directory
 	discovery = fmt.Sprintf(`{"data": {"feeds": [{"name": "station_information", "url": "%s/station_information.json"},
 		{"name": "station_status", "url": "%[1]s/station_status.json"}]}}`, address)
-	for name, content := range newFeed(dockInformation, dockStatus).with("gbfs", discovery) {
+	for name, content := range newFeed(dockInformation, dockStatus).withFile("gbfs", discovery) {
 		expect.NoError(t, os.WriteFile(filepath.Join(directory, name+".json"), []byte(content), 0o600))
 	}
 	return address, discovery
@@ -242,7 +240,7 @@ func TestPollTimeIsSetByAFeedWithoutStations(t *testing.T) {
 
 func TestAgeCountsFromThePollNotFromLastUpdated(t *testing.T) {
 	status := fmt.Sprintf(`{"last_updated": %d, "data": {"stations": [%s]}}`, pollTime.Add(-6*time.Hour).Unix(), dockStatus)
-	stations := pollFeeds(t, newPoller(t, newFeed(dockInformation, dockStatus).with("station_status", status))).Stations
+	stations := pollFeeds(t, newPoller(t, newFeed(dockInformation, dockStatus).withFile("station_status", status))).Stations
 	if !stations[0].CanRent(pollTime) {
 		t.Error("a station that was polled now cannot rent")
 	}

@@ -60,7 +60,7 @@ func Build(source Source) (*Bundle, error) {
 }
 
 func listFreshness(source Source) []api.NetworkFreshness {
-	return mapSlice(source.Region.Networks, func(network region.Network) api.NetworkFreshness {
+	return api.MapSlice(source.Region.Networks, func(network region.Network) api.NetworkFreshness {
 		freshness := api.NetworkFreshness{ID: network.ID}
 		if importedAt, isImported := source.ImportedAt[network.ID]; isImported {
 			freshness.ImportedAt = new(importedAt.In(source.Region.Location).Truncate(time.Second))

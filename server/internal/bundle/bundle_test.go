@@ -31,7 +31,7 @@ func newSource(t *testing.T, files gtfstest.Feed) Source {
 	}
 }
 
-func build(t *testing.T, source Source) *Bundle {
+func buildBundle(t *testing.T, source Source) *Bundle {
 	t.Helper()
 	bundle, err := Build(source)
 	expect.NoError(t, err)
@@ -40,7 +40,7 @@ func build(t *testing.T, source Source) *Bundle {
 
 func TestGzipIsTheDocumentWithItsVersion(t *testing.T) {
 	source := newSource(t, gtfstest.NewCompleteFeed())
-	bundle := build(t, source)
+	bundle := buildBundle(t, source)
 	reader, err := gzip.NewReader(bytes.NewReader(bundle.Gzip))
 	expect.NoError(t, err)
 	var decoded *api.TimetableBundle
@@ -53,12 +53,12 @@ func TestGzipIsTheDocumentWithItsVersion(t *testing.T) {
 func TestVersionIgnoresTheImportTime(t *testing.T) {
 	reimported := newSource(t, gtfstest.NewCompleteFeed())
 	reimported.ImportedAt = map[string]time.Time{"a": time.Now()}
-	expect.Equal(t, build(t, reimported).Version, build(t, newSource(t, gtfstest.NewCompleteFeed())).Version)
+	expect.Equal(t, buildBundle(t, reimported).Version, buildBundle(t, newSource(t, gtfstest.NewCompleteFeed())).Version)
 }
 
 func TestVersionChangesWithOneStopTime(t *testing.T) {
-	original := build(t, newSource(t, gtfstest.NewFeed()))
-	if changed := build(t, newSource(t, gtfstest.NewFeed().Replace("08:10:00", "08:11:00"))); changed.Version == original.Version {
+	original := buildBundle(t, newSource(t, gtfstest.NewFeed()))
+	if changed := buildBundle(t, newSource(t, gtfstest.NewFeed().Replace("08:10:00", "08:11:00"))); changed.Version == original.Version {
 		t.Errorf("both versions are %s", original.Version)
 	}
 }

@@ -20,14 +20,14 @@ func BuildDocument(source Source) *api.TimetableBundle {
 	dates := listCoveredDates(tt.Networks)
 	document := &api.TimetableBundle{
 		Region:       toRegion(source.Region),
-		Stops:        mapSlice(tt.Stops, source.toStop),
-		Lines:        mapSlice(tt.Lines, func(line timetable.Line) api.Line { return ToLine(tt, line) }),
-		Shapes:       mapSlice(tt.Shapes, geo.EncodePolyline),
-		BookingRules: mapSlice(tt.BookingRules, ToBookingRule),
-		ServiceDays: mapSlice(dates, func(date timetable.Date) api.ServiceDay {
+		Stops:        api.MapSlice(tt.Stops, source.toStop),
+		Lines:        api.MapSlice(tt.Lines, func(line timetable.Line) api.Line { return ToLine(tt, line) }),
+		Shapes:       api.MapSlice(tt.Shapes, geo.EncodePolyline),
+		BookingRules: api.MapSlice(tt.BookingRules, ToBookingRule),
+		ServiceDays: api.MapSlice(dates, func(date timetable.Date) api.ServiceDay {
 			return api.ServiceDay{Date: date.String(), StartsAt: date.Start(tt.Location).Unix()}
 		}),
-		Services: mapSlice(tt.Services, func(service timetable.Service) []int { return toDateIndexes(service, dates) }),
+		Services: api.MapSlice(tt.Services, func(service timetable.Service) []int { return toDateIndexes(service, dates) }),
 		Networks: make([]api.Network, len(tt.Networks)),
 		Patterns: make([]api.LinePattern, len(tt.Patterns)),
 	}
@@ -56,7 +56,7 @@ func listCoveredDates(networks []timetable.Network) []timetable.Date {
 func hasTimetable(network timetable.Network) bool { return network.ValidUntil != 0 }
 
 func toDateIndexes(service timetable.Service, dates []timetable.Date) []int {
-	return mapSlice(service, func(date timetable.Date) int {
+	return api.MapSlice(service, func(date timetable.Date) int {
 		index, _ := slices.BinarySearch(dates, date)
 		return index
 	})
@@ -68,9 +68,9 @@ func toRegion(source *region.Region) api.Region {
 		Timezone:    source.Location.String(),
 		BoundingBox: []float64{box.West, box.South, box.East, box.North},
 		IsSample:    source.IsSample,
-		DataSources: mapSlice(source.DataSources, func(dataSource region.DataSource) api.DataSource {
+		DataSources: api.MapSlice(source.DataSources, func(dataSource region.DataSource) api.DataSource {
 			return api.DataSource{
-				Name: dataSource.Name, Publisher: dataSource.Publisher, Licence: dataSource.Licence, URL: toOptional(dataSource.URL),
+				Name: dataSource.Name, Publisher: dataSource.Publisher, Licence: dataSource.Licence, URL: api.ToNilIfZero(dataSource.URL),
 			}
 		}),
 	}
@@ -86,18 +86,18 @@ func toNetwork(configuration region.Network, validity timetable.Network) api.Net
 		HasRealtime: configuration.RTFeedURL != "",
 		HasAlerts:   configuration.AlertsFeedURL != "",
 		Ticketing: api.Ticketing{
-			AppName:        toOptional(ticketing.AppName),
-			AppURL:         toOptional(ticketing.AppURL),
-			AndroidPackage: toOptional(ticketing.AndroidPackage),
-			AppStoreID:     toOptional(ticketing.AppStoreID),
-			WebURL:         toOptional(ticketing.WebURL),
+			AppName:        api.ToNilIfZero(ticketing.AppName),
+			AppURL:         api.ToNilIfZero(ticketing.AppURL),
+			AndroidPackage: api.ToNilIfZero(ticketing.AndroidPackage),
+			AppStoreID:     api.ToNilIfZero(ticketing.AppStoreID),
+			WebURL:         api.ToNilIfZero(ticketing.WebURL),
 		},
 	}
 	if hasTimetable(validity) {
 		network.ValidFrom, network.ValidUntil = new(validity.ValidFrom.String()), new(validity.ValidUntil.String())
 	}
 	if len(validity.UncoveredDates) > 0 {
-		network.UncoveredDates = new(mapSlice(validity.UncoveredDates, timetable.Date.String))
+		network.UncoveredDates = new(api.MapSlice(validity.UncoveredDates, timetable.Date.String))
 	}
 	return network
 }
@@ -111,12 +111,12 @@ func (s Source) toStop(source timetable.Stop) api.Stop {
 		Lat:        math.Round(source.Point.Lat*coordinateScale) / coordinateScale,
 		Lon:        math.Round(source.Point.Lon*coordinateScale) / coordinateScale,
 		Wheelchair: api.Wheelchair(source.Wheelchair.String()),
-		Platform:   toOptional(source.PlatformCode),
+		Platform:   api.ToNilIfZero(source.PlatformCode),
 	}
 	if source.Parent != timetable.NoIndex {
 		stop.ParentID = &s.Timetable.Stops[source.Parent].ID
 	} else if s.FindLocality != nil {
-		stop.Locality = toOptional(s.FindLocality(source.Point))
+		stop.Locality = api.ToNilIfZero(s.FindLocality(source.Point))
 	}
 	return stop
 }
@@ -141,7 +141,7 @@ func ToBookingRule(rule timetable.BookingRule) api.BookingRule {
 
 func toPattern(tt *timetable.Timetable, index timetable.PatternIndex) api.LinePattern {
 	source := &tt.Patterns[index]
-	trips := mapSlice(tt.PatternTrips[index], func(trip timetable.TripIndex) timetable.Trip { return tt.Trips[trip] })
+	trips := api.MapSlice(tt.PatternTrips[index], func(trip timetable.TripIndex) timetable.Trip { return tt.Trips[trip] })
 	pattern := api.LinePattern{
 		ID:               source.ID,
 		LineIndex:        int(source.Line),
@@ -149,17 +149,17 @@ func toPattern(tt *timetable.Timetable, index timetable.PatternIndex) api.LinePa
 		Direction:        int(source.Direction),
 		Headsign:         source.Headsign,
 		ShapeIndex:       int(source.Shape),
-		StopIndexes:      mapSlice(source.Calls, func(call timetable.Call) int { return int(call.Stop) }),
-		Profiles:         mapSlice(source.Profiles, toProfile),
+		StopIndexes:      api.MapSlice(source.Calls, func(call timetable.Call) int { return int(call.Stop) }),
+		Profiles:         api.MapSlice(source.Profiles, toProfile),
 		NoBoardingCalls:  []int{},
 		NoAlightingCalls: []int{},
 		BookingCalls:     []api.BookingCall{},
 		CallHeadsigns:    []api.CallHeadsign{},
 		Trips: api.PatternTrips{
-			Ids:            mapSlice(trips, func(trip timetable.Trip) string { return trip.ID }),
-			StartTimes:     mapSlice(trips, func(trip timetable.Trip) int { return int(trip.StartTime) }),
-			ProfileIndexes: mapSlice(trips, func(trip timetable.Trip) int { return int(trip.ProfileIndex) }),
-			ServiceIndexes: mapSlice(trips, func(trip timetable.Trip) int { return int(trip.Service) }),
+			Ids:            api.MapSlice(trips, func(trip timetable.Trip) string { return trip.ID }),
+			StartTimes:     api.MapSlice(trips, func(trip timetable.Trip) int { return int(trip.StartTime) }),
+			ProfileIndexes: api.MapSlice(trips, func(trip timetable.Trip) int { return int(trip.ProfileIndex) }),
+			ServiceIndexes: api.MapSlice(trips, func(trip timetable.Trip) int { return int(trip.Service) }),
 		},
 	}
 	for callIndex, call := range source.Calls {
@@ -185,25 +185,9 @@ func addCallAttributes(pattern *api.LinePattern, callIndex int, call timetable.C
 
 func toProfile(source timetable.TimeProfile) api.TimeProfile {
 	toInt := func(seconds int32) int { return int(seconds) }
-	profile := api.TimeProfile{Departures: mapSlice(source.Departures, toInt)}
+	profile := api.TimeProfile{Departures: api.MapSlice(source.Departures, toInt)}
 	if !slices.Equal(source.Arrivals, source.Departures) {
-		profile.Arrivals = new(mapSlice(source.Arrivals, toInt))
+		profile.Arrivals = new(api.MapSlice(source.Arrivals, toInt))
 	}
 	return profile
-}
-
-func toOptional(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
-}
-
-// mapSlice never returns nil, which JSON would encode as null.
-func mapSlice[From, To any](values []From, convert func(From) To) []To {
-	converted := make([]To, len(values))
-	for index, value := range values {
-		converted[index] = convert(value)
-	}
-	return converted
 }

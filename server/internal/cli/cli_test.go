@@ -34,7 +34,7 @@ func TestImportWithoutRegionNamesTheVariable(t *testing.T) {
 	d.expectCommand("import", exitFailure, "REGION_CONFIG")
 }
 
-func TestImportOfBadFeedFails(t *testing.T) {
+func TestImportOfInvalidFeedFails(t *testing.T) {
 	d, feedPath := newDeployment(t, ""), filepath.Join(t.TempDir(), "feed.zip")
 	expect.NoError(t, os.WriteFile(feedPath, []byte("<!DOCTYPE html><html>Maintenance</html>"), 0o600))
 	d.writeRegion(feedPath, "")

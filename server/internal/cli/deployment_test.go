@@ -13,6 +13,7 @@ import (
 	"path/filepath"
 	"slices"
 	"strings"
+	"sync"
 	"syscall"
 	"testing"
 	"time"
@@ -106,22 +107,39 @@ type replica struct {
 	command    *exec.Cmd
 	url        string
 	metricsURL string
+	// wait returns the result of command.Wait, however often it is called.
+	wait func() error
 }
 
-// startReplica returns once the replica listens, and stops it after the test.
+// startReplica returns once the replica listens, and stops it after the test. A log line that is not
+// JSON fails the test.
 func (d *deployment) startReplica() *replica {
 	d.t.Helper()
 	r := &replica{t: d.t, command: d.newCommand("serve")}
-	stderr, err := r.command.StderrPipe()
-	if err == nil {
-		err = r.command.Start()
-	}
-	expect.NoError(d.t, err)
+	logReader, logWriter := io.Pipe()
+	r.command.Stderr = logWriter
+	expect.NoError(d.t, r.command.Start())
+	r.wait = sync.OnceValue(func() error {
+		defer logWriter.Close()
+		return r.command.Wait()
+	})
+	go func() { _ = r.wait() }()
+	var logReading sync.WaitGroup
 	d.t.Cleanup(func() {
 		_ = r.command.Process.Signal(syscall.SIGTERM)
-		_ = r.command.Wait()
+		_ = r.wait()
+		logReading.Wait()
 	})
-	for lines := bufio.NewScanner(stderr); r.url == "" || r.metricsURL == ""; {
+
+	lines := bufio.NewScanner(logReader)
+	defer logReading.Go(func() {
+		for lines.Scan() {
+			if !json.Valid(lines.Bytes()) {
+				d.t.Errorf("log line is not JSON: %s", lines.Text())
+			}
+		}
+	})
+	for r.url == "" || r.metricsURL == "" {
 		var entry struct{ Msg, Address string }
 		if !lines.Scan() || json.Unmarshal(lines.Bytes(), &entry) != nil {
 			d.t.Fatalf("serve did not start: %s", lines.Text())
@@ -133,7 +151,6 @@ func (d *deployment) startReplica() *replica {
 			r.metricsURL = "http://" + entry.Address + "/metrics"
 		}
 	}
-	go func() { _, _ = io.Copy(io.Discard, stderr) }()
 	return r
 }
 
@@ -144,33 +161,33 @@ func (d *deployment) startReadyReplica() *replica {
 	return r
 }
 
-// reply has status 0, and the error as its body, when no response arrived.
-type reply struct {
+// httpResult has status 0, and the error as its body, when no response arrived.
+type httpResult struct {
 	status int
 	body   string
 }
 
-func (r *replica) get(target string) reply { return readReply(http.Get(r.url + target)) }
+func (r *replica) get(target string) httpResult { return readResult(http.Get(r.url + target)) }
 
-func (r *replica) post(target, body string) reply {
-	return readReply(http.Post(r.url+target, "application/json", strings.NewReader(body)))
+func (r *replica) post(target, body string) httpResult {
+	return readResult(http.Post(r.url+target, "application/json", strings.NewReader(body)))
 }
 
-func readReply(response *http.Response, err error) reply {
+func readResult(response *http.Response, err error) httpResult {
 	if err != nil {
-		return reply{body: err.Error()}
+		return httpResult{body: err.Error()}
 	}
 	defer response.Body.Close()
 	body, err := io.ReadAll(response.Body)
 	if err != nil {
-		return reply{body: err.Error()}
+		return httpResult{body: err.Error()}
 	}
-	return reply{response.StatusCode, string(body)}
+	return httpResult{response.StatusCode, string(body)}
 }
 
-func expectReply(t testing.TB, actual reply, expectedStatus int, expectedText string) {
+func expectResult(t testing.TB, actual httpResult, expectedStatus int, expectedText string) {
 	t.Helper()
 	if actual.status != expectedStatus || !strings.Contains(actual.body, expectedText) {
-		t.Errorf("reply = %d %s, expected %d with %q", actual.status, actual.body, expectedStatus, expectedText)
+		t.Errorf("response = %d %s, expected %d with %q", actual.status, actual.body, expectedStatus, expectedText)
 	}
 }

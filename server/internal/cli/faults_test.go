@@ -1,11 +1,14 @@
 package cli
 
 import (
+	"cmp"
 	"fmt"
 	"io"
 	"net/http"
 	"net/http/httptest"
 	"net/http/httptrace"
+	"net/url"
+	"os"
 	"os/exec"
 	"syscall"
 	"testing"
@@ -55,13 +58,13 @@ func killImportOfLaterFeed(t *testing.T) *deployment {
 
 func TestKilledImportLeavesThePreviousTimetable(t *testing.T) {
 	r := killImportOfLaterFeed(t).startReadyReplica()
-	expectReply(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
+	expectResult(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
 }
 
 func TestImportSucceedsAfterAKilledOne(t *testing.T) {
 	d := killImportOfLaterFeed(t)
 	d.importFeeds()
-	expectReply(t, d.startReadyReplica().post("/plan", planBody), http.StatusOK, laterArrival)
+	expectResult(t, d.startReadyReplica().post("/plan", planBody), http.StatusOK, laterArrival)
 }
 
 // startProxiedReplica is startImportedReplica with every connection to PostgreSQL going through proxy.
@@ -76,14 +79,14 @@ func TestReadsWorkWhilePostgreSQLIsDown(t *testing.T) {
 	_, r, proxy := startProxiedReplica(t)
 	proxy.Stop()
 
-	expectReply(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
-	expectReply(t, r.get("/departures?stopId=bus:A"), http.StatusOK, "bus:T1")
+	expectResult(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
+	expectResult(t, r.get("/departures?stopId=bus:A"), http.StatusOK, "bus:T1")
 }
 
 func TestWritesGet503UntilPostgreSQLRestarts(t *testing.T) {
 	_, r, proxy := startProxiedReplica(t)
 	proxy.Stop()
-	expectReply(t, r.post("/deletion-requests", deletionBody), http.StatusServiceUnavailable, "unavailable")
+	expectResult(t, r.post("/deletion-requests", deletionBody), http.StatusServiceUnavailable, "unavailable")
 
 	proxy.Start()
 
@@ -111,17 +114,17 @@ func TestImportThatLosesPostgreSQLLeavesThePreviousTimetable(t *testing.T) {
 	expect.ErrorText(t, command.Wait(), "exit status 1")
 	proxy.Start()
 
-	expectReply(t, d.startReadyReplica().post("/plan", planBody), http.StatusOK, onTimeArrival)
+	expectResult(t, d.startReadyReplica().post("/plan", planBody), http.StatusOK, onTimeArrival)
 }
 
 func TestHangingFeedDoesNotDelayOtherFeeds(t *testing.T) {
 	feedsURL := serveFeeds(t)
-	_, r := startImportedReplica(t, fmt.Sprintf(`rtFeedUrl: "%[1]s/delay", alertsFeedUrl: "%[1]s/hang"`, feedsURL))
+	r := startImportedReplica(t, fmt.Sprintf(`rtFeedUrl: "%[1]s/delay", alertsFeedUrl: "%[1]s/hang"`, feedsURL))
 	waitForArrival(t, r, delayedArrival)
-	expectReply(t, r.get("/departures?stopId=bus:A"), http.StatusOK, `"delaySec":240`)
+	expectResult(t, r.get("/departures?stopId=bus:A"), http.StatusOK, `"delaySec":240`)
 }
 
-func TestEndpointsWorkWhileRedisIsDown(t *testing.T) {
+func TestEndpointsWorkWithoutRedisAtStartUp(t *testing.T) {
 	closedServer := httptest.NewServer(nil)
 	closedServer.Close()
 	d := newDeployment(t, "")
@@ -129,21 +132,42 @@ func TestEndpointsWorkWhileRedisIsDown(t *testing.T) {
 	d.importFeeds()
 	r := d.startReadyReplica()
 
-	expectReply(t, r.post("/deletion-requests", deletionBody), http.StatusAccepted, "")
-	expectReply(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
+	expectResult(t, r.post("/deletion-requests", deletionBody), http.StatusAccepted, "")
+	expectResult(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
+}
+
+func TestEndpointsWorkAfterRedisStops(t *testing.T) {
+	address, err := url.Parse(cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379"))
+	expect.NoError(t, err)
+	proxy := tcptest.NewProxy(t, "tcp", address.Host)
+	// The queue's name is fixed, so this uses another Redis database than a development server does.
+	address.Host, address.Path = proxy.Address, "/15"
+	d := newDeployment(t, "")
+	d.variables = []string{"REDIS_URL=" + address.String()}
+	d.importFeeds()
+	r := d.startReadyReplica()
+	expectResult(t, r.post("/deletion-requests", deletionBody), http.StatusAccepted, "")
+	expect.WaitUntil(t, "the request is complete", func() bool {
+		return postgrestest.QueryValue[bool](t, d.databaseURL, "SELECT completed_at IS NOT NULL FROM deletion_requests")
+	})
+
+	proxy.Stop()
+
+	expectResult(t, r.post("/deletion-requests", deletionBody), http.StatusAccepted, "")
+	expectResult(t, r.post("/plan", planBody), http.StatusOK, onTimeArrival)
 }
 
 // startPlanRequest returns once the server waits for the request's body, which finishRequest then sends.
-func startPlanRequest(t *testing.T, r *replica) (finishRequest func() reply) {
+func startPlanRequest(t *testing.T, r *replica) (finishRequest func() httpResult) {
 	bodyReader, bodyWriter := io.Pipe()
-	isWaiting, result := make(chan struct{}), make(chan reply, 1)
+	isWaiting, result := make(chan struct{}), make(chan httpResult, 1)
 	ctx := httptrace.WithClientTrace(t.Context(), &httptrace.ClientTrace{Got100Continue: func() { close(isWaiting) }})
 	request, err := http.NewRequestWithContext(ctx, http.MethodPost, r.url+"/plan", bodyReader)
 	expect.NoError(t, err)
 	request.Header = http.Header{"Content-Type": {"application/json"}, "Expect": {"100-continue"}}
-	go func() { result <- readReply(http.DefaultClient.Do(request)) }()
+	go func() { result <- readResult(http.DefaultClient.Do(request)) }()
 	<-isWaiting
-	return func() reply {
+	return func() httpResult {
 		_, err := io.WriteString(bodyWriter, planBody)
 		bodyWriter.CloseWithError(err)
 		return <-result
@@ -151,14 +175,14 @@ func startPlanRequest(t *testing.T, r *replica) (finishRequest func() reply) {
 }
 
 func TestSIGTERMLetsRunningRequestFinish(t *testing.T) {
-	_, r := startImportedReplica(t, "")
+	r := startImportedReplica(t, "")
 	finishRequest := startPlanRequest(t, r)
 
 	expect.NoError(t, r.command.Process.Signal(syscall.SIGTERM))
 	expect.WaitUntil(t, "new connections are refused", func() bool { return r.get("/healthz").status == 0 })
 
-	expectReply(t, finishRequest(), http.StatusOK, onTimeArrival)
-	if err := r.command.Wait(); err != nil {
+	expectResult(t, finishRequest(), http.StatusOK, onTimeArrival)
+	if err := r.wait(); err != nil {
 		t.Errorf("serve ended with %v, expected exit code 0", err)
 	}
 }

@@ -24,10 +24,10 @@ const (
 	deletionBody   = `{"installId": "6f1c2d0e-5a57-4b0a-9d53-0c1f4e8b7a21"}`
 )
 
-func startImportedReplica(t *testing.T, networkOptions string) (*deployment, *replica) {
+func startImportedReplica(t *testing.T, networkOptions string) *replica {
 	d := newDeployment(t, networkOptions)
 	d.importFeeds()
-	return d, d.startReadyReplica()
+	return d.startReadyReplica()
 }
 
 // serveFeeds serves a 4 minute delay at /delay, and a response that never ends at /hang.
@@ -49,7 +49,7 @@ func waitForArrival(t *testing.T, r *replica, expectedArrival string) {
 func TestServeBecomesReadyAfterFirstImport(t *testing.T) {
 	d := newDeployment(t, "")
 	r := d.startReplica()
-	expectReply(t, r.post("/plan", planBody), http.StatusServiceUnavailable, "notReady")
+	expectResult(t, r.post("/plan", planBody), http.StatusServiceUnavailable, "notReady")
 
 	d.importFeeds()
 
@@ -60,7 +60,7 @@ func TestScheduledImportGivesTwoReplicasTheSameVersion(t *testing.T) {
 	d := newDeployment(t, "")
 	d.appendToRegion(`importSchedule: "@every 1s"`)
 	first, second := d.startReadyReplica(), d.startReadyReplica()
-	expectReply(t, second.get("/timetable/bundle"), http.StatusOK, first.get("/timetable/bundle").body)
+	expectResult(t, second.get("/timetable/bundle"), http.StatusOK, first.get("/timetable/bundle").body)
 }
 
 func TestScheduledImportMailsTheCauseOfItsFailure(t *testing.T) {
@@ -76,33 +76,33 @@ func TestScheduledImportMailsTheCauseOfItsFailure(t *testing.T) {
 }
 
 func TestMetricsReportFeedsAndTimetable(t *testing.T) {
-	_, r := startImportedReplica(t, fmt.Sprintf(`rtFeedUrl: "%s/delay"`, serveFeeds(t)))
+	r := startImportedReplica(t, fmt.Sprintf(`rtFeedUrl: "%s/delay"`, serveFeeds(t)))
 	waitForArrival(t, r, delayedArrival)
 
-	metrics := readReply(http.Get(r.metricsURL))
+	metrics := readResult(http.Get(r.metricsURL))
 
-	expectReply(t, metrics, http.StatusOK, `mimosa_realtime_match_ratio{feed="tripUpdates",network="bus"} 1`)
-	expectReply(t, metrics, http.StatusOK, `mimosa_realtime_age_seconds{feed="tripUpdates",network="bus"}`)
-	expectReply(t, metrics, http.StatusOK, `mimosa_timetable_age_seconds{network="bus"}`)
-	expectReply(t, metrics, http.StatusOK, `mimosa_timetable_days_left{network="bus"} 304`)
-	expectReply(t, metrics, http.StatusOK, `mimosa_http_request_duration_seconds_count{route="/plan",status="200"}`)
+	expectResult(t, metrics, http.StatusOK, `mimosa_realtime_match_ratio{feed="tripUpdates",network="bus"} 1`)
+	expectResult(t, metrics, http.StatusOK, `mimosa_realtime_age_seconds{feed="tripUpdates",network="bus"}`)
+	expectResult(t, metrics, http.StatusOK, `mimosa_timetable_age_seconds{network="bus"}`)
+	expectResult(t, metrics, http.StatusOK, `mimosa_timetable_days_left{network="bus"} 304`)
+	expectResult(t, metrics, http.StatusOK, `mimosa_http_request_duration_seconds_count{route="/plan",status="200"}`)
 }
 
 func TestMetricsAreNotOnThePublicListener(t *testing.T) {
-	expectReply(t, newDeployment(t, "").startReplica().get("/metrics"), http.StatusNotFound, "notFound")
+	expectResult(t, newDeployment(t, "").startReplica().get("/metrics"), http.StatusNotFound, "notFound")
 }
 
 func TestMetricsReportABikeFeedThatNeverAnswered(t *testing.T) {
 	d := newDeployment(t, "")
 	d.appendToRegion(fmt.Sprintf(`bikeFeedUrls: ["%s/hang"]`, serveFeeds(t)))
-	expectReply(t, readReply(http.Get(d.startReplica().metricsURL)), http.StatusOK, `mimosa_realtime_age_seconds{feed="bikes",network="bikes1"} +Inf`)
+	expectResult(t, readResult(http.Get(d.startReplica().metricsURL)), http.StatusOK, `mimosa_realtime_age_seconds{feed="bikes",network="bikes1"} +Inf`)
 }
 
 func TestOversizedHeadersGet431(t *testing.T) {
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, newDeployment(t, "").startReplica().url+"/healthz", nil)
 	expect.NoError(t, err)
 	request.Header.Set("Padding", strings.Repeat("x", 40<<10))
-	expectReply(t, readReply(http.DefaultClient.Do(request)), http.StatusRequestHeaderFieldsTooLarge, "Too Large")
+	expectResult(t, readResult(http.DefaultClient.Do(request)), http.StatusRequestHeaderFieldsTooLarge, "Too Large")
 }
 
 func TestIncompleteRequestIsDisconnected(t *testing.T) {

@@ -19,9 +19,6 @@ const (
 	userAgent        = "Mimosa"
 )
 
-// errTooLarge means that the content exceeds Request.MaxBytes.
-var errTooLarge = errors.New("content exceeds the size limit")
-
 // Request describes one download.
 type Request struct {
 	URL string
@@ -93,7 +90,7 @@ func copyContent(ctx context.Context, request Request, destination io.Writer) er
 	defer content.Close()
 	byteCount, err := io.Copy(destination, io.LimitReader(content, request.MaxBytes+1))
 	if byteCount > request.MaxBytes {
-		return fmt.Errorf("%w of %d bytes", errTooLarge, request.MaxBytes)
+		return request.newTooLargeError()
 	}
 	return err
 }
@@ -119,7 +116,15 @@ func openContent(ctx context.Context, request Request) (io.ReadCloser, error) {
 		_ = response.Body.Close()
 		return nil, &StatusError{response.StatusCode, parseRetryAfter(response.Header.Get("Retry-After"))}
 	}
+	if response.ContentLength > request.MaxBytes {
+		_ = response.Body.Close()
+		return nil, request.newTooLargeError()
+	}
 	return response.Body, nil
+}
+
+func (r Request) newTooLargeError() error {
+	return fmt.Errorf("content exceeds the size limit of %d bytes", r.MaxBytes)
 }
 
 // prepareRedirect enforces the redirect limit and removes the headers that can hold an API key.

@@ -95,9 +95,14 @@ func TestBodyThatExpandsWithoutBoundIsRefused(t *testing.T) {
 			_, err = writer.Write(make([]byte, 1<<20))
 		}
 	})
-	if _, err := ReadAll(t.Context(), newRequest(address)); !errors.Is(err, errTooLarge) {
-		t.Errorf("error = %v, expected errTooLarge", err)
-	}
+	_, err := ReadAll(t.Context(), newRequest(address))
+	expect.ErrorText(t, err, "exceeds the size limit of 1000 bytes")
+}
+
+func TestDeclaredLengthPastTheLimitIsRefusedUnread(t *testing.T) {
+	address := startServer(t, func(w http.ResponseWriter, _ *http.Request) { w.Header().Set("Content-Length", "1001") })
+	_, err := ReadAll(t.Context(), newRequest(address))
+	expect.ErrorText(t, err, "exceeds the size limit of 1000 bytes")
 }
 
 func TestTruncatedBodyIsAnError(t *testing.T) {

@@ -1,4 +1,4 @@
-// Package geo provides coordinates, distances and bounding boxes.
+// Package geo provides coordinates, distances, bounding boxes and spatial indexes.
 package geo
 
 import "math"
@@ -20,13 +20,3 @@ func DistanceM(from, to Point) float64 {
 }
 
 func toRadians(degrees float64) float64 { return degrees * math.Pi / 180 }
-
-// BoundingBox is a rectangle in degrees that includes its edges.
-type BoundingBox struct {
-	West, South, East, North float64
-}
-
-// Contains reports whether point lies in the box.
-func (b BoundingBox) Contains(point Point) bool {
-	return point.Lon >= b.West && point.Lon <= b.East && point.Lat >= b.South && point.Lat <= b.North
-}

@@ -11,7 +11,7 @@ import (
 	"mimosa/server/internal/geocode"
 )
 
-func compress(t testing.TB, text string) string {
+func compressText(t testing.TB, text string) string {
 	t.Helper()
 	var compressed bytes.Buffer
 	writer := gzip.NewWriter(&compressed)
@@ -33,7 +33,7 @@ func TestResavedFileCompilesLikeTheCleanOne(t *testing.T) {
 	const clean = addressHeader + addressRows
 	expected, _ := compileAddresses(t, clean)
 	for name, file := range map[string]string{
-		"gzip":                     compress(t, clean),
+		"gzip":                     compressText(t, clean),
 		"byte order mark":          "\ufeff" + clean,
 		"CRLF":                     strings.ReplaceAll(clean, "\n", "\r\n"),
 		"blank rows":               "\n" + strings.ReplaceAll(clean, "\n", "\n;;;;;;\n\n"),
@@ -56,8 +56,8 @@ func TestResavedFileCompilesLikeTheCleanOne(t *testing.T) {
 	}
 }
 
-func TestCompileAddressesNamesTheCauseOfABadFile(t *testing.T) {
-	compressed := compress(t, addressHeader+addressRows)
+func TestCompileAddressesNamesTheCauseOfAnInvalidFile(t *testing.T) {
+	compressed := compressText(t, addressHeader+addressRows)
 	for _, testCase := range []struct{ file, expected string }{
 		{"", "the file is empty"},
 		{addressHeader, "no address"},
@@ -73,9 +73,7 @@ func TestCompileAddressesNamesTheCauseOfABadFile(t *testing.T) {
 		{addressHeader + `2;;"` + strings.Repeat("x", 2<<20), "a row is longer than"},
 	} {
 		_, _, err := geocode.CompileAddresses(strings.NewReader(testCase.file), region)
-		if err == nil || !strings.Contains(err.Error(), testCase.expected) {
-			t.Errorf("actual error %v, expected one with %q", err, testCase.expected)
-		}
+		expect.ErrorText(t, err, testCase.expected)
 	}
 }
 
@@ -102,7 +100,7 @@ func TestDistrictWithManyAddressesIsALocality(t *testing.T) {
 
 func FuzzCompileAddresses(f *testing.F) {
 	f.Add(addressHeader + addressRows)
-	f.Add(compress(f, addressHeader+addressRows))
+	f.Add(compressText(f, addressHeader+addressRows))
 	f.Fuzz(func(t *testing.T, file string) {
 		data, _, err := geocode.CompileAddresses(strings.NewReader(file), region)
 		if err != nil {

@@ -28,8 +28,8 @@ var traitsByCategory = map[osm.Category]struct {
 
 // Load builds the index from the output of CompileAddresses and CompilePlaces. Either can be empty.
 func Load(addressData, placeData []byte) (*Index, error) {
-	var book addressBook
-	if err := decodeStored(addressData, &book); err != nil {
+	var addresses compiledAddresses
+	if err := decodeStored(addressData, &addresses); err != nil {
 		return nil, err
 	}
 	var places []osm.Place
@@ -37,26 +37,26 @@ func Load(addressData, placeData []byte) (*Index, error) {
 		return nil, err
 	}
 
-	housePoints := make([]geo.Point, book.Houses.Points.Len())
-	for house := range book.Houses.Points.Len() {
-		housePoints[house] = book.Houses.Points.Get(house)
+	housePoints := make([]geo.Point, addresses.Houses.Points.Len())
+	for house := range addresses.Houses.Points.Len() {
+		housePoints[house] = addresses.Houses.Points.Get(house)
 	}
 	b := indexBuilder{wordIDs: map[string]int32{}, index: &Index{
-		streetCount: len(book.Streets), houses: book.Houses, suffixes: book.Suffixes,
-		houseIndex: geo.NewPointIndex(housePoints), center: book.Center, communeWords: map[string]bool{},
+		streetCount: len(addresses.Streets), houses: addresses.Houses, suffixes: addresses.Suffixes,
+		houseIndex: geo.NewPointIndex(housePoints), center: addresses.Center, communeWords: map[string]bool{},
 	}}
-	if len(book.Streets) == 0 && len(places) > 0 {
+	if len(addresses.Streets) == 0 && len(places) > 0 {
 		b.index.center = places[0].Point
 	}
 	b.indexDistricts(places)
-	for _, s := range book.Streets {
+	for _, s := range addresses.Streets {
 		b.addStreet(s)
 	}
-	for _, locality := range book.Localities {
+	for _, locality := range addresses.Localities {
 		b.addCommuneWords(locality)
 	}
 	// The extract comes first, because its localities have surveyed positions.
-	for _, place := range mergeDuplicates(slices.Concat(places, book.Localities)) {
+	for _, place := range mergeDuplicates(slices.Concat(places, addresses.Localities)) {
 		b.addPlace(place)
 	}
 	b.buildVocabulary()
@@ -114,7 +114,7 @@ func (b *indexBuilder) addCommuneWords(locality osm.Place) {
 	}
 }
 
-// mergeDuplicates keeps the most prominent of namesakes that are close together: a place mapped as
+// mergeDuplicates keeps the most prominent of nearby places with the same name: a place mapped as
 // both a node and an outline, or a locality that both sources have.
 func mergeDuplicates(places []osm.Place) (merged []osm.Place) {
 	const placeRadiusM, localityRadiusM = 300.0, 5000.0
@@ -131,13 +131,13 @@ func mergeDuplicates(places []osm.Place) (merged []osm.Place) {
 		if key.isLocality {
 			radiusM = localityRadiusM
 		}
-		namesakes := indexesByKey[key]
-		position := slices.IndexFunc(namesakes, func(index int) bool { return geo.DistanceM(merged[index].Point, place.Point) < radiusM })
-		if position >= 0 {
-			merged[namesakes[position]].Aliases += " " + place.Aliases
+		sameNameIndexes := indexesByKey[key]
+		matchIndex := slices.IndexFunc(sameNameIndexes, func(index int) bool { return geo.DistanceM(merged[index].Point, place.Point) < radiusM })
+		if matchIndex >= 0 {
+			merged[sameNameIndexes[matchIndex]].Aliases += " " + place.Aliases
 			continue
 		}
-		indexesByKey[key] = append(namesakes, len(merged))
+		indexesByKey[key] = append(sameNameIndexes, len(merged))
 		merged = append(merged, place)
 	}
 	return merged
@@ -183,8 +183,8 @@ func (b *indexBuilder) buildVocabulary() {
 	}
 	ix.postings = make([][]int32, len(ix.vocabulary))
 	for documentIndex, d := range ix.documents {
-		for position := range d.words {
-			word := &d.words[position]
+		for wordIndex := range d.words {
+			word := &d.words[wordIndex]
 			word.id = sortedIDs[word.id]
 			if word.role != roleContext && word.class != classArticle {
 				ix.postings[word.id] = append(ix.postings[word.id], int32(documentIndex))

@@ -59,9 +59,9 @@ func splitQuery(text string) []string {
 	return words[:min(len(words), maxTermCount)]
 }
 
-// respace returns words with one space removed or added, if that gives words of the vocabulary:
+// correctSpacing returns words with one space removed or added, if that gives words of the vocabulary:
 // "mont fleury" for "montfleury", or the reverse. Otherwise it returns nil.
-func (ix *Index) respace(words []string) []string {
+func (ix *Index) correctSpacing(words []string) []string {
 	const minHeadLength, minTailLength, minJoinedLength = 2, 4, 6
 	isKnown := func(word string) bool {
 		_, isFound := slices.BinarySearch(ix.vocabulary, word)

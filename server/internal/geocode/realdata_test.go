@@ -55,43 +55,43 @@ func generateQueries(tb testing.TB, addressFile string) (queries []riderQuery) {
 		if point := (geo.Point{Lat: lat, Lon: lon}); region.Contains(point) && getField("numero") != "0" {
 			query := riderQuery{number: getField("numero"), suffix: getField("rep"), street: getField("nom_voie"), commune: getField("nom_commune")}
 			query.near = geo.NewProjection(point).Unproject(10_000*random.Float64()-5000, 10_000*random.Float64()-5000)
-			query.text = typeAddress(random, query)
+			query.text = generateQueryText(random, query)
 			queries = append(queries, query)
 		}
 	}
 	return queries
 }
 
-// typeAddress applies riders' habits at random: abbreviations, omitted articles, street type or
+// generateQueryText applies riders' habits at random: abbreviations, omitted articles, street type or
 // commune, another word order, one typo, and an incomplete last word.
-func typeAddress(random *rand.Rand, address riderQuery) string {
-	happens := func(percent int) bool { return random.IntN(100) < percent }
+func generateQueryText(random *rand.Rand, address riderQuery) string {
+	drawWithPercent := func(percent int) bool { return random.IntN(100) < percent }
 	abbreviations := map[string]string{"avenue": "av", "boulevard": "bd", "chemin": "ch", "route": "rte", "place": "pl", "saint": "st"}
 	street := searchtext.SplitWords(address.street)
-	if happens(50) {
+	if drawWithPercent(50) {
 		street = slices.DeleteFunc(street, searchtext.IsArticle)
 	}
-	if len(street) > 2 && happens(15) {
+	if len(street) > 2 && drawWithPercent(15) {
 		street = street[1:]
 	}
 	for index, word := range street {
-		if abbreviations[word] != "" && happens(60) {
+		if abbreviations[word] != "" && drawWithPercent(60) {
 			street[index] = abbreviations[word]
 		}
 	}
-	if index := random.IntN(len(street)); len(street[index]) >= 5 && happens(50) {
+	if index := random.IntN(len(street)); len(street[index]) >= 5 && drawWithPercent(50) {
 		street[index] = addTypo(random, street[index])
 	}
 
 	parts := []string{address.number + " " + address.suffix, strings.Join(street, " ")}
-	if happens(70) {
+	if drawWithPercent(70) {
 		parts = append(parts, address.commune)
 	}
-	if happens(25) {
+	if drawWithPercent(25) {
 		random.Shuffle(len(parts), func(i, j int) { parts[i], parts[j] = parts[j], parts[i] })
 	}
 	words := searchtext.SplitWords(strings.Join(parts, " "))
-	if last := &words[len(words)-1]; len(*last) > 6 && happens(40) {
+	if last := &words[len(words)-1]; len(*last) > 6 && drawWithPercent(40) {
 		*last = (*last)[:5+random.IntN(len(*last)-5)]
 	}
 	return strings.Join(words, " ")

@@ -46,18 +46,18 @@ func (ix *Index) matchDocument(d *document, terms []term) (m match, isMatch bool
 	var isInterrupted, namesOtherCommune bool
 	for index := 0; index < len(terms); index++ {
 		t := &terms[index]
-		position, cost := findBestWord(d.words, t, matchedWords)
+		wordIndex, cost := findBestWord(d.words, t, matchedWords)
 		switch {
-		case position >= 0 && d.words[position].role == roleContext:
-			isInterrupted = isInterrupted || namedCount > 0 && d.words[position].class == classDistinctive
-		case position >= 0:
-			matchedWords |= 1 << position
+		case wordIndex >= 0 && d.words[wordIndex].role == roleContext:
+			isInterrupted = isInterrupted || namedCount > 0 && d.words[wordIndex].class == classDistinctive
+		case wordIndex >= 0:
+			matchedWords |= 1 << wordIndex
 			if isInterrupted {
 				cost, isInterrupted = cost+interruptionCost, false
 			}
-			if class := d.words[position].class; class != classArticle {
+			if class := d.words[wordIndex].class; class != classArticle {
 				namedCount++
-				if class == classDistinctive && t.matches[d.words[position].id] >= matchTypo {
+				if class == classDistinctive && t.matches[d.words[wordIndex].id] >= matchTypo {
 					distinctiveCount++
 				}
 			}
@@ -93,27 +93,27 @@ func (ix *Index) matchDocument(d *document, terms []term) (m match, isMatch bool
 }
 
 func computeOmissionCost(words []documentWord, matchedWords uint64) (cost float32) {
-	for position, word := range words {
-		if word.role == roleName && matchedWords&(1<<position) == 0 {
+	for wordIndex, word := range words {
+		if word.role == roleName && matchedWords&(1<<wordIndex) == 0 {
 			cost += omittedWordCosts[word.class]
 		}
 	}
 	return min(cost, maxOmissionCost)
 }
 
-// findBestWord returns the position in words of the cheapest match for t, or -1.
-func findBestWord(words []documentWord, t *term, matchedWords uint64) (bestPosition int, bestCost float32) {
-	bestPosition = -1
-	for position, word := range words {
+// findBestWord returns the index in words of the cheapest match for t, or -1.
+func findBestWord(words []documentWord, t *term, matchedWords uint64) (bestIndex int, bestCost float32) {
+	bestIndex = -1
+	for wordIndex, word := range words {
 		matchType := t.matches[word.id]
-		if matchType == matchNone || matchedWords&(1<<position) != 0 {
+		if matchType == matchNone || matchedWords&(1<<wordIndex) != 0 {
 			continue
 		}
-		if cost := costByMatchType[matchType] + costByRole[word.role]; bestPosition < 0 || cost < bestCost {
-			bestPosition, bestCost = position, cost
+		if cost := costByMatchType[matchType] + costByRole[word.role]; bestIndex < 0 || cost < bestCost {
+			bestIndex, bestCost = wordIndex, cost
 		}
 	}
-	return bestPosition, bestCost
+	return bestIndex, bestCost
 }
 
 // isHouseSuffix reports whether terms, which start with a house number, continue with its suffix.
@@ -122,8 +122,8 @@ func (ix *Index) isHouseSuffix(street *document, terms []term, matchedWords uint
 	if len(terms) < 2 || !terms[1].isSuffix && terms[1].number == 0 {
 		return false
 	}
-	position, _ := findBestWord(street.words, &terms[1], matchedWords)
-	if position < 0 {
+	wordIndex, _ := findBestWord(street.words, &terms[1], matchedWords)
+	if wordIndex < 0 {
 		return true
 	}
 	_, _, cost := ix.findHouse(street, terms[0].number, terms[1].text)

@@ -15,8 +15,8 @@ const MaxResultCount = 8
 
 const (
 	// maxTextCostGap drops results that fit the words much worse than the best one does.
-	maxTextCostGap = 3
-	respacingCost  = 0.8
+	maxTextCostGap        = 3
+	spacingCorrectionCost = 0.8
 	// The cost of distance is weight * ln(1 + distance / distanceScaleM).
 	distanceScaleM       = 2000
 	riderDistanceWeight  = 0.55
@@ -55,8 +55,8 @@ func (ix *Index) Search(text string, near *geo.Point) []Result {
 		r.projection, r.distanceWeight = geo.NewProjection(*near), riderDistanceWeight
 	}
 	ix.rankDocuments(&r, words, 0)
-	if respaced := ix.respace(words); respaced != nil {
-		ix.rankDocuments(&r, respaced, respacingCost)
+	if correctedWords := ix.correctSpacing(words); correctedWords != nil {
+		ix.rankDocuments(&r, correctedWords, spacingCorrectionCost)
 	}
 
 	var results []Result
@@ -136,7 +136,7 @@ func (r *ranking) add(m match, point geo.Point) {
 		return
 	}
 	m.cost += float32(r.distanceWeight * math.Log1p(math.Hypot(r.projection.Project(point))/distanceScaleM))
-	position, _ := slices.BinarySearchFunc(r.matches, m, func(a, b match) int { return cmp.Compare(a.cost, b.cost) })
-	r.matches = slices.Insert(r.matches, position, m)
+	insertionIndex, _ := slices.BinarySearchFunc(r.matches, m, func(a, b match) int { return cmp.Compare(a.cost, b.cost) })
+	r.matches = slices.Insert(r.matches, insertionIndex, m)
 	r.matches = r.matches[:min(len(r.matches), capacity)]
 }

@@ -110,7 +110,7 @@ func TestSearchRanksTheIntendedResultFirst(t *testing.T) {
 	}
 }
 
-func TestSearchRanksNearerNamesakesFirst(t *testing.T) {
+func TestSearchRanksNearerStreetOfTheSameNameFirst(t *testing.T) {
 	index := loadIndex(t, addressHeader+addressRows)
 	expectFirstLabel(t, index.Search("20 bd carnot", &geo.Point{Lat: 43.55, Lon: 7.01}), "20 Boulevard Carnot, Cannes")
 	expectFirstLabel(t, index.Search("20 bd carnot", &geo.Point{Lat: 43.65, Lon: 6.92}), "20 Boulevard Carnot, Grasse")
@@ -147,7 +147,7 @@ func TestSearchFindsNothingForUnrelatedText(t *testing.T) {
 	}
 }
 
-func TestMisspeltWordIsNotSplitIntoFragments(t *testing.T) {
+func TestMisspelledWordIsNotSplitIntoFragments(t *testing.T) {
 	index := loadIndex(t, addressHeader+`1;;Route des Colles;06410;Biot;7.07;43.61
 1;;Route des Courmettes;06410;Biot;7.07;43.62
 1;;Les Jardins du Co;06410;Biot;7.07;43.63`)
@@ -164,7 +164,7 @@ func TestIndexWithoutAddressesFindsPlaces(t *testing.T) {
 	expectFirstLabel(t, index.Search("salis", nil), "La Salis")
 }
 
-// The files hold addressRows and places. When this test fails, raise FormatVersion.
+// The files hold addressRows and places. Every later release must read them.
 func TestLoadReadsStoredFormatVersion1(t *testing.T) {
 	addressData, addressErr := os.ReadFile("testdata/addresses-v1.gob")
 	placeData, placeErr := os.ReadFile("testdata/places-v1.gob")

@@ -14,8 +14,8 @@ const FormatVersion = 1
 
 // The types of this file are stored. Their fields are exported for encoding/gob.
 
-// addressBook is a compiled address file.
-type addressBook struct {
+// compiledAddresses is a compiled address file.
+type compiledAddresses struct {
 	// Center is the middle of the region.
 	Center   geo.Point
 	Streets  []street

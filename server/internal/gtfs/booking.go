@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"mimosa/server/internal/timetable"
+	"mimosa/server/internal/weburl"
 )
 
 const (
@@ -21,7 +22,7 @@ func (p *parser) parseBookingRule(t *table) error {
 	rule := timetable.BookingRule{
 		Message:     t.get("message"),
 		PhoneNumber: t.get("phone_number"),
-		URL:         cmp.Or(filterWebAddress(t.get("booking_url")), filterWebAddress(t.get("info_url"))),
+		URL:         cmp.Or(weburl.Filter(t.get("booking_url")), weburl.Filter(t.get("info_url"))),
 		MinNotice:   time.Duration(fields.parseOptionalInteger("prior_notice_duration_min", maxNoticeMinutes)) * time.Minute,
 		HasLastDay:  t.get("prior_notice_last_day") != "",
 	}
@@ -45,14 +46,6 @@ func (p *parser) checkBookingRuleIDs(t *table) {
 			p.report.addWarning("%v; the value is ignored", t.newError(column, "is not in booking_rules.txt"))
 		}
 	}
-}
-
-// filterWebAddress returns "" unless address is http or https, since the app opens it.
-func filterWebAddress(address string) string {
-	if strings.HasPrefix(address, "https://") || strings.HasPrefix(address, "http://") {
-		return address
-	}
-	return ""
 }
 
 // addBookingRule returns the rule of one boarding or alighting, or NoIndex when it needs no reservation.
@@ -83,7 +76,7 @@ func (b *builder) inferBookingRule(route *routeRow) timetable.BookingRule {
 		agency = b.rows.agencies[getSortedKeys(b.rows.agencies)[0]]
 	}
 	rule := b.commonBookingRule
-	rule.PhoneNumber, rule.URL = cmp.Or(rule.PhoneNumber, agency.phoneNumber), cmp.Or(rule.URL, filterWebAddress(agency.url))
+	rule.PhoneNumber, rule.URL = cmp.Or(rule.PhoneNumber, agency.phoneNumber), cmp.Or(rule.URL, weburl.Filter(agency.url))
 	return rule
 }
 

@@ -15,6 +15,7 @@ type serviceRow struct {
 	weeklyRanges []weeklyRange
 	addedDates   []timetable.Date
 	removedDates []timetable.Date
+	isInCalendar bool
 }
 
 // weeklyRange is one row of calendar.txt. endDate is inclusive.
@@ -42,6 +43,7 @@ func (p *parser) parseCalendar(t *table) error {
 		return fields.err
 	}
 	service := p.getOrAddService(t.get("service_id"))
+	service.isInCalendar = true
 	if weekly.endDate < weekly.startDate {
 		return skippedRowError{t.newError("end_date", "is before start_date")}
 	}
@@ -70,6 +72,9 @@ func (p *parser) parseCalendarDate(t *table) error {
 func (b *builder) addService(row *serviceRow) (timetable.ServiceIndex, error) {
 	if index, isAdded := b.serviceIndexes[row.id]; isAdded {
 		return index, nil
+	}
+	if !row.isInCalendar && len(row.addedDates) == 0 {
+		b.report.addWarning("calendar_dates.txt: service_id %.200q only removes dates and is not in calendar.txt; its trips are excluded", row.id)
 	}
 	for _, weekly := range row.weeklyRanges {
 		b.extendValidity(weekly.startDate, weekly.endDate)

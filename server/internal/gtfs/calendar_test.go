@@ -49,3 +49,10 @@ func TestTripWithoutADateIsExcluded(t *testing.T) {
 	files["stop_times.txt"] += formatStopTimes("T2", "A 09:00, B 09:10")
 	expect.Equal(t, readFeed(t, files).Report, Report{ExcludedTripCount: 1})
 }
+
+func TestServiceThatOnlyRemovesDatesIsReported(t *testing.T) {
+	feed := readFeed(t, gtfstest.NewCompleteFeed().Replace("DAILY,1,1", "daily,1,1"))
+	expect.Equal(t, feed.Report.Warnings, []string{
+		`calendar_dates.txt: service_id "DAILY" only removes dates and is not in calendar.txt; its trips are excluded`,
+	})
+}

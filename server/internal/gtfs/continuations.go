@@ -45,10 +45,10 @@ func (b *builder) addContinuations() {
 func (b *builder) addBlockContinuations(block []timetable.TripIndex, isDeclared map[tripPair]bool) {
 	trips := b.schedule.Trips
 	slices.SortStableFunc(block, func(x, y timetable.TripIndex) int { return cmp.Compare(trips[x].StartTime, trips[y].StartTime) })
-	for position, from := range block {
+	for blockIndex, from := range block {
 		remainingDates := b.getDates(from)
 		latestStartTime := b.getEndTime(from) + maxLayoverSeconds
-		for _, to := range block[position+1:] {
+		for _, to := range block[blockIndex+1:] {
 			if trips[to].StartTime > latestStartTime || len(remainingDates) == 0 {
 				break
 			}

@@ -3,7 +3,6 @@ package gtfs
 import (
 	"fmt"
 	"testing"
-	"time"
 
 	"mimosa/server/internal/expect"
 	"mimosa/server/internal/gtfs/gtfstest"
@@ -109,96 +108,4 @@ func TestStopIDPrefixesSelectRegionalTrainsAndTheirCoaches(t *testing.T) {
 		descriptions = append(descriptions, fmt.Sprintf("%s is a %s of %s", trip.ID, pattern.Mode, tt.Lines[pattern.Line].ShortName))
 	}
 	expect.Equal(t, descriptions, []string{"n:OCE:Car TER is a bus of TER C3", "n:OCE:Train TER is a train of TER C3"})
-}
-
-func TestBookingRule(t *testing.T) {
-	const header = "booking_rule_id,booking_type,prior_notice_last_day,prior_notice_last_time,prior_notice_duration_min,message,phone_number,booking_url"
-	const eastRow, westRow, sameDayRow = "EAST,2,1,16:00:00,,East,0411,https://book.example", "WEST,2,1,16:00:00,,West,0411,https://book.example", "SOON,1,,,30,Soon,0422,javascript:void(0)"
-	newPriorDayRule := func(message string) timetable.BookingRule {
-		return timetable.BookingRule{Message: message, PhoneNumber: "0411", URL: "https://book.example", HasLastDay: true, LastDay: 1, LastTime: 16 * 3600}
-	}
-	agencyContact := timetable.BookingRule{PhoneNumber: "0400000000", URL: "https://transit.example"}
-	agencyContactWithDeadline := agencyContact
-	agencyContactWithDeadline.HasLastDay, agencyContactWithDeadline.LastDay, agencyContactWithDeadline.LastTime = true, 1, 16*3600
-	for name, test := range map[string]struct {
-		rules, callRuleID, agencyRuleID string
-		expected                        timetable.BookingRule
-	}{
-		"named by the call":        {joinRows(header, eastRow, sameDayRow), "SOON", "EAST", timetable.BookingRule{Message: "Soon", PhoneNumber: "0422", MinNotice: 30 * time.Minute}},
-		"named by the region file": {joinRows(header, eastRow, westRow), "", "WEST", newPriorDayRule("West")},
-		"the only one":             {joinRows(header, eastRow), "", "", newPriorDayRule("East")},
-		"common to all":            {joinRows(header, eastRow, westRow), "", "", newPriorDayRule("East\n\nWest")},
-		"common deadline only":     {joinRows(header, eastRow, "NORTH,2,1,16:00:00,,North,0433,"), "", "", agencyContactWithDeadline},
-		"ambiguous":                {joinRows(header, eastRow, sameDayRow), "", "", agencyContact},
-		"absent":                   {"", "", "", agencyContact},
-	} {
-		t.Run(name, func(t *testing.T) {
-			files := gtfstest.NewFeed()
-			files["booking_rules.txt"] = test.rules
-			files["stop_times.txt"] = joinRows(stopTimesHeader+",pickup_type,pickup_booking_rule_id", "T1,08:00:00,,A,1,2,"+test.callRuleID, "T1,08:10:00,,B,2,,")
-			schedule := readFeed(t, files, func(options *Options) {
-				options.Network.BookingRuleIDsByAgency = map[string]string{"AG": test.agencyRuleID}
-			}).Schedule
-			expect.Equal(t, schedule.BookingRules[schedule.Patterns[0].Calls[0].BoardingRule], test.expected)
-		})
-	}
-}
-
-func TestEveryCallOfADemandResponsiveRouteNeedsAReservation(t *testing.T) {
-	for routeType, expected := range map[int]bool{715: true, 3: false} {
-		files := gtfstest.NewFeed()
-		files["routes.txt"] = fmt.Sprintf("route_id,route_type\nR1,%d\n", routeType)
-		for _, call := range readFeed(t, files).Schedule.Patterns[0].Calls {
-			expect.Equal(t, call.BoardingRule != timetable.NoIndex, expected)
-		}
-	}
-}
-
-func TestShape(t *testing.T) {
-	const straightLine = "[43.600,7.000] [43.610,7.000] [43.640,7.000] "
-	for name, test := range map[string]struct {
-		calls    string
-		points   []string
-		expected string
-	}{
-		"is a line through the stops when absent":        {"A 08:00, B 08:10, C 08:20", nil, straightLine},
-		"is a line through the stops when far from them": {"A 08:00, B 08:10, C 08:20", []string{"43.6,7.1", "43.7,7.1"}, straightLine},
-		"is cut at the stops": {
-			"A 08:00, B 08:10, C 08:20", []string{"43.59,7", "43.62,7", "43.625,7.01", "43.63,7", "43.65,7"},
-			"[43.600,7.000] [43.610,7.000] 43.620,7.000 43.625,7.010 43.630,7.000 [43.640,7.000] ",
-		},
-		"follows the call order on a street used twice": {
-			"A 08:00, C 08:10, B 08:20, A 08:30", []string{"43.6,7", "43.65,7", "43.6,7"},
-			"[43.600,7.000] [43.640,7.000] 43.650,7.000 [43.610,7.000] [43.600,7.000] ",
-		},
-	} {
-		t.Run(name, func(t *testing.T) {
-			files := gtfstest.NewFeed()
-			files["trips.txt"] = joinRows("route_id,service_id,trip_id,shape_id", "R1,DAILY,T1,S")
-			files["stop_times.txt"] = joinRows(stopTimesHeader) + formatStopTimes("T1", test.calls)
-			files["shapes.txt"] = "shape_id,shape_pt_lat,shape_pt_lon,shape_pt_sequence\n"
-			for index, point := range test.points {
-				files["shapes.txt"] += fmt.Sprintf("S,%s,%d\n", point, index)
-			}
-			expect.Equal(t, describeShape(readFeed(t, files).Schedule), test.expected)
-		})
-	}
-}
-
-// describeShape lists the points of the first pattern's shape, with those of its calls in brackets.
-func describeShape(schedule timetable.Schedule) string {
-	pattern := schedule.Patterns[0]
-	isCallPoint := map[int]bool{}
-	for _, call := range pattern.Calls {
-		isCallPoint[int(call.ShapePointIndex)] = true
-	}
-	description := ""
-	for index, point := range schedule.Shapes[pattern.Shape] {
-		text := fmt.Sprintf("%.3f,%.3f", point.Lat, point.Lon)
-		if isCallPoint[index] {
-			text = "[" + text + "]"
-		}
-		description += text + " "
-	}
-	return description
 }

@@ -54,6 +54,9 @@ func (b *builder) addShape(row *tripRow) shapeFit {
 	if fit, isAdded := b.shapeFits[string(key)]; isAdded {
 		return fit
 	}
+	if _, isKnown := b.rows.shapes[row.shapeID]; !isKnown && row.shapeID != "" {
+		b.report.addWarning("%v; a line joins the stops", newFieldError("trips.txt", row.rowNumber, "shape_id", row.shapeID, "is not in shapes.txt"))
+	}
 	sections, isMatched := splitShape(sortShape(b.rows.shapes[row.shapeID]), stops)
 	if !isMatched {
 		sections = connectStops(stops)

@@ -50,7 +50,7 @@ func (p *parser) parseStopTime(t *table) error {
 		sequence:      uint32(fields.parseInteger("stop_sequence", math.MaxInt32)),
 		arrival:       fields.parseOptionalTime("arrival_time"),
 		departure:     fields.parseOptionalTime("departure_time"),
-		shapeDistance: parseShapeDistance(t.get("shape_dist_traveled")),
+		shapeDistance: p.parseShapeDistance(t),
 		details: p.internCallDetails(t, trip, callDetails{
 			headsign:      t.get("stop_headsign"),
 			pickupRuleID:  t.get("pickup_booking_rule_id"),
@@ -95,11 +95,14 @@ func (p *parser) internCallDetails(t *table, trip *tripRow, details callDetails)
 	return interned
 }
 
-func parseShapeDistance(text string) float32 {
-	if text != "" {
+// parseShapeDistance returns NaN for a blank or invalid value.
+func (p *parser) parseShapeDistance(t *table) float32 {
+	const column = "shape_dist_traveled"
+	if text := t.get(column); text != "" {
 		if distance, err := strconv.ParseFloat(text, 32); err == nil && !math.IsInf(distance, 0) {
 			return float32(distance)
 		}
+		p.report.addWarning("%v; the value is ignored", t.newError(column, "is not a decimal number"))
 	}
 	return float32(math.NaN())
 }

@@ -47,13 +47,14 @@ func toAPIAlert(tt *timetable.Timetable, alert realtime.CurrentAlert, riderLangu
 	converted := api.Alert{
 		ID:              alert.ID,
 		NetworkIds:      []string{alert.NetworkID},
-		LineIds:         listIDs(alert.Lines, func(line timetable.LineIndex) string { return tt.Lines[line].ID }),
-		StopIds:         listIDs(alert.Stops, getStopID),
-		AffectedStopIds: listIDs(alert.AffectedStops, getStopID),
-		TripIds:         listIDs(alert.Trips, func(trip timetable.TripIndex) string { return tt.Trips[trip].ID }),
+		LineIds:         api.MapSlice(alert.Lines, func(line timetable.LineIndex) string { return tt.Lines[line].ID }),
+		StopIds:         api.MapSlice(alert.Stops, getStopID),
+		AffectedStopIds: api.MapSlice(alert.AffectedStops, getStopID),
+		TripIds:         api.MapSlice(alert.Trips, func(trip timetable.TripIndex) string { return tt.Trips[trip].ID }),
 		Severity:        api.AlertSeverity(alert.Severity.String()),
 		Header:          alert.Header.SelectText(riderLanguage),
 		Description:     alert.Description.SelectText(riderLanguage),
+		URL:             api.ToNilIfZero(alert.URL.SelectText(riderLanguage)),
 		Start:           toAPITime(tt, alert.Period.Start),
 		End:             toOptionalAPITime(tt, alert.Period.End),
 		State:           api.AlertStateActive,
@@ -61,17 +62,5 @@ func toAPIAlert(tt *timetable.Timetable, alert realtime.CurrentAlert, riderLangu
 	if alert.IsUpcoming {
 		converted.State = api.AlertStateUpcoming
 	}
-	if url := alert.URL.SelectText(riderLanguage); url != "" {
-		converted.URL = &url
-	}
 	return converted
-}
-
-// listIDs returns the ids of indexes, as a slice that is never nil.
-func listIDs[Index any](indexes []Index, getID func(Index) string) []string {
-	ids := make([]string, len(indexes))
-	for position, index := range indexes {
-		ids[position] = getID(index)
-	}
-	return ids
 }

@@ -85,7 +85,7 @@ func TestPlanReturnsTheTotalsOfAnItinerary(t *testing.T) {
 }
 
 func TestPlanDescribesALiveRide(t *testing.T) {
-	at := timetabletest.ParseInstant
+	parseInstant := timetabletest.ParseInstant
 	a, m, b := timetabletest.NewPoint(0, 0), timetabletest.NewPoint(3000, 0), timetabletest.NewPoint(6000, 0)
 	expected := api.Leg{
 		Mode: api.LegModeBus, LineID: new("bus:L1"), TripID: new("bus:L1-1"), ServiceDate: new("2026-12-01"), Headsign: new("B"),
@@ -97,10 +97,10 @@ func TestPlanDescribesALiveRide(t *testing.T) {
 		FromStopID: new("bus:A"), ToStopID: new("bus:B"), FromCoord: api.Coordinate{a.Lat, a.Lon}, ToCoord: api.Coordinate{b.Lat, b.Lon},
 		From:  api.LegEndpoint{Name: "A", ParentStopID: new("bus:A-parent"), Code: new("101"), Wheelchair: new(api.WheelchairYes), CallIndex: new(0)},
 		To:    api.LegEndpoint{Name: "B", ParentStopID: new("bus:B-parent"), Wheelchair: new(api.WheelchairUnknown), CallIndex: new(2)},
-		Start: at("08:02"), End: at("08:12"), ScheduledStart: at("08:00"), ScheduledEnd: at("08:10"),
-		Realtime: true, ReceivedAt: new(at("07:30")), IsLastOfDay: true, AlertIds: []string{},
+		Start: parseInstant("08:02"), End: parseInstant("08:12"), ScheduledStart: parseInstant("08:00"), ScheduledEnd: parseInstant("08:10"),
+		Realtime: true, ReceivedAt: new(parseInstant("07:30")), IsLastOfDay: true, AlertIds: []string{},
 		DistanceM: 6000, Geometry: geo.EncodePolyline([]geo.Point{a, m, b}),
-		IntermediateStops: []api.IntermediateStop{{StopID: "bus:M", Name: "M", Coord: api.Coordinate{m.Lat, m.Lon}, Time: at("08:07")}},
+		IntermediateStops: []api.IntermediateStop{{StopID: "bus:M", Name: "M", Coord: api.Coordinate{m.Lat, m.Lon}, Time: parseInstant("08:07")}},
 	}
 	if diff := cmp.Diff(expected, postPlan(t, nil).Itineraries[0].Legs[1]); diff != "" {
 		t.Errorf("leg (-expected +actual):\n%s", diff)

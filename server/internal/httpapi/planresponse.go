@@ -14,11 +14,11 @@ import (
 func toAPIPlanResponse(snapshot *realtime.Snapshot, result *planning.Result) api.PlanResponse {
 	response := api.PlanResponse{
 		Itineraries:               make([]api.Itinerary, len(result.Itineraries)),
-		NoResultReason:            toNilIfZero(api.NoResultReason(result.NoResultReason)),
+		NoResultReason:            api.ToNilIfZero(api.NoResultReason(result.NoResultReason)),
 		NetworksWithoutTimetable:  toAPINetworkSummaries(snapshot.Timetable, result.NetworksWithoutTimetable),
 		NetworksWithoutAccessData: toAPINetworkSummaries(snapshot.Timetable, result.NetworksWithoutAccessData),
-		EarlierCursor:             toNilIfZero(result.EarlierCursor),
-		LaterCursor:               toNilIfZero(result.LaterCursor),
+		EarlierCursor:             api.ToNilIfZero(result.EarlierCursor),
+		LaterCursor:               api.ToNilIfZero(result.LaterCursor),
 	}
 	if result.NextServiceDate != 0 {
 		response.NextServiceDate = new(result.NextServiceDate.String())
@@ -94,7 +94,7 @@ func setRideFields(converted *api.Leg, snapshot *realtime.Snapshot, leg *plannin
 	converted.ScheduledStart, converted.ScheduledEnd = toAPITime(tt, ride.ScheduledStart), toAPITime(tt, ride.ScheduledEnd)
 	converted.Realtime, converted.ReceivedAt = ride.IsLive, toOptionalAPITime(tt, ride.ReceivedAt)
 	converted.IsInSeatTransfer, converted.IsLastOfDay = ride.IsInSeatTransfer, ride.IsLastOfDay
-	converted.MinTransferSec = toNilIfZero(ride.MinTransferSeconds)
+	converted.MinTransferSec = api.ToNilIfZero(ride.MinTransferSeconds)
 	converted.BookingRule = toAPIBookingRule(tt, ride.BookingRule)
 	converted.AlertIds = snapshot.FindRideAlerts(realtime.Ride{
 		Trip: ride.Trip, Date: ride.Date, FromCall: ride.FromCall, ToCall: ride.ToCall, Start: leg.Start, End: leg.End,
@@ -120,17 +120,9 @@ func toAPILegEndpoint(tt *timetable.Timetable, endpoint *planning.Endpoint) (api
 	}
 	stop := &tt.Stops[endpoint.Stop]
 	converted.ParentStopID = &tt.Stops[stop.Parent].ID
-	converted.Code, converted.Platform = toNilIfZero(stop.Code), toNilIfZero(stop.PlatformCode)
+	converted.Code, converted.Platform = api.ToNilIfZero(stop.Code), api.ToNilIfZero(stop.PlatformCode)
 	converted.Wheelchair = new(api.Wheelchair(stop.Wheelchair.String()))
 	return converted, &stop.ID
 }
 
 func toAPICoordinate(point geo.Point) api.Coordinate { return api.Coordinate{point.Lat, point.Lon} }
-
-func toNilIfZero[Value comparable](value Value) *Value {
-	var zero Value
-	if value == zero {
-		return nil
-	}
-	return &value
-}

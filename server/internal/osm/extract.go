@@ -36,18 +36,18 @@ type Way struct {
 // bounds, if the file has it, so that the street reaches the edge.
 func (e *Extract) clipWay(way Way, isLocated []bool) {
 	indexes := way.NodeIndexes
-	isInside := func(position int) bool {
-		return isLocated[indexes[position]] && e.Bounds.Contains(e.Nodes[indexes[position]].Point)
+	isInside := func(wayIndex int) bool {
+		return isLocated[indexes[wayIndex]] && e.Bounds.Contains(e.Nodes[indexes[wayIndex]].Point)
 	}
-	for position := 0; position < len(indexes); position++ {
-		if !isInside(position) {
+	for wayIndex := 0; wayIndex < len(indexes); wayIndex++ {
+		if !isInside(wayIndex) {
 			continue
 		}
-		first := position
-		for position+1 < len(indexes) && isInside(position+1) {
-			position++
+		first := wayIndex
+		for wayIndex+1 < len(indexes) && isInside(wayIndex+1) {
+			wayIndex++
 		}
-		last := position
+		last := wayIndex
 		if first > 0 {
 			if isLocated[indexes[first-1]] {
 				first--

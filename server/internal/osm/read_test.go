@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"slices"
-	"strings"
 	"testing"
 
 	"mimosa/server/internal/expect"
@@ -74,7 +73,7 @@ func TestReadIgnoresNamedBusStops(t *testing.T) {
 	}
 }
 
-func TestReadNamesTheCauseOfABadFile(t *testing.T) {
+func TestReadNamesTheCauseOfAnInvalidFile(t *testing.T) {
 	valid := osmtest.File{Ways: []osmtest.Way{street}}.Encode()
 	corrupt := slices.Clone(valid)
 	corrupt[len(corrupt)-10] ^= 0xff
@@ -88,9 +87,7 @@ func TestReadNamesTheCauseOfABadFile(t *testing.T) {
 		"is in the region's boundingBox": osmtest.File{Ways: []osmtest.Way{street}, Bounds: &geo.BoundingBox{East: 1, North: 1}}.Encode(),
 	} {
 		_, err := osm.Read(t.Context(), bytes.NewReader(content), osmtest.World)
-		if err == nil || !strings.Contains(err.Error(), expected) {
-			t.Errorf("actual error %v, expected one with %q", err, expected)
-		}
+		expect.ErrorText(t, err, expected)
 	}
 }
 
@@ -103,12 +100,12 @@ func TestReadRejectsAFileTruncatedAtAnyByte(t *testing.T) {
 	}
 }
 
-func TestReadSurvivesAnyMalformedByteInABlockWithAValidChecksum(t *testing.T) {
+func TestReadDoesNotPanicOnAnyMalformedByteInABlockWithAValidChecksum(t *testing.T) {
 	valid, errorCount := completeFile.EncodeBlock(), 0
-	for position := range valid {
+	for byteOffset := range valid {
 		for _, value := range []byte{0x00, 0x0a, 0x7f, 0xff} {
 			block := slices.Clone(valid)
-			block[position] = value
+			block[byteOffset] = value
 			if _, err := osm.Read(t.Context(), bytes.NewReader(completeFile.EncodeWithBlock(block)), osmtest.World); err != nil {
 				errorCount++
 			}

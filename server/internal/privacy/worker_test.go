@@ -180,15 +180,15 @@ func TestRequestCompletesAfterItsWorkerDies(t *testing.T) {
 
 	// This server takes the task and, like a killed process, never reports on it.
 	var hasTask atomic.Bool
-	deadServer := f.worker.newTaskServer(f.redis)
-	expect.NoError(t, deadServer.Start(asynq.HandlerFunc(func(context.Context, *asynq.Task) error {
+	stalledServer := f.worker.newTaskServer(f.redis)
+	expect.NoError(t, stalledServer.Start(asynq.HandlerFunc(func(context.Context, *asynq.Task) error {
 		hasTask.Store(true)
 		<-t.Context().Done()
 		return nil
 	})))
-	t.Cleanup(deadServer.Shutdown)
+	t.Cleanup(stalledServer.Shutdown)
 	expect.WaitUntil(t, "the task is taken", hasTask.Load)
-	deadServer.Stop()
+	stalledServer.Stop()
 
 	f.startWorker(f.worker)
 	f.waitForCompletion()

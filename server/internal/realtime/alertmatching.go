@@ -12,6 +12,7 @@ import (
 	gtfsrt "github.com/MobilityData/gtfs-realtime-bindings/golang/gtfs"
 
 	"mimosa/server/internal/timetable"
+	"mimosa/server/internal/weburl"
 )
 
 // alertMatcher is a matcher with what only alerts need.
@@ -53,7 +54,7 @@ func (m *alertMatcher) matchAlert(entity *gtfsrt.FeedEntity) (*Alert, Outcome) {
 
 	alert.Header = readTranslations(source.GetHeaderText(), convertHTMLToLine)
 	alert.Description = readTranslations(source.GetDescriptionText(), convertHTMLToText)
-	alert.URL = readTranslations(source.GetUrl(), filterWebURL)
+	alert.URL = readTranslations(source.GetUrl(), weburl.Filter)
 	if len(alert.Header) == 0 {
 		alert.Header = readTranslations(source.GetDescriptionText(), extractFirstLine)
 	}

@@ -1,7 +1,6 @@
 package realtime_test
 
 import (
-	"strings"
 	"testing"
 	"time"
 
@@ -59,9 +58,7 @@ func TestRefusedBodyKeepsPreviousMessage(t *testing.T) {
 
 			err := feeds.Store.Accept(feed, body, nextPollTime)
 
-			if err == nil || !strings.Contains(err.Error(), expectedCause) {
-				t.Errorf("error = %v, expected it to contain %q", err, expectedCause)
-			}
+			expect.ErrorText(t, err, expectedCause)
 			expectTrip(t, feeds.GetSnapshot(nextPollTime), delayedCalls)
 			if receivedAt := feeds.Store.GetStatuses()[feed].ReceivedAt; !receivedAt.Equal(pollTime) {
 				t.Errorf("receivedAt = %s, expected %s", receivedAt, pollTime)

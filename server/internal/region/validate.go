@@ -3,7 +3,6 @@ package region
 import (
 	"errors"
 	"fmt"
-	"net/url"
 	"os"
 	"regexp"
 	"strings"
@@ -13,6 +12,7 @@ import (
 	"golang.org/x/net/http/httpguts"
 
 	"mimosa/server/internal/geo"
+	"mimosa/server/internal/weburl"
 )
 
 var (
@@ -143,20 +143,15 @@ func (v *validator) resolveAddress(key string, address *string) {
 		return
 	}
 	*address = v.expandVariables(key, *address)
-	if !isWebAddress(*address) && !strings.HasPrefix(*address, "file:///") {
+	if !weburl.IsValid(*address) && !strings.HasPrefix(*address, "file:///") {
 		v.addError(key, "must be an http:// or https:// address, or file:// followed by an absolute path")
 	}
 }
 
 func (v *validator) checkWebAddress(key, address string) {
-	if address != "" && !isWebAddress(address) {
+	if address != "" && !weburl.IsValid(address) {
 		v.addError(key, "%q must be an http:// or https:// address", address)
 	}
-}
-
-func isWebAddress(address string) bool {
-	parsed, err := url.Parse(address)
-	return err == nil && (parsed.Scheme == "http" || parsed.Scheme == "https") && parsed.Host != ""
 }
 
 // expandVariables replaces each ${NAME} with the value of that environment variable.

@@ -17,7 +17,7 @@ type Path struct {
 
 // FindPath returns the shortest path of at most limitM. Its distance equals that of AppendReachable.
 func (g *Graph) FindPath(from, to geo.Point, profile Profile, limitM int) (path Path, isFound bool) {
-	origin, goal, limit := g.snap(from, profile), g.snap(to, profile), toLimit(limitM)
+	origin, goal, limit := g.snapPoint(from, profile), g.snapPoint(to, profile), toLimit(limitM)
 	rule := newDistanceRule(&origin, &goal, geo.DistanceM(from, to), profile)
 	if searchLimit := rule.getSearchLimit(limit); searchLimit >= 0 {
 		s := g.acquireSearch(profile, Outbound, searchLimit)

@@ -186,7 +186,7 @@ func TestLoadReadsTheOutputOfCompile(t *testing.T) {
 	expectDistance(t, graph, west, east, streets.Walk, 800)
 }
 
-// The file is the graph of detour. When this test fails, raise FormatVersion.
+// The file is the graph of detour. Every later release must read it.
 func TestLoadReadsStoredFormatVersion1(t *testing.T) {
 	data, err := os.ReadFile("testdata/graph-v1.bin")
 	expect.NoError(t, err)

@@ -54,8 +54,8 @@ func countSegmentsOnWays(extract *osm.Extract, path streets.Path, isIncluded fun
 }
 
 func isOnWay(extract *osm.Extract, way osm.Way, projection geo.Projection) bool {
-	for position := 1; position < len(way.NodeIndexes); position++ {
-		start, end := extract.Nodes[way.NodeIndexes[position-1]], extract.Nodes[way.NodeIndexes[position]]
+	for wayIndex := 1; wayIndex < len(way.NodeIndexes); wayIndex++ {
+		start, end := extract.Nodes[way.NodeIndexes[wayIndex-1]], extract.Nodes[way.NodeIndexes[wayIndex]]
 		if _, distanceM := projection.ProjectOnSegment(start.Point, end.Point); distanceM < 0.05 {
 			return true
 		}

@@ -35,8 +35,8 @@ type location struct {
 	mayCrossStairs   bool
 }
 
-// snap locates point on the nearest edge that is connected for profile.
-func (g *Graph) snap(point geo.Point, profile Profile) location {
+// snapPoint locates point on the nearest edge that is connected for profile.
+func (g *Graph) snapPoint(point geo.Point, profile Profile) location {
 	if g == nil || !g.bounds.Contains(point) {
 		return location{point: point}
 	}

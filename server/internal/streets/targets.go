@@ -24,7 +24,7 @@ type Reach struct {
 func (g *Graph) NewTargetSet(points []geo.Point, profile Profile) *TargetSet {
 	locations := make([]location, len(points))
 	for index, point := range points {
-		locations[index] = g.snap(point, profile)
+		locations[index] = g.snapPoint(point, profile)
 	}
 	return &TargetSet{graph: g, profile: profile, locations: locations, index: geo.NewPointIndex(points)}
 }
@@ -35,7 +35,7 @@ func (t *TargetSet) AppendReachable(reached []Reach, point geo.Point, direction 
 		index int
 		rule  distanceRule
 	}
-	origin, limit := t.graph.snap(point, t.profile), toLimit(limitM)
+	origin, limit := t.graph.snapPoint(point, t.profile), toLimit(limitM)
 	const usualCandidateCount = 256
 	candidates := make([]candidate, 0, usualCandidateCount)
 	searchLimit := decimetres(-1)

@@ -66,8 +66,8 @@ func forEachRandomTown(t *testing.T, check func(*streets.Graph, []geo.Point, str
 }
 
 func findReach(reached []streets.Reach, index int) streets.Reach {
-	if position := slices.IndexFunc(reached, func(reach streets.Reach) bool { return reach.Index == index }); position >= 0 {
-		return reached[position]
+	if reachIndex := slices.IndexFunc(reached, func(reach streets.Reach) bool { return reach.Index == index }); reachIndex >= 0 {
+		return reached[reachIndex]
 	}
 	return streets.Reach{Index: index, DistanceM: noPath}
 }

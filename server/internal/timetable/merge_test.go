@@ -17,7 +17,7 @@ func readSchedule(t *testing.T, networkID string, files gtfstest.Feed) timetable
 	return testfeeds.ReadFixture(t, networkID, files).Schedule
 }
 
-func merge(networkIDs []string, feeds ...timetable.Schedule) *timetable.Timetable {
+func mergeFeeds(networkIDs []string, feeds ...timetable.Schedule) *timetable.Timetable {
 	var networks []timetable.Network
 	for _, id := range networkIDs {
 		networks = append(networks, timetable.Network{ID: id})
@@ -61,13 +61,13 @@ func TestMergeKeepsNetworksWithTheSameGTFSIDsDistinct(t *testing.T) {
 	otherFiles := gtfstest.NewCompleteFeed()
 	otherFiles["booking_rules.txt"] = strings.ReplaceAll(otherFiles["booking_rules.txt"], "Réservez", "Book")
 	first, second := readSchedule(t, "a", gtfstest.NewCompleteFeed()), readSchedule(t, "b", otherFiles)
-	merged := merge([]string{"a", "b"}, second, first)
+	merged := mergeFeeds([]string{"a", "b"}, second, first)
 	expect.Equal(t, describeNetwork(merged, "a"), describeNetwork(timetable.New(first, time.UTC), "a"))
 	expect.Equal(t, describeNetwork(merged, "b"), describeNetwork(timetable.New(second, time.UTC), "b"))
 }
 
 func TestNetworkWithoutAFeedCoversNoDate(t *testing.T) {
-	merged := merge([]string{"empty", "a"}, readSchedule(t, "a", gtfstest.NewFeed()))
+	merged := mergeFeeds([]string{"empty", "a"}, readSchedule(t, "a", gtfstest.NewFeed()))
 	date := timetable.NewDate(2027, time.June, 1)
 	expect.Equal(t, []bool{merged.Networks[0].Covers(date), merged.Networks[1].Covers(date)}, []bool{false, true})
 }
@@ -75,7 +75,7 @@ func TestNetworkWithoutAFeedCoversNoDate(t *testing.T) {
 // mergeWithJuneFeed merges olderFiles with a newer feed that starts on 2027-06-01 and is changed by replacements.
 func mergeWithJuneFeed(t *testing.T, olderFiles gtfstest.Feed, replacements ...string) *timetable.Timetable {
 	newerFiles := olderFiles.Replace(append(replacements, "20270101,20271231", "20270601,20270831")...)
-	return merge([]string{"a"}, readSchedule(t, "a", newerFiles), readSchedule(t, "a", olderFiles))
+	return mergeFeeds([]string{"a"}, readSchedule(t, "a", newerFiles), readSchedule(t, "a", olderFiles))
 }
 
 func TestOlderFeedServesOnlyTheDatesBeforeANewerOne(t *testing.T) {
@@ -96,7 +96,7 @@ func TestOlderFeedServesOnlyTheDatesBeforeANewerOne(t *testing.T) {
 func TestDatesBetweenTwoFeedsAreNotCovered(t *testing.T) {
 	older := readSchedule(t, "a", gtfstest.NewFeed().Replace("20271231", "20270529"))
 	newer := readSchedule(t, "a", gtfstest.NewFeed().Replace("20270101", "20270601"))
-	network := merge([]string{"a"}, newer, older).Networks[0]
+	network := mergeFeeds([]string{"a"}, newer, older).Networks[0]
 	var isCovered []bool
 	for date := timetable.NewDate(2027, time.May, 29); date <= timetable.NewDate(2027, time.June, 1); date++ {
 		isCovered = append(isCovered, network.Covers(date))
@@ -129,7 +129,7 @@ func TestRulesOfAnOlderFeedAreDroppedWhenRedefinedOrWithoutTheirTrip(t *testing.
 func TestOlderPlatformWhoseIDBecameAStationStaysAPlatform(t *testing.T) {
 	older := gtfstest.NewFeed().Replace("A,Marché", "S,Marché", ",A,1", ",S,1")
 	newer := gtfstest.NewCompleteFeed().Replace("20270101", "20270601")
-	merged := merge([]string{"a"}, readSchedule(t, "a", newer), readSchedule(t, "a", older))
+	merged := mergeFeeds([]string{"a"}, readSchedule(t, "a", newer), readSchedule(t, "a", older))
 	olderTrip, _ := merged.FindDatedTrip("a:T1", timetable.NewDate(2027, time.May, 31))
 	firstStop := merged.Stops[merged.GetPattern(olderTrip.Trip).Calls[0].Stop]
 	expect.Equal(t, merged.Stops[firstStop.Parent].Name, "Marché")
