@@ -5,16 +5,13 @@ const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 
-const { ARCHIVE_BOUNDS, createBaseLayers } = require('./baseLayers');
+const { ARCHIVE_BOUNDS, createBaseLayers, createGroundLayer, DETAIL_BOUNDS } = require('./baseLayers');
 const { addLayers } = require('./mbtiles');
 const tilemakerConfig = require('./tilemaker.json');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const BUNDLED_ARCHIVE_PATH = path.join(ROOT_DIRECTORY, 'assets/map/riviera.pmtiles');
 const DEFAULT_ARCHIVE_MAX_ZOOM = 11;
-
-/** Street detail is kept for the served area only: [west, south, east, north]. */
-const DETAIL_BOUNDS = [6.6, 43.4, 7.55, 43.95];
 
 function runTool(command, ...commandArguments) {
   try {
@@ -47,7 +44,9 @@ function runTilemaker(extractPath, mbtilesPath) {
 
 function buildArchive(extractPath, workDirectory) {
   const mbtilesPath = path.join(workDirectory, 'tiles.mbtiles');
-  const baseLayers = createBaseLayers(extractPath ? readCoastlineWays(extractPath, workDirectory) : []);
+  const baseLayers = extractPath
+    ? { ...createBaseLayers(readCoastlineWays(extractPath, workDirectory)), ground: createGroundLayer() }
+    : createBaseLayers([]);
   if (extractPath) runTilemaker(extractPath, mbtilesPath);
 
   addLayers(mbtilesPath, baseLayers, {

@@ -1,5 +1,8 @@
 const polygonClipping = require('polygon-clipping');
 
+/** The longest cut of each rounding pass, from about 300 m down. */
+const CORNER_CUTS_DEGREES = [0.003, 0.0015, 0.0008, 0.0004];
+
 const toKey = (coordinate) => coordinate.join();
 const isClosed = (line) => toKey(line[0]) === toKey(line.at(-1));
 
@@ -62,4 +65,19 @@ function refineSea([coarseShore, ...coarseIslands], coastlineWays) {
   return polygonClipping.difference([shore], toPolygons([...islands, ...remainingCoarseIslands]));
 }
 
-module.exports = { refineSea };
+/** Replaces each corner of `ring` with a chord that starts at most `maxCutDegrees` from it (Chaikin's algorithm). */
+function cutCorners(ring, maxCutDegrees) {
+  const vertices = ring.slice(1).flatMap((end, index) => {
+    const start = ring[index];
+    const cut = Math.min(0.25, maxCutDegrees / Math.hypot(end[0] - start[0], end[1] - start[1]));
+    return [cut, 1 - cut].map((fraction) => start.map((value, axis) => value + (end[axis] - value) * fraction));
+  });
+  return [...vertices, vertices[0]];
+}
+
+/** Rounds a closed ring whose vertices are hundreds of metres apart, so that it reads as a coast at street level. */
+function roundRing(ring) {
+  return CORNER_CUTS_DEGREES.reduce(cutCorners, ring);
+}
+
+module.exports = { refineSea, roundRing };

@@ -1,4 +1,4 @@
-const { refineSea } = require('../coastline');
+const { refineSea, roundRing } = require('../coastline');
 
 const parseLine = (text) => text.split(' ').map((pair) => pair.split(',').map(Number));
 
@@ -32,4 +32,10 @@ test('replaces a coarse island with the one that overlaps it', () => {
 
 test('keeps a coarse island that the extract does not have', () => {
   expect(measureSea(['2,2 2,6 6,6 6,2 2,2'], ['10,10 20,5 30,10'])).toBe(334);
+});
+
+test('rounds the corners of a ring and keeps its sides in place', () => {
+  const lostArea = 1 - measureRing(roundRing(parseLine('0,0 1,0 1,1 0,1 0,0')));
+  expect(lostArea).toBeGreaterThan(0);
+  expect(lostArea).toBeLessThan(0.0001);
 });

@@ -4,20 +4,31 @@ import { StyleSheet } from 'react-native';
 
 import { OVERVIEW_BOUNDS } from '../../config/map/camera';
 import { useFittedCamera } from '../../hooks/map/useFittedCamera';
+import { useMapPalette } from '../../hooks/map/useMapPalette';
 import { useRiderOverlay } from '../../hooks/map/useRiderOverlay';
+import { createEndpointOverlay } from '../../utils/map/routeOverlays';
 import { BaseMap } from './BaseMap';
 
-/** The whole served area, with the rider's position when it is known. Touches pass through it. */
-export function BackdropMap({ padding, style }) {
+/** "My location" is already drawn, as the rider's dot. */
+const toFixedPoint = (place) => (place?.isMyLocation ? null : place);
+
+/** The whole network, with the rider and the places of the search. Touches pass through it. */
+export function BackdropMap({ origin, destination, padding, style }) {
   const { t } = useTranslation('map');
+  const palette = useMapPalette();
   const riderOverlay = useRiderOverlay();
-  const overlays = useMemo(() => [riderOverlay], [riderOverlay]);
+  const endpointOverlay = useMemo(
+    () => createEndpointOverlay(toFixedPoint(origin), toFixedPoint(destination), palette),
+    [origin, destination, palette],
+  );
+  const overlays = useMemo(() => [riderOverlay, endpointOverlay], [riderOverlay, endpointOverlay]);
   const camera = useFittedCamera(OVERVIEW_BOUNDS, padding, 0);
 
   return (
     <BaseMap
       label={t('labels.area')}
       overlays={overlays}
+      showsLines
       camera={camera}
       padding={padding}
       style={[styles.map, style]}

@@ -7,9 +7,8 @@ import { CAMERA_DURATION_MS } from '../../config/map/camera';
 import { SPACING } from '../../config/theme';
 import { useBasemapStyle } from '../../hooks/map/useBasemapStyle';
 import { useMapPalette } from '../../hooks/map/useMapPalette';
-import { useLineShapes } from '../../hooks/timetable/useLineShapes';
+import { useNetworkOverlay } from '../../hooks/map/useNetworkOverlay';
 import { usePlatform } from '../../hooks/usePlatform';
-import { createNetworkOverlay } from '../../utils/map/routeOverlays';
 import { AppText } from '../common';
 
 /**
@@ -30,16 +29,18 @@ import { AppText } from '../common';
  * @property {(view: {center: number[], zoom: number}) => void} [onMoveEnd]
  */
 
-/** The bundled basemap with every line drawn faintly, under `overlays`. `label` describes it to a screen reader. */
-export function BaseMap({ label, overlays, padding, style, ...mapViewProps }) {
+/**
+ * The bundled basemap under `overlays`. `label` describes it to a screen reader, and `showsLines` draws every line of
+ * the network in its colour.
+ */
+export function BaseMap({ label, overlays, showsLines = false, padding, style, ...mapViewProps }) {
   const { t } = useTranslation('map');
   const { MapView } = usePlatform();
   const palette = useMapPalette();
   const { mapStyle, isError } = useBasemapStyle();
   const cameraDurationMs = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
 
-  const shapes = useLineShapes();
-  const networkOverlay = useMemo(() => createNetworkOverlay(shapes, palette), [shapes, palette]);
+  const networkOverlay = useNetworkOverlay(showsLines);
   const allOverlays = useMemo(() => [networkOverlay, ...overlays], [networkOverlay, overlays]);
 
   return (

@@ -12,13 +12,13 @@ import { BaseMap } from './BaseMap';
 export function ItineraryMap({ itinerary: { legs }, focusedLegIndex, padding, style }) {
   const { t } = useTranslation('map');
   const palette = useMapPalette();
-  const routeOverlay = useMemo(() => createItineraryOverlay(legs, palette), [legs, palette]);
+  const focusedLeg = legs[focusedLegIndex];
+  const frame = useMemo(() => computeLegBounds(focusedLeg ? [focusedLeg] : legs), [focusedLeg, legs]);
+  const camera = useFittedCamera(frame, padding);
+
+  const routeOverlay = useMemo(() => createItineraryOverlay(legs, palette, frame), [legs, palette, frame]);
   const riderOverlay = useRiderOverlay();
   const overlays = useMemo(() => [routeOverlay, riderOverlay], [routeOverlay, riderOverlay]);
-
-  const focusedLeg = legs[focusedLegIndex];
-  const bounds = useMemo(() => computeLegBounds(focusedLeg ? [focusedLeg] : legs), [focusedLeg, legs]);
-  const camera = useFittedCamera(bounds, padding);
 
   return <BaseMap label={t('labels.itinerary')} overlays={overlays} camera={camera} padding={padding} style={style} />;
 }

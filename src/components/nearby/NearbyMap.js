@@ -60,7 +60,7 @@ export function NearbyMap({ ref, surroundings: { status, position, stations, dis
 
   return (
     <>
-      <BaseMap label={t('labels.nearby')} overlays={overlays} padding={padding} {...cameraProps} />
+      <BaseMap label={t('labels.nearby')} overlays={overlays} showsLines padding={padding} {...cameraProps} />
       {center && <RecenterButton bottom={padding.bottom} onPress={resetCamera} />}
     </>
   );

@@ -5,43 +5,47 @@ import { MINUTE_MS } from '../../config/constants';
 import { useFittedCamera } from '../../hooks/map/useFittedCamera';
 import { useMapCamera } from '../../hooks/map/useMapCamera';
 import { useMapPalette } from '../../hooks/map/useMapPalette';
-import { computeBounds } from '../../utils/geo/geometry';
-import { getPointAtDistance } from '../../utils/geo/path';
+import { measureDistanceToBoundsM } from '../../utils/geo/distance';
+import { extendBounds } from '../../utils/geo/geometry';
 import { createRiderOverlay } from '../../utils/map/positionOverlays';
 import { createItineraryOverlay } from '../../utils/map/routeOverlays';
+import { computeStretchBounds, findStretch } from '../../utils/trip/stretch';
 import { BaseMap } from '../map/BaseMap';
 import { RecenterButton } from '../map/RecenterButton';
 
 const SHOWN_FIX_MAX_AGE_MS = MINUTE_MS;
 
-/** How much of the current leg is in view ahead of the rider. */
-const LOOK_AHEAD_M = { walk: 1000, bike: 1500, bus: 1500, train: 6000 };
+/** A rider who has left the route by up to this distance stays in view. */
+const MAX_FRAMED_DEVIATION_M = 1000;
 
 /** The itinerary, framed on the rider and the stretch ahead until the rider moves the map. */
 export function TripMap({ guidance: { trip, route, progress, fix, now }, padding }) {
   const { t } = useTranslation('map');
   const palette = useMapPalette();
   const { legs } = trip.itinerary;
-  const { phase, legIndex, point, remainingM } = progress;
+  const { phase, legIndex, point } = progress;
   const hasArrived = phase === 'arrived';
-  const { mode } = legs[legIndex];
 
   // On foot the rider needs their true position, even off the route. On a vehicle, the point on the route is steadier.
-  const vehicleMode = phase === 'riding' ? mode : undefined;
+  const vehicleMode = phase === 'riding' ? legs[legIndex].mode : undefined;
   const { lat, lon } = !vehicleMode && fix && now - fix.time < SHOWN_FIX_MAX_AGE_MS ? fix : point;
-  const routeOverlay = useMemo(() => createItineraryOverlay(legs, palette), [legs, palette]);
+
+  const { path } = route[legIndex];
+  const { fromM, toM } = findStretch(route[legIndex], progress);
+  const frame = useMemo(() => computeStretchBounds(path, fromM, toM), [path, fromM, toM]);
+  const isRiderFramed = !hasArrived && measureDistanceToBoundsM({ lat, lon }, frame) <= MAX_FRAMED_DEVIATION_M;
+  const camera = useFittedCamera(isRiderFramed ? extendBounds(frame, { lat, lon }) : frame, padding);
+  const { cameraProps, isFollowing, resetCamera } = useMapCamera(camera);
+
+  const routeOverlay = useMemo(
+    () => createItineraryOverlay(legs, palette, isFollowing ? frame : undefined),
+    [legs, palette, isFollowing, frame],
+  );
   const riderOverlay = useMemo(
     () => createRiderOverlay(hasArrived ? null : { lat, lon }, palette, vehicleMode),
     [hasArrived, lat, lon, palette, vehicleMode],
   );
   const overlays = useMemo(() => [routeOverlay, riderOverlay], [routeOverlay, riderOverlay]);
-
-  const { path, endM } = route[legIndex];
-  const fromM = endM - remainingM;
-  const toM = Math.min(endM, fromM + (phase === 'waiting' ? 0 : LOOK_AHEAD_M[mode]));
-  const pathAhead = path.filter(({ distanceM }) => distanceM >= fromM && distanceM <= toM);
-  const bounds = computeBounds([point, ...pathAhead, getPointAtDistance(path, toM)]);
-  const { cameraProps, isFollowing, resetCamera } = useMapCamera(useFittedCamera(bounds, padding));
 
   return (
     <>

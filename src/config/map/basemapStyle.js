@@ -6,8 +6,11 @@ const SOURCE_ID = 'basemap';
  */
 export const MAP_FONT = ['literal', ['Outfit']];
 
-/** Overlay layers with this `beforeId` are drawn above the ground and below every name. */
+/** Overlay layers with this `beforeId` are drawn above the streets and below every name. */
 export const FIRST_LABEL_LAYER_ID = 'street-labels';
+
+/** Overlay layers with this `beforeId` are hidden wherever the archive has streets. */
+export const GROUND_LAYER_ID = 'ground';
 
 export const ROUND_LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' };
 
@@ -49,8 +52,15 @@ function createGroundLayers(palette) {
   });
 
   return [
+    createFill(GROUND_LAYER_ID, palette.land),
     createFill('green', palette.green),
     createFill('sea', palette.water),
+    {
+      id: 'shore',
+      type: 'line',
+      'source-layer': 'sea',
+      paint: { 'line-color': palette.shore, 'line-width': interpolateByZoom(9, 0.8, 16, 2) },
+    },
     createFill('water', palette.water),
     createFill('buildings', palette.building),
     {
@@ -84,7 +94,7 @@ function createLabelLayers(palette) {
     paint: createLabelPaint(palette.label, palette),
   });
   const isTown = ['get', 'isTown'];
-  // A town's name steps aside when a marker covers its centre.
+  // A town's name moves above or below a marker that covers its centre.
   const townLayout = {
     'text-size': 14,
     'text-variable-anchor': ['center', 'bottom', 'top'],

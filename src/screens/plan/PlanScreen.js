@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner, TabHeader } from '../../components/common';
+import { OfflineBanner, TabHeader, useToast } from '../../components/common';
 import { BackdropMap } from '../../components/map/BackdropMap';
 import { RecentSearches } from '../../components/plan/RecentSearches';
 import { SampleDataNotice } from '../../components/plan/SampleDataNotice';
@@ -22,15 +22,27 @@ export function PlanScreen() {
   const { t } = useTranslation('plan');
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
+  const showToast = useToast();
   const form = usePlanForm();
   const [screenHeight, onScreenLayout] = useLayoutHeight();
   const [formHeight, onFormLayout] = useLayoutHeight();
+
+  // The form, which also states the problem, can be scrolled out of view.
+  function submitShortcut(places) {
+    const problemCode = form.submitSearch(places);
+    if (problemCode) showToast({ message: t(`problems.${problemCode}.title`) });
+  }
 
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
       <ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
         <View style={{ minHeight: Math.max(0, screenHeight - PANEL_PEEK_HEIGHT + RADIUS.sheet) }}>
-          <BackdropMap padding={{ top: formHeight, bottom: RADIUS.sheet }} style={StyleSheet.absoluteFill} />
+          <BackdropMap
+            origin={form.search.origin}
+            destination={form.search.destination}
+            padding={{ top: formHeight, bottom: RADIUS.sheet }}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[styles.form, { paddingTop: topInset }]} onLayout={onFormLayout}>
             <TabHeader title={t('common:tabs.plan')} />
             <View style={styles.cards}>
@@ -42,8 +54,8 @@ export function PlanScreen() {
           <SampleDataNotice style={styles.sampleNotice} />
         </View>
         <View style={styles.panel}>
-          <SavedPlaceShortcuts onSelect={(destination) => form.submitSearch({ destination })} onEdit={form.editPlace} />
-          <RecentSearches onSelect={form.submitSearch} />
+          <SavedPlaceShortcuts onSelect={(destination) => submitShortcut({ destination })} onEdit={form.editPlace} />
+          <RecentSearches onSelect={submitShortcut} />
         </View>
       </ScrollView>
       <View style={[styles.statusBarBackground, { height: topInset }]} />

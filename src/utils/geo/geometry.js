@@ -39,6 +39,10 @@ export function computeBounds(points, minRadiusM = MIN_VIEW_RADIUS_M) {
   ];
 }
 
+export function extendBounds([west, south, east, north], { lat, lon }) {
+  return [Math.min(west, lon), Math.min(south, lat), Math.max(east, lon), Math.max(north, lat)];
+}
+
 export function createFeatureCollection(features) {
   return { type: 'FeatureCollection', features };
 }

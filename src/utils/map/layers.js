@@ -1,5 +1,7 @@
 import { createLabelPaint, MAP_FONT } from '../../config/map/basemapStyle';
 
+const MARKER_SIZE_DP = 34;
+
 export function filterByKind(kind) {
   return ['==', ['get', 'kind'], kind];
 }
@@ -43,4 +45,12 @@ export function createDotLayer(id, filter, { radius, color, strokeColor, strokeW
 
 export function createHaloLayer(id, radius, color) {
   return { id, type: 'circle', paint: { 'circle-radius': radius, 'circle-color': color, 'circle-opacity': 0.22 } };
+}
+
+/** Labels avoid symbols but not circles. This layer's invisible symbols, `sizeDp` wide, keep the labels below it off a dot. */
+export function createClearanceLayer(id, filter, sizeDp) {
+  return {
+    ...createMarkerLayer(id, filter, { 'icon-image': 'bus', 'icon-size': sizeDp / MARKER_SIZE_DP }),
+    paint: { 'icon-opacity': 0 },
+  };
 }

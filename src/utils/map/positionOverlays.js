@@ -1,5 +1,5 @@
 import { createFeatureCollection, createPointFeature } from '../geo/geometry';
-import { createDotLayer, createHaloLayer, createMarkerLayer, filterByKind } from './layers';
+import { createClearanceLayer, createDotLayer, createHaloLayer, createMarkerLayer, filterByKind } from './layers';
 
 /**
  * Builds the overlay of the rider at `point`, which may be null: a dot, or the marker of
@@ -18,11 +18,7 @@ export function createRiderOverlay(point, palette, vehicleMode) {
         strokeColor: palette.markerRing,
         strokeWidth: 3,
       }),
-      // Labels avoid symbols but not circles, so an invisible symbol keeps them off the dot.
-      {
-        ...createMarkerLayer('rider-clearance', filterByKind('dot'), { 'icon-image': 'bus', 'icon-size': 0.5 }),
-        paint: { 'icon-opacity': 0 },
-      },
+      createClearanceLayer('rider-clearance', filterByKind('dot'), 17),
       createMarkerLayer('rider-vehicle', filterByKind('vehicle'), { 'icon-image': ['get', 'mode'] }),
     ],
   };

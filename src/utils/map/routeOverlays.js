@@ -1,17 +1,36 @@
 import { FIRST_LABEL_LAYER_ID, interpolateByZoom, ROUND_LINE_LAYOUT } from '../../config/map/basemapStyle';
 import { getContrastRatio } from '../color';
-import { createFeatureCollection, createLineFeature, createPointFeature, toPoint } from '../geo/geometry';
+import { measureDistanceToBoundsM } from '../geo/distance';
+import {
+  computeBounds,
+  createFeatureCollection,
+  createLineFeature,
+  createPointFeature,
+  toPoint,
+} from '../geo/geometry';
 import { chooseLabelAnchors } from './labelAnchors';
-import { createDotLayer, createNameLayer, filterByKind } from './layers';
+import { createClearanceLayer, createDotLayer, createMarkerLayer, createNameLayer, filterByKind } from './layers';
 
 const ROUTE_WIDTH = 5;
 const CASING_WIDTH = 8;
 const MIN_ROUTE_CONTRAST = 2;
 
+/** A stop stands beside the shape that a frame is fitted to. */
+const FRAME_TOLERANCE_M = 50;
+
 /** Returns the colours of a route. One that is close to the land's colour gets a contrasting casing. */
 function getRouteColors(color, palette) {
   const isFaint = getContrastRatio(color, palette.land) < MIN_ROUTE_CONTRAST;
   return { color, casingColor: isFaint ? palette.contrastCasing : palette.routeCasing };
+}
+
+function createOriginLayer(id, palette) {
+  return createDotLayer(id, filterByKind('origin'), {
+    radius: 7,
+    color: palette.origin,
+    strokeColor: palette.markerRing,
+    strokeWidth: 2.5,
+  });
 }
 
 function createRouteLayers(palette) {
@@ -45,15 +64,17 @@ function createRouteLayers(palette) {
       }),
       minzoom: 10.5,
     },
-    createDotLayer('route-key-stops', filterByKind('keyStop'), { ...stopColors, radius: 5, strokeWidth: 2.5 }),
-    createDotLayer('route-origin', filterByKind('origin'), {
-      radius: 7,
-      color: palette.origin,
-      strokeColor: palette.markerRing,
-      strokeWidth: 2.5,
+    createDotLayer('route-stations', filterByKind('station'), {
+      ...stopColors,
+      radius: interpolateByZoom(9, 1.8, 15, 4.5),
+      strokeWidth: interpolateByZoom(9, 0.8, 15, 2),
     }),
+    createDotLayer('route-key-stops', filterByKind('keyStop'), { ...stopColors, radius: 5, strokeWidth: 2.5 }),
+    createOriginLayer('route-origin', palette),
+    createClearanceLayer('route-key-stop-clearances', ['any', filterByKind('keyStop'), filterByKind('origin')], 18),
     { ...createName('route-stop-names', 'stop', 0.9), minzoom: 12.5 },
-    createName('route-key-stop-names', 'keyStop', 1.2),
+    { ...createName('route-station-names', 'station', 0.9), minzoom: 10.8 },
+    createName('route-key-stop-names', 'keyStop', 1.5, { 'text-padding': 0 }),
     createName('route-destination', 'destination', 1.6, {
       'icon-image': 'destination',
       'icon-allow-overlap': true,
@@ -62,12 +83,17 @@ function createRouteLayers(palette) {
   ];
 }
 
-/** Builds a point feature for each of `waypoints`, which are `{point, ...properties}` in travel order. */
-function createWaypointFeatures(waypoints) {
-  const anchors = chooseLabelAnchors(waypoints.map(({ point }) => point));
-  return waypoints.map(({ point, ...properties }, index) =>
-    createPointFeature(point, { ...properties, anchor: anchors[index] }),
-  );
+/**
+ * Builds a point feature for each of `waypoints`, which are `{point, name, ...properties}` in travel order.
+ * Those outside `frame` lose their name, which the edge of the map could cut.
+ */
+function createWaypointFeatures(waypoints, frame) {
+  const points = waypoints.map(({ point }) => point);
+  const anchors = chooseLabelAnchors(points, frame ?? computeBounds(points));
+  return waypoints.map(({ point, name, ...properties }, index) => {
+    const isInFrame = !frame || measureDistanceToBoundsM(point, frame) <= FRAME_TOLERANCE_M;
+    return createPointFeature(point, { ...properties, name: isInFrame ? name : '', anchor: anchors[index] });
+  });
 }
 
 function createLegFeature(leg, palette) {
@@ -89,21 +115,38 @@ function listWaypoints(legs) {
       },
       ...leg.intermediateStops
         .filter(({ isSkipped }) => !isSkipped)
-        .map(({ coord, name }) => ({ point: toPoint(coord), kind: 'stop', name })),
+        .map(({ coord, name }) => ({ point: toPoint(coord), kind: leg.mode === 'train' ? 'station' : 'stop', name })),
     ]),
     { point: toPoint(lastLeg.toCoord), kind: 'destination', name: lastLeg.to.name },
   ];
 }
 
-/** Builds the overlay of an itinerary's legs, stops and endpoints. */
-export function createItineraryOverlay(legs, palette) {
+/** Builds the overlay of an itinerary's legs, stops and endpoints. `frame` is the bounds that the camera fits, if any. */
+export function createItineraryOverlay(legs, palette, frame) {
   return {
     id: 'route',
     data: createFeatureCollection([
       ...legs.map((leg) => createLegFeature(leg, palette)),
-      ...createWaypointFeatures(listWaypoints(legs)),
+      ...createWaypointFeatures(listWaypoints(legs), frame),
     ]),
     layers: createRouteLayers(palette),
+  };
+}
+
+/** Builds the overlay of a search's two ends. Each is a point, or null. */
+export function createEndpointOverlay(origin, destination, palette) {
+  return {
+    id: 'endpoints',
+    data: createFeatureCollection(
+      Object.entries({ origin, destination }).flatMap(([kind, point]) =>
+        point ? createPointFeature(point, { kind }) : [],
+      ),
+    ),
+    layers: [
+      createOriginLayer('endpoint-origin', palette),
+      createClearanceLayer('endpoint-origin-clearance', filterByKind('origin'), 18),
+      createMarkerLayer('endpoint-destination', filterByKind('destination'), { 'icon-image': 'destination' }),
+    ],
   };
 }
 
@@ -127,28 +170,5 @@ export function createLineOverlay({ line, shapes, stops, highlightedStopId, onSt
     ]),
     layers: createRouteLayers(palette),
     onFeaturePress: onStopPress && (({ properties }) => properties.stopId && onStopPress(properties.stopId)),
-  };
-}
-
-// Every map draws the same shapes, so they are decoded once per timetable.
-const networkDataByShapes = new WeakMap();
-
-/** Builds the faint overlay of every line, which orients the rider on an archive without streets. */
-export function createNetworkOverlay(shapes, palette) {
-  if (!networkDataByShapes.has(shapes)) {
-    networkDataByShapes.set(shapes, createFeatureCollection(shapes.map((shape) => createLineFeature(shape))));
-  }
-  return {
-    id: 'network',
-    data: networkDataByShapes.get(shapes),
-    layers: [
-      {
-        id: 'network-lines',
-        type: 'line',
-        beforeId: 'rail',
-        layout: ROUND_LINE_LAYOUT,
-        paint: { 'line-color': palette.networkLine, 'line-width': interpolateByZoom(9, 0.9, 14, 2.5, 18, 6) },
-      },
-    ],
   };
 }

@@ -1,29 +1,37 @@
-import { FIRST_LABEL_LAYER_ID, MAP_FONT } from '../../config/map/basemapStyle';
+import { FIRST_LABEL_LAYER_ID, interpolateByZoom, MAP_FONT } from '../../config/map/basemapStyle';
 import { createCircleFeature, createFeatureCollection, createPointFeature } from '../geo/geometry';
-import { createDotLayer, createMarkerLayer, createNameLayer } from './layers';
+import { createClearanceLayer, createDotLayer, createMarkerLayer, createNameLayer, filterByKind } from './layers';
 
 const IS_CLUSTER = ['has', 'point_count'];
 const IS_SINGLE = ['!', IS_CLUSTER];
 const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 52, clusterMaxZoom: 13 };
 const NAME_LAYOUT = {
   'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']],
-  'text-radial-offset': 1.9,
+  'text-radial-offset': 1.55,
   'text-padding': 0,
 };
 const LANDMARK_MIN_ZOOM = 13;
+/** Markers reach their full size only at the zoom where the stops of a town centre no longer overlap. */
+const MARKER_LAYOUT = { 'icon-size': interpolateByZoom(14, 0.72, 16.5, 1), 'icon-padding': 0 };
+
+function createStopMarkerLayer(mode) {
+  return createMarkerLayer(`${mode}-stop-markers`, filterByKind(mode), { 'icon-image': mode, ...MARKER_LAYOUT });
+}
 
 /** Builds the overlay of every stop, clustered when zoomed out. */
 export function createStopOverlay(stops, palette, onFeaturePress) {
   return {
     id: 'stops',
     data: createFeatureCollection(
-      stops.map((stop) => createPointFeature(stop, { stopId: stop.id, name: stop.name, mode: stop.mode })),
+      stops.map((stop) => createPointFeature(stop, { stopId: stop.id, name: stop.name, kind: stop.mode })),
     ),
     clusterOptions: CLUSTER_OPTIONS,
     layers: [
-      // Names are under the markers, in a layer of their own, so that they give way to every marker.
+      // Names are under the markers, in a layer of their own, so that a name is hidden rather than a marker.
       { ...createNameLayer('stop-names', IS_SINGLE, NAME_LAYOUT, palette), minzoom: 12 },
-      createMarkerLayer('stop-markers', IS_SINGLE, { 'icon-image': ['get', 'mode'], 'icon-padding': 0 }),
+      createStopMarkerLayer('bus'),
+      createStopMarkerLayer('train'),
+      createClearanceLayer('stop-cluster-clearances', IS_CLUSTER, 34),
       createDotLayer('stop-clusters', IS_CLUSTER, {
         radius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],
         color: palette.cluster,
@@ -39,7 +47,6 @@ export function createStopOverlay(stops, palette, onFeaturePress) {
           'text-font': MAP_FONT,
           'text-size': 13,
           'text-allow-overlap': true,
-          'text-padding': 10,
         },
         paint: { 'text-color': palette.markerRing },
       },
@@ -63,8 +70,8 @@ export function createBikeStationOverlay(stations, onStationPress) {
         id: 'bike-station-markers',
         type: 'symbol',
         minzoom: LANDMARK_MIN_ZOOM,
-        // Unlike stops, these give way where they would overlap: parking zones can be 50 m apart.
-        layout: { 'icon-image': 'bike', 'icon-padding': 0 },
+        // Unlike stops, these are hidden where they would overlap: parking zones can be 50 m apart.
+        layout: { 'icon-image': 'bike', ...MARKER_LAYOUT },
       },
     ],
     onFeaturePress: ({ properties }) => onStationPress(stations.find(({ id }) => id === properties.stationId)),

@@ -1,0 +1,24 @@
+import polyline from '@mapbox/polyline';
+import { useMemo } from 'react';
+
+import { queryShapes } from '../../services/timetable/shapeQueries';
+import { selectCoveringPatterns } from '../../utils/lines/patterns';
+import { createNetworkOverlay } from '../../utils/map/networkOverlay';
+import { useTimetableQuery } from '../timetable/useTimetableQuery';
+import { useMapPalette } from './useMapPalette';
+
+async function queryLineRoutes(timetable, line) {
+  const shapes = await queryShapes(timetable, selectCoveringPatterns(timetable.getLinePatterns(line.id)));
+  return shapes.map((shape) => ({ line, geometry: polyline.toGeoJSON(shape) }));
+}
+
+async function queryNetworkRoutes(timetable) {
+  return (await Promise.all(timetable.lines.map((line) => queryLineRoutes(timetable, line)))).flat();
+}
+
+/** Returns the overlay of the whole network, which is empty while it loads. Every map shares the decoded shapes. */
+export function useNetworkOverlay(showsLines) {
+  const palette = useMapPalette();
+  const { data: routes } = useTimetableQuery(['networkRoutes'], queryNetworkRoutes);
+  return useMemo(() => createNetworkOverlay(routes ?? [], palette, showsLines), [routes, palette, showsLines]);
+}
