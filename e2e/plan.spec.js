@@ -9,13 +9,9 @@ import {
   openResults,
   readCardLabels,
   submitSearch,
-  toStopPlace,
+  getStopPlace,
+  getCommute,
 } from './support/planScreens';
-
-const getCommute = (feeds) => ({
-  origin: toStopPlace(feeds.getStop('sillages', 'Grasse Centre Ville')),
-  destination: toStopPlace(feeds.getStop('envibus', 'Saint-Philippe')),
-});
 
 test.use({ realtime: 'none' });
 
@@ -25,7 +21,7 @@ test.describe(() => {
   test('offers unconfirmed routes when the access of a stop is unknown', async ({ page, app, feeds }) => {
     await openResults(page, app, {
       ...getCommute(feeds),
-      destination: toStopPlace(feeds.getStop('envibus', 'Font de Cine')),
+      destination: getStopPlace(feeds, 'envibus', 'Font de Cine'),
     });
     await expect(page.getByText('No step-free route')).toBeVisible();
 
@@ -101,4 +97,31 @@ test.describe(() => {
     expect(latestArrival).toBeLessThanOrEqual(Date.parse('2026-12-02T09:30:00+01:00'));
     expect(latestArrival).toBeGreaterThan(Date.parse('2026-12-02T08:30:00+01:00'));
   });
+});
+
+test('keeps the itineraries when the connection drops, and pages again when it returns', async ({
+  page,
+  app,
+  feeds,
+}) => {
+  await openResults(page, app, getCommute(feeds));
+  const cardCount = (await readCardLabels(page)).length;
+
+  await app.setOffline(true);
+  await expect(getButton(page, 'Later')).toBeDisabled();
+  await expect(getItineraryCards(page)).toHaveCount(cardCount);
+
+  await app.setOffline(false);
+  await expect(getButton(page, 'Later')).toBeEnabled();
+});
+
+test('a double tap on Search opens Results once', async ({ page, app }) => {
+  await openPlan(page, app);
+  await choosePlace(page, app, 'origin', 'Grasse Centre Ville');
+  await choosePlace(page, app, 'destination', 'Saint-Philippe');
+
+  await getButton(page, 'Search').evaluate((button) => [button.click(), button.click()]);
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Search')).toBeVisible();
 });

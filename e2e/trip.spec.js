@@ -7,7 +7,7 @@ test.use({ position: { lat: CANNES.lat, lon: CANNES.lon }, realtime: 'none' });
 const expectStep = (page, name) => expect(page.getByRole('heading', { name })).toBeVisible();
 const listShownTitles = (page) =>
   page.evaluate(() => window.mimosaPreview.notifications.getShown().map(({ title }) => title));
-const listScheduled = (page) => page.evaluate(() => window.mimosaPreview.notifications.getScheduled());
+const listScheduledNotifications = (page) => page.evaluate(() => window.mimosaPreview.notifications.getScheduled());
 const readActiveLegs = (page) =>
   page.evaluate(() => JSON.parse(localStorage.getItem('mimosa/trips')).state.active.itinerary.legs);
 
@@ -58,8 +58,8 @@ test('rides two legs, accepts the alternative when a delay breaks the transfer, 
   await expectStep(page, 'You’ve arrived');
 
   await getButton(page, 'Done').click();
-  await expect(getButton(page, 'Start trip')).toBeVisible();
-  expect(await listScheduled(page)).toEqual([]);
+  await expect(getButton(page, 'Search')).toBeVisible();
+  expect(await listScheduledNotifications(page)).toEqual([]);
 });
 
 test('resumes the trip from its banner after a restart without network or position', async ({ page, app, api }) => {
@@ -78,7 +78,7 @@ test('resumes the trip from its banner after a restart without network or positi
 test('moves a leave reminder when the first ride is delayed', async ({ page, app, api, feeds }) => {
   const { firstWalk, train } = await openItinerary({ page, app, api });
   const readLeadMinutes = async () =>
-    (await listScheduled(page)).map(({ timestampMs }) =>
+    (await listScheduledNotifications(page)).map(({ timestampMs }) =>
       Math.round((Date.parse(firstWalk.start) - timestampMs) / MINUTE_MS),
     );
   await getButton(page, 'Remind me to leave').dispatchEvent('click');

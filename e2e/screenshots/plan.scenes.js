@@ -6,7 +6,8 @@ import {
   getPlaceField,
   openPlan,
   openResults,
-  toStopPlace,
+  getStopPlace,
+  getCommute,
 } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
 
@@ -28,12 +29,7 @@ const RIDER = {
 };
 
 const expectText = (page, app, key) => expect(page.getByText(app.t(key)).last()).toBeVisible();
-const getPlace = (feeds, networkId, name) => toStopPlace(feeds.getStop(networkId, name));
-const getCommute = (feeds) => ({ origin: MY_LOCATION, destination: getPlace(feeds, 'envibus', 'Saint-Philippe') });
-const getStopCommute = (feeds) => ({
-  ...getCommute(feeds),
-  origin: getPlace(feeds, 'sillages', 'Grasse Centre Ville'),
-});
+const getRiderCommute = (feeds) => ({ ...getCommute(feeds), origin: MY_LOCATION });
 
 /** Opens the first itinerary whose sentence contains `text`. */
 async function openItinerary(page, app, search, text = '') {
@@ -80,6 +76,20 @@ defineScene('plan-no-timetable', {}, async ({ page, app }) => {
   await waitForMap(page);
 });
 
+defineScene('plan-same-place', RIDER, async ({ page, app }) => {
+  await openPlan(page, app);
+  await choosePlace(page, app, 'origin', 'Gare Routière Valbonne');
+  await choosePlace(page, app, 'destination', 'Gare Routière Valbonne');
+  await expectText(page, app, 'plan:problems.sameOriginAndDestination.title');
+  await waitForMap(page);
+});
+
+defineScene('place-edit-home', RIDER, async ({ page, app }) => {
+  await openPlan(page, app);
+  await pushScreen(page, 'PlaceSearch', { target: 'home' });
+  await expectText(page, app, 'plan:savedPlaces.home.remove');
+});
+
 defineScene('place-shortcuts', RIDER, async ({ page, app }) => {
   await openPlan(page, app);
   await getPlaceField(page, app, 'destination').click();
@@ -104,36 +114,68 @@ defineScene('place-geocoder-failed', RIDER, async ({ page, app }) => {
   await expectText(page, app, 'plan:placeSearch.addressesFailed');
 });
 
+defineScene('place-offline', RIDER, async ({ page, app }) => {
+  await searchPlace(page, app, '');
+  await app.setOffline(true);
+  await page.getByRole('searchbox').fill('lucioles');
+  await expectText(page, app, 'plan:placeSearch.addressesOffline');
+});
+
 defineScene('place-no-match', RIDER, async ({ page, app }) => {
   await searchPlace(page, app, 'zzzzqq');
   await expectText(page, app, 'plan:placeSearch.noMatch.title');
 });
 
 defineScene('results', RIDER, async ({ page, app, feeds }) => {
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expect(getItineraryCards(page).first()).toBeVisible();
 });
 
 defineScene('results-tomorrow', { startTime: '2026-12-01T23:30:00+01:00' }, async ({ page, app, feeds }) => {
-  await openResults(page, app, { ...getStopCommute(feeds), destination: getPlace(feeds, 'envibus', 'Eden Roc') });
+  await openResults(page, app, { ...getCommute(feeds), destination: getStopPlace(feeds, 'envibus', 'Eden Roc') });
   await expectText(page, app, 'plan:notices.laterDay.noneToday');
+});
+
+defineScene('results-arrive-by', { preferences: { timeFormat: '12h' } }, async ({ page, app, feeds }) => {
+  await openResults(page, app, {
+    origin: getStopPlace(feeds, 'envibus', 'Gare Routière Valbonne Sophia Antipolis'),
+    destination: CROISETTE,
+    timeMode: 'arriveBy',
+    time: '2026-12-03T12:30:00+01:00',
+  });
+  await expect(getItineraryCards(page).first()).toBeVisible();
+});
+
+defineScene('results-connection-lost', RIDER, async ({ page, app, feeds }) => {
+  await openResults(page, app, getRiderCommute(feeds));
+  await expect(getItineraryCards(page).first()).toBeVisible();
+  await app.setOffline(true);
+  await expectText(page, app, 'common:offline.liveTitle');
+});
+
+defineScene('results-refresh-failed', RIDER, async ({ page, app, feeds }) => {
+  await openResults(page, app, getRiderCommute(feeds));
+  await expect(getItineraryCards(page).first()).toBeVisible();
+  await page.route(`${app.apiUrl}/plan`, (route) => route.abort());
+  await app.advanceClock(31_000);
+  await expectText(page, app, 'plan:notices.refreshFailed');
 });
 
 defineScene('results-loading', RIDER, async ({ page, app, feeds }) => {
   await page.route(`${app.apiUrl}/plan`, () => {});
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expect(page.getByRole('progressbar', { name: app.t('plan:results.planning') })).toBeVisible();
 });
 
 defineScene('results-failed', RIDER, async ({ page, app, feeds }) => {
   await page.route(`${app.apiUrl}/plan`, (route) => route.abort());
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expectText(page, app, 'plan:problems.unreachable.title');
 });
 
 defineScene('results-timeout', RIDER, async ({ page, app, feeds }) => {
   await page.route(`${app.apiUrl}/plan`, () => {});
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expect(page.getByText(app.t('plan:problems.timeout.title'))).toBeVisible({ timeout: 30_000 });
 });
 
@@ -148,35 +190,35 @@ defineScene('results-no-service', {}, async ({ page, app, feeds }) => {
   await page.route(`${app.apiUrl}/plan`, (route) =>
     route.fulfill({ json: response, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
-  await openResults(page, app, getStopCommute(feeds));
+  await openResults(page, app, getCommute(feeds));
   await expectText(page, app, 'plan:noResult.noServiceUntil.title');
 });
 
 defineScene('results-offline', RIDER, async ({ page, app, feeds }) => {
   await app.setOffline(true);
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expectText(page, app, 'plan:problems.offline.title');
 });
 
 defineScene('results-location-denied', {}, async ({ page, app, feeds }) => {
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expectText(page, app, 'plan:location.denied.title');
 });
 
 defineScene('results-outside-area', { position: { lat: 48.8566, lon: 2.3522 } }, async ({ page, app, feeds }) => {
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expectText(page, app, 'plan:noResult.outsideServiceArea.title');
 });
 
 defineScene('results-no-stop-nearby', { position: { lat: 43.72, lon: 6.99 } }, async ({ page, app, feeds }) => {
-  await openResults(page, app, getCommute(feeds));
+  await openResults(page, app, getRiderCommute(feeds));
   await expectText(page, app, 'plan:noResult.noStopNearOrigin.title');
 });
 
 const STEP_FREE = { preferences: { stepFreeOnly: true, maxWalkM: 400 } };
 const getUnconfirmedTrip = (feeds) => ({
-  ...getStopCommute(feeds),
-  destination: getPlace(feeds, 'envibus', 'La Salis'),
+  ...getCommute(feeds),
+  destination: getStopPlace(feeds, 'envibus', 'La Salis'),
 });
 
 defineScene('results-no-step-free-route', STEP_FREE, async ({ page, app, feeds }) => {
@@ -190,34 +232,42 @@ defineScene('itinerary-unconfirmed-access', STEP_FREE, async ({ page, app, feeds
 });
 
 defineScene('itinerary', RIDER, async ({ page, app, feeds }) => {
-  await openItinerary(page, app, getCommute(feeds));
+  await openItinerary(page, app, getRiderCommute(feeds));
 });
 
 defineScene('itinerary-transfer', RIDER, async ({ page, app, feeds }) => {
-  await openItinerary(page, app, getCommute(feeds), 'TER');
+  await openItinerary(page, app, getRiderCommute(feeds), 'TER');
 });
 
-defineScene('itinerary-tight-transfer', { realtime: 'none' }, async ({ page, app, feeds, api }) => {
-  const search = { ...getStopCommute(feeds), destination: getPlace(feeds, 'envibus', 'Eden Roc') };
-  const [itinerary] = (await api.post('/plan', search)).itineraries;
-  const [previousRide, lastRide] = itinerary.legs.filter((leg) => leg.tripId).slice(-2);
-  const readyAt = itinerary.legs[itinerary.legs.indexOf(lastRide) - 1].end;
-  feeds.delayTrip(previousRide.tripId, (Date.parse(lastRide.start) - Date.parse(readyAt)) / 1000 - 120);
-  await app.pollFeeds();
-  await openPlan(page, app);
-  await pushScreen(page, 'ItineraryDetail', { itinerary, request: { ...search, modes: ['bus', 'train'] }, search });
-  await waitForMap(page);
-  await expandSheet(page, app);
-  await page.getByText(app.t('itinerary:transfer.tight')).last().scrollIntoViewIfNeeded();
-});
+for (const [kind, spareSec] of [
+  ['tight', 120],
+  ['missed', -240],
+]) {
+  defineScene(`itinerary-${kind}-transfer`, { realtime: 'none' }, async ({ page, app, feeds, api }) => {
+    const search = { ...getCommute(feeds), destination: getStopPlace(feeds, 'envibus', 'Eden Roc') };
+    const [itinerary] = (await api.post('/plan', search)).itineraries;
+    const [previousRide, lastRide] = itinerary.legs.filter((leg) => leg.tripId).slice(-2);
+    const readyAt = itinerary.legs[itinerary.legs.indexOf(lastRide) - 1].end;
+    feeds.delayTrip(previousRide.tripId, (Date.parse(lastRide.start) - Date.parse(readyAt)) / 1000 - spareSec);
+    await app.pollFeeds();
+    await openPlan(page, app);
+    await pushScreen(page, 'ItineraryDetail', { itinerary, request: { ...search, modes: ['bus', 'train'] }, search });
+    await waitForMap(page);
+    await expandSheet(page, app);
+    await page
+      .getByText(app.t(`itinerary:transfer.${kind}`))
+      .last()
+      .scrollIntoViewIfNeeded();
+  });
+}
 
 defineScene('itinerary-reservation', { realtime: 'none' }, async ({ page, app, feeds }) => {
   await openItinerary(
     page,
     app,
     {
-      origin: getPlace(feeds, 'palmbus', 'Capitou'),
-      destination: getPlace(feeds, 'palmbus', 'Observatoire'),
+      origin: getStopPlace(feeds, 'palmbus', 'Capitou'),
+      destination: getStopPlace(feeds, 'palmbus', 'Observatoire'),
       timeMode: 'departAt',
       time: '2026-12-03T09:00:00+01:00',
     },
@@ -228,13 +278,13 @@ defineScene('itinerary-reservation', { realtime: 'none' }, async ({ page, app, f
 });
 
 defineScene('itinerary-bike', { ...RIDER, preferences: { allowBike: true } }, async ({ page, app, feeds }) => {
-  const [bikeVerb] = app.t('itinerary:legs.bike', { duration: '', distance: '' }).split(' ');
-  await openItinerary(page, app, { ...getCommute(feeds), modes: ['train', 'bike'] }, bikeVerb);
+  const bikeText = app.t('itinerary:legs.bike', { duration: '', distance: '' }).replace('·', '').trim();
+  await openItinerary(page, app, { ...getRiderCommute(feeds), modes: ['train', 'bike'] }, bikeText);
   await expandSheet(page, app);
 });
 
 defineScene('itinerary-cancelled', { realtime: 'none' }, async ({ page, app, feeds, api }) => {
-  const search = getStopCommute(feeds);
+  const search = getCommute(feeds);
   const { itineraries } = await api.post('/plan', search);
   await openItinerary(page, app, search);
   for (const { legs } of itineraries) feeds.cancelTrip(legs.findLast((leg) => leg.tripId).tripId);

@@ -1,6 +1,6 @@
 import { defineScene, expect } from '../support/scenes';
 import { pushScreen, waitForMap } from '../support/navigation';
-import { CANNES, MINUTE_MS, moveRider, openItinerary, startTrip } from '../support/tripScreens';
+import { CANNES, MINUTE_MS, moveRider, openItinerary, SOPHIA, startTrip } from '../support/tripScreens';
 
 const OPTIONS = { position: { lat: CANNES.lat, lon: CANNES.lon }, realtime: 'none' };
 
@@ -67,6 +67,24 @@ defineTripScene('banner', async (fixtures, legs) => {
   await boardTrain(fixtures, legs, 0);
   await pressButton(fixtures.page, fixtures.app.t('trip:minimize'));
   await pressButton(fixtures.page, fixtures.app.t('common:actions.back'));
+});
+
+defineTripScene('replace', async ({ page, app, api }) => {
+  const search = { origin: SOPHIA, destination: CANNES, modes: ['bus', 'train'] };
+  const [itinerary] = (await api.post('/plan', search)).itineraries;
+  await pushScreen(page, 'ItineraryDetail', { itinerary, request: search, search });
+  await pressButton(page, app.t('trip:start'));
+  await expect(page.getByText(app.t('trip:replace.title'))).toBeVisible();
+});
+
+defineScene('trip-reminder-cancelled', OPTIONS, async (fixtures) => {
+  const { page, app, feeds } = fixtures;
+  const { train } = await openItinerary(fixtures);
+  await page.getByRole('button', { name: app.t('trip:reminder.add') }).dispatchEvent('click');
+  await pushScreen(page, 'ActiveTrip');
+  feeds.cancelTrip(train.tripId);
+  await app.advanceClock(MINUTE_MS);
+  await expect(page.getByRole('button', { name: app.t('trip:alternative.accept') })).toBeVisible();
 });
 
 defineScene('trip-notifications-off', OPTIONS, async (fixtures) => {

@@ -3,8 +3,17 @@ import { getButton, pushScreen } from './navigation';
 
 const startsWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
-export function toStopPlace({ id, name, lat, lon }) {
+export function getStopPlace(feeds, networkId, stopName) {
+  const { id, name, lat, lon } = feeds.getStop(networkId, stopName);
   return { label: name, lat, lon, stopId: id };
+}
+
+/** Returns the search from Grasse to Sophia Antipolis in the sample region. */
+export function getCommute(feeds) {
+  return {
+    origin: getStopPlace(feeds, 'sillages', 'Grasse Centre Ville'),
+    destination: getStopPlace(feeds, 'envibus', 'Saint-Philippe'),
+  };
 }
 
 /** Locates the Plan field of `target`, which is 'origin' or 'destination'. */

@@ -13,6 +13,11 @@ export const recentsSlice = createSlice({
       return [search, ...otherSearches].slice(0, MAX_RECENT_COUNT);
     },
     recentsCleared: () => [],
+    /** Undoes `recentsCleared`. Searches made since then stay first. */
+    recentsRestored(recents, { payload: clearedSearches }) {
+      const isMissing = (search) => !recents.some((recent) => hasSameEndpoints(recent, search));
+      return [...recents, ...clearedSearches.filter(isMissing)].slice(0, MAX_RECENT_COUNT);
+    },
   },
   selectors: {
     selectRecents: (recents) => recents,
@@ -26,7 +31,7 @@ export const recentsRecord = {
   isValidItem: (recent) => typeof recent?.id === 'string' && isPlace(recent.origin) && isPlace(recent.destination),
 };
 
-export const { recentsCleared } = recentsSlice.actions;
+export const { recentsCleared, recentsRestored } = recentsSlice.actions;
 export const { selectRecents } = recentsSlice.selectors;
 
 /** Moves a search to the top of the recent searches. */

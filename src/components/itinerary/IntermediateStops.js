@@ -6,20 +6,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
-import { getLegMinutes } from '../../utils/itinerary/legs';
+import { countRideStops, getLegMinutes } from '../../utils/itinerary/legs';
 import { AppText, Icon, Touchable } from '../common';
 
-/** `8 stops · 48 min`, which expands to the stops of a ride. The count includes the stop to get off at. */
+/** `8 stops · 48 min`, which expands to the stops of a ride. */
 export function IntermediateStops({ leg }) {
   const { t } = useTranslation('itinerary');
   const { formatDuration, formatTime } = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
   const stops = leg.intermediateStops;
-  const stopCount = stops.filter((stop) => !stop.isSkipped).length + 1;
 
   const label = (
     <AppText variant="caption" weight="medium" color="textSecondary" style={styles.label}>
-      {t('stopCount', { count: stopCount })} · {formatDuration(getLegMinutes(leg))}
+      {t('stopCount', { count: countRideStops(leg) })} · {formatDuration(getLegMinutes(leg))}
     </AppText>
   );
   if (stops.length === 0) return label;

@@ -4,17 +4,22 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { findBrokenRide, isRide } from '../../utils/itinerary/legs';
 import { Button, ButtonRow } from '../common';
 import { BuyTicketButton } from '../tickets/BuyTicketButton';
 import { StartTripButton } from '../trip/StartTripButton';
 
-/** The bar at the bottom of Itinerary detail. An itinerary that no longer works cannot be started. */
+/**
+ * The bar at the bottom of Itinerary detail. An itinerary that no longer works cannot be started.
+ * With large text, two stacked buttons would hide the steps, so the screen shows Buy ticket below the steps instead.
+ */
 export function ItineraryActions({ itinerary, request }) {
   const { t } = useTranslation('itinerary');
   const navigation = useNavigation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
@@ -22,7 +27,7 @@ export function ItineraryActions({ itinerary, request }) {
         <Button label={t('disruption.seeOtherOptions')} onPress={() => navigation.goBack()} />
       ) : (
         <ButtonRow>
-          {itinerary.legs.some(isRide) && <BuyTicketButton itinerary={itinerary} />}
+          {!isLargeText && itinerary.legs.some(isRide) && <BuyTicketButton itinerary={itinerary} />}
           <StartTripButton itinerary={itinerary} request={request} />
         </ButtonRow>
       )}

@@ -35,7 +35,7 @@ export function ItinerarySummary({ itinerary }) {
           {departureTag && <Tag {...departureTag} />}
         </View>
       </View>
-      <OfflineBanner />
+      <OfflineBanner hasLiveTimes={itinerary.legs.some((leg) => leg.realtime)} />
       {disruption && (
         <Banner
           tone="error"

@@ -6,7 +6,7 @@ import { SPACING } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeBoardingPoint, describeLeg, describeRideStatus } from '../../utils/itinerary/itineraryText';
-import { getLegDelayMinutes } from '../../utils/itinerary/legs';
+import { getLegDelayMinutes, isNamedAfterNetwork } from '../../utils/itinerary/legs';
 import { LegAlertLinks } from '../alerts/LegAlertLinks';
 import { AppText, BookingNotice, LineBadge } from '../common';
 import { IntermediateStops } from './IntermediateStops';
@@ -24,9 +24,7 @@ export function RideStep({ step: { leg }, accessTag, onPress }) {
   const isLargeText = useIsLargeText();
   const delayMinutes = leg.cancellation ? null : getLegDelayMinutes(leg);
   const boardingPoint = describeBoardingPoint(leg, t);
-
-  // A line called "TER C3" already names its network.
-  const directionKey = leg.line.shortName.startsWith(leg.network.name) ? 'headsign' : 'direction';
+  const directionKey = isNamedAfterNetwork(leg) ? 'headsign' : 'direction';
 
   const summary = (
     <>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { useMapPalette } from '../../hooks/map/useMapPalette';
 import { useFormat } from '../../hooks/useFormat';
-import { useTheme } from '../../hooks/useTheme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeLeg } from '../../utils/itinerary/itineraryText';
 import { AppText, Icon, MODE_ICONS } from '../common';
 import { StepRow } from './StepRow';
@@ -13,7 +14,8 @@ import { StepRow } from './StepRow';
 export function StreetStep({ step, isStepFreeSearch, accessTag, notes = [], onPress, children }) {
   const { t } = useTranslation('itinerary');
   const format = useFormat();
-  const { colors } = useTheme();
+  const palette = useMapPalette();
+  const isLargeText = useIsLargeText();
   const { kind, leg, transfer } = step;
 
   const movement = kind === 'change' ? t('transfer.change') : describeLeg(leg, t, format);
@@ -25,7 +27,9 @@ export function StreetStep({ step, isStepFreeSearch, accessTag, notes = [], onPr
 
   const summary = (
     <View style={styles.summary}>
-      <Icon icon={MODE_ICONS[kind] ?? ArrowLeftRight} size={16} color="textSecondary" style={styles.icon} />
+      {!isLargeText && (
+        <Icon icon={MODE_ICONS[kind] ?? ArrowLeftRight} size={16} color="textSecondary" style={styles.icon} />
+      )}
       <View style={styles.texts}>
         {[action, ...notes].map((text) => (
           <AppText key={text} variant="callout" color="textSecondary">
@@ -40,7 +44,7 @@ export function StreetStep({ step, isStepFreeSearch, accessTag, notes = [], onPr
     <StepRow
       time={step.time}
       name={step.endpoint.name}
-      rail={kind === 'bike' ? { kind: 'solid', color: colors.primary } : { kind: 'dotted' }}
+      rail={kind === 'bike' ? { kind: 'solid', color: palette.bike } : { kind: 'dotted' }}
       summary={summary}
       descriptions={[action, ...notes]}
       accessTag={accessTag}

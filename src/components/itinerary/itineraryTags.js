@@ -31,6 +31,11 @@ export function getLastOfDayTag(t) {
   return { label: t('lastOfDay'), tone: 'warning', icon: Moon };
 }
 
+function getTransferTag(transfers, t) {
+  if (transfers.some(({ isMissed }) => isMissed)) return { label: t('transfer.missed'), tone: 'error', icon: Timer };
+  return transfers.some(({ isTight }) => isTight) && { label: t('transfer.tight'), tone: 'neutral', icon: Timer };
+}
+
 /** Lists what a rider should know before choosing an itinerary. */
 export function listConditionTags({ legs }, { isStepFreeSearch }, t) {
   const rides = legs.filter(isRide);
@@ -38,11 +43,7 @@ export function listConditionTags({ legs }, { isStepFreeSearch }, t) {
   return [
     rides.some((leg) => leg.bookingRule) && { label: t('common:booking.required'), tone: 'warning', icon: Phone },
     isStepFreeSearch && hasUnknownAccess && getAccessTag({ wheelchair: 'unknown' }, { isStepFreeSearch }, t),
-    listTransfers(legs).some(({ isTight, isMissed }) => isTight || isMissed) && {
-      label: t('transfer.tight'),
-      tone: 'neutral',
-      icon: Timer,
-    },
+    getTransferTag(listTransfers(legs), t),
     rides.some((leg) => leg.isLastOfDay) && getLastOfDayTag(t),
   ].filter(Boolean);
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { useNearbyStops } from '../../hooks/timetable/useNearbyStops';
 import { useTimetable } from '../../hooks/timetable/useTimetable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { measureDistanceToBoundsM } from '../../utils/geo/distance';
 import { AppText, Button, ListRow } from '../common';
@@ -24,6 +25,7 @@ export function ChosenPointPanel({ point, isMoving, onConfirm }) {
   const isNearStop = nearest !== null && nearest.distanceM <= NAMING_RADIUS_M;
   const label = isNearStop ? t('choose.nearStop', { name: nearest.stop.name }) : t('choose.point');
   const stopDistance = nearest && t('choose.distanceToStop', { distance: formatDistance(nearest.distanceM) });
+  useAnnouncement(isOutside ? t('choose.outside') : label);
 
   return (
     <MapPanel style={styles.panel}>
@@ -32,7 +34,6 @@ export function ChosenPointPanel({ point, isMoving, onConfirm }) {
       </AppText>
       <ListRow
         accessible
-        aria-live="polite"
         icon={MapPin}
         tone={isOutside ? 'warning' : 'error'}
         title={label}

@@ -9,7 +9,7 @@ import { SCREEN_PADDING } from '../../config/theme';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useTimetableStatus } from '../../hooks/timetable/useTimetable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Button, EmptyState, SkeletonRows } from '../common';
+import { Button, EmptyState, RetryButton, SkeletonRows } from '../common';
 import { NearbyList } from './NearbyList';
 
 /** The sheet's content for each status of `surroundings`, which comes from `useSurroundings`. */
@@ -25,12 +25,13 @@ export function NearbyContent({ surroundings, onPlacePress, onSearchPress }) {
   if (status === 'noTimetable' && timetablePhase === 'idle') return null;
   if (status === 'loading' || status === 'noTimetable') return <SkeletonRows count={4} style={styles.skeleton} />;
 
-  const { icon, actionLabel, onAction } = {
-    notAsked: { icon: LocateFixed, actionLabel: t('notAsked.action'), onAction: requestPosition },
-    denied: { icon: LocateOff, actionLabel: t('common:actions.openSettings'), onAction: openSettings },
-    off: { icon: LocateOff, actionLabel: t('common:actions.openSettings'), onAction: openSettings },
-    noFix: { icon: SatelliteDish, actionLabel: t('common:actions.retry'), onAction: retryFix },
-    outside: { icon: MapPinOff, actionLabel: t('outside.action'), onAction: () => openTab('PlanTab') },
+  const settingsButton = <Button label={t('common:actions.openSettings')} onPress={openSettings} />;
+  const { icon, button } = {
+    notAsked: { icon: LocateFixed, button: <Button label={t('notAsked.action')} onPress={requestPosition} /> },
+    denied: { icon: LocateOff, button: settingsButton },
+    off: { icon: LocateOff, button: settingsButton },
+    noFix: { icon: SatelliteDish, button: <RetryButton onPress={retryFix} /> },
+    outside: { icon: MapPinOff, button: <Button label={t('outside.action')} onPress={() => openTab('PlanTab')} /> },
   }[status];
 
   return (
@@ -41,7 +42,7 @@ export function NearbyContent({ surroundings, onPlacePress, onSearchPress }) {
       message={t(`${status}.message`)}
       style={styles.notice}
     >
-      <Button label={actionLabel} onPress={() => onAction()} />
+      {button}
       <Button label={t('searchByName')} variant="text" onPress={onSearchPress} />
     </EmptyState>
   );

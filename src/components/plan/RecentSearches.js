@@ -6,17 +6,26 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { SCREEN_PADDING, TOUCH_TARGET } from '../../config/theme';
 import { usePlaceLabel } from '../../hooks/plan/usePlaceLabel';
-import { recentsCleared, selectRecents } from '../../store/recentsSlice';
-import { AppText, Divider, ListRow, SectionTitle, Touchable } from '../common';
+import { recentsCleared, recentsRestored, selectRecents } from '../../store/recentsSlice';
+import { AppText, Divider, ListRow, SectionTitle, Touchable, useToast } from '../common';
 
 export function RecentSearches({ onSelect }) {
   const { t } = useTranslation('plan');
   const dispatch = useDispatch();
+  const showToast = useToast();
   const recents = useSelector(selectRecents);
   const getPlaceLabel = usePlaceLabel();
 
+  function clearRecents() {
+    dispatch(recentsCleared());
+    showToast({
+      message: t('recents.cleared'),
+      action: { label: t('common:actions.undo'), onPress: () => dispatch(recentsRestored(recents)) },
+    });
+  }
+
   const clearButton = (
-    <Touchable aria-label={t('recents.clear')} onPress={() => dispatch(recentsCleared())} style={styles.clearButton}>
+    <Touchable aria-label={t('recents.clear')} onPress={clearRecents} style={styles.clearButton}>
       <AppText variant="label" color="primary">
         {t('common:actions.clear')}
       </AppText>

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { IconButton, ListRow } from '../common';
 import { SAVED_PLACE_ICONS } from './placeIcons';
 
 /** Home or Work, with a separate button that changes it. */
 export function SavedPlaceRow({ name, place, onSelect }) {
   const { t } = useTranslation('plan');
-  const navigation = useNavigation();
+  const { pushScreen } = useAppNavigation();
   return (
     <View style={styles.row}>
       <ListRow
@@ -26,7 +26,7 @@ export function SavedPlaceRow({ name, place, onSelect }) {
         variant="plain"
         color="textSecondary"
         label={t(`savedPlaces.${name}.edit`)}
-        onPress={() => navigation.push('PlaceSearch', { target: name })}
+        onPress={() => pushScreen('PlaceSearch', { target: name })}
       />
     </View>
   );

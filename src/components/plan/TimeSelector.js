@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlatform } from '../../hooks/usePlatform';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getRegionDate } from '../../utils/regionTime';
@@ -17,6 +18,7 @@ export function TimeSelector({ timeMode, time, onTimeModeChange, onTimeChange })
   const styles = useStyles();
   const { DateTimePicker } = usePlatform();
   const { formatDay, formatTime } = useFormat();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const timeText = timeMode === 'now' ? null : `${formatDay(getRegionDate(time))}, ${formatTime(time)}`;
 
@@ -39,7 +41,7 @@ export function TimeSelector({ timeMode, time, onTimeModeChange, onTimeChange })
           onPress={() => setIsPickerOpen(true)}
           style={styles.time}
         >
-          <Icon icon={CalendarClock} size={18} color="primary" />
+          {!isLargeText && <Icon icon={CalendarClock} size={18} color="primary" />}
           <AppText weight="medium" tabular style={styles.timeText}>
             {timeText}
           </AppText>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,18 +20,23 @@ import { TagRow } from '../itinerary/TagRow';
 const URGENT_COUNTDOWN_MIN = 10;
 const BORDER_WIDTH = 2;
 
-export function ItineraryCard({ itinerary, searchDate, isHighlighted, arrivesFirst, isStepFreeSearch, onPress }) {
+export const ItineraryCard = memo(function ItineraryCard({
+  itinerary,
+  searchDate,
+  isHighlighted,
+  arrivesFirst,
+  isStepFreeSearch,
+  onSelect,
+}) {
   const { t } = useTranslation('itinerary');
   const styles = useStyles();
   const format = useFormat();
   const openAlert = useOpenAlert();
-  const status = useDepartureStatus(itinerary);
+  const status = useDepartureStatus(itinerary, isHighlighted || arrivesFirst ? Infinity : URGENT_COUNTDOWN_MIN);
 
   const date = getRegionDate(itinerary.departAt);
-  const isCountdownHidden =
-    status.kind === 'upcoming' && !isHighlighted && !arrivesFirst && status.minutes > URGENT_COUNTDOWN_MIN;
   const topTags = [
-    !isCountdownHidden && getDepartureTag(status, t),
+    getDepartureTag(status, t),
     date !== searchDate && { label: format.formatDay(date), tone: 'primary' },
     arrivesFirst && { label: t('arrivesFirst'), tone: 'primary' },
   ].filter(Boolean);
@@ -49,7 +55,7 @@ export function ItineraryCard({ itinerary, searchDate, isHighlighted, arrivesFir
       aria-label={sentence}
       accessibilityActions={alertId ? [{ name: 'openAlert', label: t('openAlert') }] : []}
       onAccessibilityAction={() => openAlert(alertId)}
-      onPress={onPress}
+      onPress={() => onSelect(itinerary)}
       style={[styles.card, isHighlighted && styles.highlightedCard]}
     >
       <TagRow tags={topTags} />
@@ -69,7 +75,7 @@ export function ItineraryCard({ itinerary, searchDate, isHighlighted, arrivesFir
       <TagRow tags={conditionTags} />
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {

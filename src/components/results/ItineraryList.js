@@ -63,7 +63,7 @@ export function ItineraryList({ plan, request, sortOrder, isFirstPage, onOpenPag
             request.timeMode !== 'arriveBy' && itinerary.id === firstArrivalId && itinerary.id !== highlightedId
           }
           isStepFreeSearch={request.stepFree}
-          onPress={() => onSelect(itinerary)}
+          onSelect={onSelect}
         />
       ))}
       <ButtonRow>

@@ -2,7 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 
 import { useLocation } from '../../hooks/location/useLocation';
-import { Button, EmptyState } from '../common';
+import { Button, EmptyState, RetryButton } from '../common';
 import { ChangeSearchButton } from './ChangeSearchButton';
 
 const omitMyLocation = (place) => (place.isMyLocation ? null : place);
@@ -19,7 +19,7 @@ export function LocationFailureState({ failure, search, onRetry }) {
         search={{ origin: omitMyLocation(search.origin), destination: omitMyLocation(search.destination) }}
       />
       {failure === 'noFix' ? (
-        <Button variant="secondary" label={t('common:actions.retry')} onPress={onRetry} />
+        <RetryButton variant="secondary" onPress={onRetry} />
       ) : (
         <Button variant="secondary" label={t('common:actions.openSettings')} onPress={openSettings} />
       )}

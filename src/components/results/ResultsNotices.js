@@ -3,6 +3,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useClockValue } from '../../hooks/useNow';
+import { hasLiveTimes } from '../../utils/itinerary/liveItinerary';
 import { Banner, OfflineBanner } from '../common';
 
 const describeNetworks = (networks) => ({
@@ -14,10 +16,11 @@ const describeNetworks = (networks) => ({
 export function ResultsNotices({ plan, request, hasRefreshFailed, onRetry }) {
   const { t } = useTranslation('plan');
   const isOnline = useIsOnline();
+  const isLive = useClockValue((now) => hasLiveTimes(plan.itineraries, now));
   const { networksWithoutTimetable, networksWithoutAccessData } = plan;
   return (
     <>
-      <OfflineBanner />
+      <OfflineBanner hasLiveTimes={isLive} />
       {hasRefreshFailed && isOnline && (
         <Banner
           tone="neutral"

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MINUTE_MS } from '../../config/constants';
 import { SPACING } from '../../config/theme';
 import { useAlternative } from '../../hooks/trip/useAlternative';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlatform } from '../../hooks/usePlatform';
-import { getRegionDate, toEpochMs } from '../../utils/regionTime';
-import { AppText, Button, Skeleton } from '../common';
-import { LegChain } from '../itinerary/LegChain';
+import { formatTimeRange } from '../../utils/itinerary/itineraryText';
+import { getMinutesBetween } from '../../utils/itinerary/legs';
+import { getRegionDate } from '../../utils/regionTime';
+import { AppText, Button, RetryButton, Skeleton } from '../common';
+import { SpokenLegChain } from '../itinerary/SpokenLegChain';
 
-/** The best route round the disruption of `guidance`, with the button that switches to it. */
+/** The best route that avoids the disruption of `guidance`, with the button that switches to it. */
 export function AlternativeOffer({ guidance }) {
   const { t } = useTranslation('trip');
-  const { formatTime, formatDay, formatDuration } = useFormat();
+  const format = useFormat();
   const { haptics } = usePlatform();
   const isOnline = useIsOnline();
   const { query, originName, acceptAlternative } = useAlternative(guidance);
@@ -34,17 +35,15 @@ export function AlternativeOffer({ guidance }) {
     return (
       <View style={styles.offer}>
         <AppText variant="callout">{t(`alternative.${isOnline ? failureKey : 'offline'}`)}</AppText>
-        {isOnline && query.isError && (
-          <Button label={t('common:actions.retry')} isLoading={query.isFetching} onPress={() => query.refetch()} />
-        )}
+        {isOnline && query.isError && <RetryButton isLoading={query.isFetching} onPress={query.refetch} />}
       </View>
     );
   }
 
   const { departAt, arriveAt, legs } = alternative;
-  const extraMinutes = Math.round((toEpochMs(arriveAt) - toEpochMs(guidance.trip.itinerary.arriveAt)) / MINUTE_MS);
+  const extraMinutes = getMinutesBetween(guidance.trip.itinerary.arriveAt, arriveAt);
   const departureDate = getRegionDate(departAt);
-  const day = departureDate === getRegionDate(guidance.now) ? '' : `${formatDay(departureDate)}, `;
+  const day = departureDate === getRegionDate(guidance.now) ? '' : `${format.formatDay(departureDate)}, `;
 
   function handleAccept() {
     haptics.confirm();
@@ -59,16 +58,16 @@ export function AlternativeOffer({ guidance }) {
         </AppText>
         <View style={styles.times}>
           <AppText variant="title" tabular>
-            {`${day}${formatTime(departAt)} – ${formatTime(arriveAt)}`}
+            {day + formatTimeRange(alternative, format)}
           </AppText>
           <AppText variant="label" color="textSecondary">
             {extraMinutes > 0
-              ? t('alternative.later', { duration: formatDuration(extraMinutes) })
+              ? t('alternative.later', { duration: format.formatDuration(extraMinutes) })
               : t('alternative.noLater')}
           </AppText>
         </View>
       </View>
-      <LegChain legs={legs} />
+      <SpokenLegChain legs={legs} />
       <Button label={t('alternative.accept')} onPress={handleAccept} />
     </View>
   );

@@ -5,18 +5,19 @@ import { useDispatch } from 'react-redux';
 import { SPACING } from '../../config/theme';
 import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
 import { reminderAdded, reminderRemoved } from '../../store/tripsSlice';
+import { formatTimeRange } from '../../utils/itinerary/itineraryText';
 import { getRegionDate } from '../../utils/regionTime';
 import { getReminderTime } from '../../utils/trip/notices';
 import { getDestinationName } from '../../utils/trip/tripText';
 import { AppText, Button, ButtonRow, Card, Tag, useToast } from '../common';
-import { LegChain } from '../itinerary/LegChain';
+import { SpokenLegChain } from '../itinerary/SpokenLegChain';
 import { DisruptionCard } from './DisruptionCard';
 import { StartTripButton } from './StartTripButton';
 
 /** A trip with a leave reminder, which the rider can start or remove. */
 export function ReminderCard({ guidance }) {
   const { trip, disruption } = guidance;
-  const { legs, departAt, arriveAt } = trip.itinerary;
+  const { legs, departAt } = trip.itinerary;
   const translator = useTripTranslator();
   const { t, format } = translator;
   const dispatch = useDispatch();
@@ -39,11 +40,14 @@ export function ReminderCard({ guidance }) {
       />
       <View accessible>
         <AppText variant="title">{getDestinationName(legs, translator)}</AppText>
-        <AppText color="textSecondary" tabular>
-          {`${format.formatDay(getRegionDate(departAt))}, ${format.formatTime(departAt)} – ${format.formatTime(arriveAt)}`}
-        </AppText>
+        <View style={styles.schedule}>
+          <AppText color="textSecondary">{`${format.formatDay(getRegionDate(departAt))},`}</AppText>
+          <AppText color="textSecondary" tabular>
+            {formatTimeRange(trip.itinerary, format)}
+          </AppText>
+        </View>
       </View>
-      <LegChain legs={legs} />
+      <SpokenLegChain legs={legs} />
       {disruption && <DisruptionCard guidance={guidance} />}
       <ButtonRow>
         <Button label={t('common:actions.delete')} variant="secondary" onPress={removeReminder} />
@@ -55,4 +59,5 @@ export function ReminderCard({ guidance }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
+  schedule: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

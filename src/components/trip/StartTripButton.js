@@ -12,7 +12,7 @@ import { getDestinationName } from '../../utils/trip/tripText';
 import { Button, ConfirmDialog } from '../common';
 
 /** Starts guidance for `itinerary`, which the `PlanRequest` `request` produced. It asks before replacing another trip. */
-export function StartTripButton({ itinerary, request, style }) {
+export function StartTripButton({ itinerary, request }) {
   const translator = useTripTranslator();
   const { t } = translator;
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function StartTripButton({ itinerary, request, style }) {
 
   return (
     <>
-      <Button label={t(isActive ? 'resume' : 'start')} icon={Navigation} onPress={handlePress} style={style} />
+      <Button label={t(isActive ? 'resume' : 'start')} icon={Navigation} onPress={handlePress} />
       {activeTrip && (
         <ConfirmDialog
           isVisible={isConfirming}

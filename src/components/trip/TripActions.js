@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import List from 'lucide-react-native/icons/list';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { tripEnded } from '../../store/tripsSlice';
 import { replaceLegs } from '../../utils/trip/legTimes';
@@ -18,18 +19,29 @@ import { ItinerarySteps } from '../itinerary/ItinerarySteps';
 export function TripActions({ guidance: { trip, progress } }) {
   const { t } = useTranslation('trip');
   const navigation = useNavigation();
+  const { openPlan } = useAppNavigation();
   const dispatch = useDispatch();
   const isLargeText = useIsLargeText();
   const [openModal, setOpenModal] = useState(null);
   const closeModal = () => setOpenModal(null);
 
+  // A native modal would stay above the alert that one of the steps opens.
+  useEffect(() => navigation.addListener('blur', () => setOpenModal(null)), [navigation]);
+
   function endTrip() {
+    closeModal();
     navigation.goBack();
     dispatch(tripEnded());
   }
 
+  // The screens below show the search and the itinerary of a trip that is over.
+  function finishTrip() {
+    openPlan();
+    dispatch(tripEnded());
+  }
+
   if (progress.phase === 'arrived') {
-    return <Button label={t('finish')} icon={Check} onPress={endTrip} style={styles.done} />;
+    return <Button label={t('finish')} icon={Check} onPress={finishTrip} style={styles.done} />;
   }
 
   const confirmEnd = () => setOpenModal('end');

@@ -31,8 +31,7 @@ export function TripStep({ guidance }) {
         accessible
         icon={DETAIL_ICONS[detail.icon]}
         title={detail.title}
-        subtitle={detail.subtitle}
-        value={isLargeText && time}
+        subtitle={isLargeText ? [time, detail.subtitle].filter(Boolean).join(' · ') : detail.subtitle}
         trailing={
           !isLargeText && (
             <AppText variant="headline" tabular>

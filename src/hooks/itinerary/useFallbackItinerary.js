@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '../../config/constants';
 import { getPlanQuery } from '../../services/plan/planService';
-import { buildMissedRideRequest, findFallbackItinerary } from '../../utils/plan/planRequest';
+import { buildMissedRideRequest, findFallbackItinerary } from '../../utils/plan/missedRide';
 import { useApi } from '../useApi';
 
 /**

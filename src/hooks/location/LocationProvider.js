@@ -8,7 +8,7 @@ import { usePlatform } from '../usePlatform';
 /** An older fix is dropped on a return to the foreground, and when a request finds no new one. */
 const SHOWN_FIX_MAX_AGE_MS = 5 * MINUTE_MS;
 
-const isRecent = ({ timestamp }) => Date.now() - timestamp <= SHOWN_FIX_MAX_AGE_MS;
+const discardStaleFix = (fix) => (fix && Date.now() - fix.timestamp <= SHOWN_FIX_MAX_AGE_MS ? fix : null);
 
 export const LocationContext = createContext(null);
 
@@ -31,7 +31,8 @@ export function LocationProvider({ children }) {
           : null;
       if (!isCurrent) return;
       setAccess(newAccess);
-      setPosition(cachedPosition);
+      // Android leaves the foreground for its permission prompt, so a requested fix can arrive before this point.
+      setPosition((previous) => cachedPosition ?? discardStaleFix(previous));
     }
     refreshAccess();
     return () => {
@@ -46,7 +47,7 @@ export function LocationProvider({ children }) {
     if (newAccess.status !== 'granted') return { failure: newAccess.status === 'off' ? 'off' : 'denied' };
 
     const newPosition = await fetchPosition(location);
-    setPosition((previous) => newPosition ?? (previous && isRecent(previous) ? previous : null));
+    setPosition((previous) => newPosition ?? discardStaleFix(previous));
     return newPosition ? { position: newPosition } : { failure: 'noFix' };
   }, [location]);
 

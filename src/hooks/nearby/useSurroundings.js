@@ -12,14 +12,14 @@ import { useBikeStations } from './useBikeStations';
 /** A shorter move is receiver noise, which would reorder the rows under the rider's finger. */
 const MIN_MOVE_M = 15;
 
-function useDebouncedPosition(position) {
-  const [debouncedPosition, setDebouncedPosition] = useState(position);
+function useFilteredPosition(position) {
+  const [filteredPosition, setFilteredPosition] = useState(position);
   const hasMoved =
-    position && debouncedPosition
-      ? measureDistanceM(position, debouncedPosition) >= MIN_MOVE_M
-      : position !== debouncedPosition;
-  if (hasMoved) setDebouncedPosition(position);
-  return debouncedPosition;
+    position && filteredPosition
+      ? measureDistanceM(position, filteredPosition) >= MIN_MOVE_M
+      : position !== filteredPosition;
+  if (hasMoved) setFilteredPosition(position);
+  return filteredPosition;
 }
 
 /** Requests a position each time that `isEnabled` becomes true. `hasFailed` stays true until `retry` is called. */
@@ -41,7 +41,7 @@ export function useSurroundings() {
   const { status: accessStatus, position: latestPosition } = useLocation();
   usePositionWatch(isScreenActive);
   const firstFix = useFirstFix(isScreenActive && accessStatus === 'granted');
-  const position = useDebouncedPosition(latestPosition);
+  const position = useFilteredPosition(latestPosition);
 
   const timetable = useTimetable();
   const stations = useBikeStations();

@@ -55,7 +55,10 @@ export function usePlanForm() {
     setSchedule({ timeMode, time: isTimePicked ? schedule.time : defaultTime, isTimePicked });
   }
 
-  /** Opens Results for the form with `places` filled in, or asks for the place that is still missing. */
+  /**
+   * Opens Results for the form with `places` filled in, or asks for the place that is still missing.
+   * Returns the code of the problem that prevents the search, or null.
+   */
   function submitSearch(places = {}) {
     const nextSearch = { ...search, ...places };
     nextSearch.origin = omitDeniedLocation(nextSearch.origin);
@@ -63,10 +66,14 @@ export function usePlanForm() {
     navigation.setParams(places);
     if (!nextSearch.origin || !nextSearch.destination) {
       editPlace(nextSearch.origin ? 'destination' : 'origin');
-    } else if (isOnline && !validateSearch(nextSearch, networks)) {
+      return null;
+    }
+    const problemCode = isOnline ? validateSearch(nextSearch, networks) : 'offline';
+    if (!problemCode) {
       dispatch(recordSearch(nextSearch));
       navigation.navigate('Results', { search: nextSearch });
     }
+    return problemCode;
   }
 
   return {

@@ -14,7 +14,7 @@ import { useIsScreenActive } from '../useIsScreenActive';
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
- * Plans the best way round the disruption of `guidance`. The query's data is null when there is none.
+ * Plans the best route that avoids the disruption of `guidance`. The query's data is null when there is none.
  * `acceptAlternative` replaces the trip, keeping the ride that the rider is on.
  */
 export function useAlternative(guidance) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../useFormat';
 
-/** Returns the `translator` argument of the functions that word a trip. */
+/** Returns the `translator` argument of the functions that describe a trip. */
 export function useTripTranslator() {
   const { t } = useTranslation('trip');
   const format = useFormat();

@@ -11,10 +11,12 @@ import { ItineraryActions } from '../../components/itinerary/ItineraryActions';
 import { ItinerarySteps } from '../../components/itinerary/ItinerarySteps';
 import { ItinerarySummary } from '../../components/itinerary/ItinerarySummary';
 import { ItineraryMap } from '../../components/map/ItineraryMap';
+import { BuyTicketButton } from '../../components/tickets/BuyTicketButton';
 import { LeaveReminderButton } from '../../components/trip/LeaveReminderButton';
 import { SCREEN_PADDING, SPACING, TOUCH_TARGET } from '../../config/theme';
 import { useLiveItinerary } from '../../hooks/itinerary/useLiveItinerary';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { usePlatform } from '../../hooks/usePlatform';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -32,6 +34,7 @@ export function ItineraryDetailScreen({ route }) {
   const { t } = useTranslation('itinerary');
   const styles = useStyles();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { shareText } = usePlatform();
   const { top: topInset } = useSafeAreaInsets();
   const itinerary = useLiveItinerary(plannedItinerary);
@@ -44,6 +47,7 @@ export function ItineraryDetailScreen({ route }) {
   // The fully open sheet hides the map, which keeps its previous framing.
   const sheetHeight =
     Math.max(0, areaHeight - headerHeight) * SHEET_FRACTIONS[Math.min(sheetIndex, DEFAULT_SHEET_INDEX)];
+  const isFeasible = !findBrokenRide(itinerary.legs);
   const lineIds = plannedItinerary.legs.filter(isRide).map((leg) => leg.lineId);
 
   function toggleLegFocus(legIndex) {
@@ -83,7 +87,8 @@ export function ItineraryDetailScreen({ route }) {
           <BottomSheetScrollView contentContainerStyle={styles.sheetContent}>
             <ItinerarySummary itinerary={itinerary} />
             <ItinerarySteps itinerary={itinerary} request={request} onLegPress={toggleLegFocus} />
-            {!findBrokenRide(itinerary.legs) && <LeaveReminderButton itinerary={itinerary} request={request} />}
+            {isFeasible && isLargeText && <BuyTicketButton itinerary={itinerary} />}
+            {isFeasible && <LeaveReminderButton itinerary={itinerary} request={request} />}
           </BottomSheetScrollView>
         </MapSheet>
       </View>

@@ -9,14 +9,14 @@ const LEAVE_TOLERANCE_MS = MINUTE_MS / 2;
 
 /**
  * Says whether an itinerary can still be started at `now`:
- * - `none`: it has no ride, or it starts in more than an hour;
+ * - `none`: it has no ride, or it starts in more than an hour or than `maxCountdownMin`;
  * - `upcoming`: the rider leaves in `minutes`, 0 being now;
  * - `late`: the time to leave has passed, although the first ride has not gone yet;
  * - `departed`: the first ride has gone.
  *
  * @returns {{kind: 'none' | 'upcoming' | 'late' | 'departed', minutes?: number}}
  */
-export function getDepartureStatus(itinerary, now) {
+export function getDepartureStatus(itinerary, now, maxCountdownMin = Infinity) {
   const firstRide = itinerary.legs.find(isRide);
   if (!firstRide) return { kind: 'none' };
 
@@ -26,7 +26,7 @@ export function getDepartureStatus(itinerary, now) {
   if (untilLeavingMs < -LEAVE_TOLERANCE_MS) return { kind: 'late' };
 
   const minutes = getCountdownMinutes(toEpochMs(itinerary.departAt), now);
-  return minutes === null ? { kind: 'none' } : { kind: 'upcoming', minutes };
+  return minutes === null || minutes > maxCountdownMin ? { kind: 'none' } : { kind: 'upcoming', minutes };
 }
 
 export function isCatchable(itinerary, now) {

@@ -48,23 +48,29 @@ export function describeRideStatus(leg, t, format) {
   return `${t('common:status.live')}, ${format.formatDelay(getLegDelayMinutes(leg))}`;
 }
 
-/** The whole itinerary as one sentence, for screen readers. */
-export function describeItinerary(itinerary, t, format) {
-  const legTexts = itinerary.legs.map((leg) =>
+const joinSpokenParts = (parts) => parts.filter(Boolean).join('; ').replaceAll(' · ', ', ');
+
+/** Every leg with its status, for screen readers. */
+export function describeLegs(legs, t, format) {
+  const describeLegFully = (leg) =>
     [
       describeLeg(leg, t, format),
       isRide(leg) && describeRideStatus(leg, t, format),
       leg.alertIds.length > 0 && t('hasAlert'),
     ]
       .filter(Boolean)
-      .join(', '),
-  );
+      .join(', ');
+  return joinSpokenParts(legs.map(describeLegFully));
+}
+
+/** The whole itinerary as one sentence, for screen readers. */
+export function describeItinerary(itinerary, t, format) {
   const overview = t('spokenOverview', {
     departure: format.formatTime(itinerary.departAt),
     arrival: format.formatTime(itinerary.arriveAt),
     duration: format.formatSpokenDuration(itinerary.durationMin),
   });
-  return [overview, describeEffort(itinerary, t), ...legTexts].filter(Boolean).join('; ').replaceAll(' · ', ', ');
+  return joinSpokenParts([overview, describeEffort(itinerary, t), describeLegs(itinerary.legs, t, format)]);
 }
 
 /** The itinerary as plain text, for the share sheet. */

@@ -22,6 +22,16 @@ export function getLegMinutes(leg) {
   return Math.max(1, getMinutesBetween(leg.start, leg.end));
 }
 
+/** Counts the stops that a ride serves after boarding, including the one to get off at. */
+export function countRideStops(ride) {
+  return ride.intermediateStops.filter((stop) => !stop.isSkipped).length + 1;
+}
+
+/** True for a line such as "TER C3", whose name already starts with that of its network. */
+export function isNamedAfterNetwork({ line, network }) {
+  return line.shortName.startsWith(network.name);
+}
+
 /** Returns a ride's departure delay in minutes, or null without a live estimate. */
 export function getLegDelayMinutes(leg) {
   return leg.realtime ? getDelayMinutes((toEpochMs(leg.start) - toEpochMs(leg.scheduledStart)) / SECOND_MS) : null;

@@ -29,6 +29,10 @@ export function getLatestExpiry(itineraries, now) {
   return Math.max(0, ...expiryTimes);
 }
 
+export function hasLiveTimes(itineraries, now) {
+  return itineraries.some(({ legs }) => legs.some((leg) => leg.realtime && isEstimateFresh(leg.receivedAt, now)));
+}
+
 function hasExpiredEstimate(leg, now) {
   if (leg.realtime) return !isEstimateFresh(leg.receivedAt, now);
   return toEpochMs(leg.start) !== toEpochMs(leg.scheduledStart) || toEpochMs(leg.end) !== toEpochMs(leg.scheduledEnd);

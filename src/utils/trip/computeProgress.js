@@ -11,7 +11,7 @@ const FIX_MAX_AGE_MS = 20 * SECOND_MS;
 /** A rider this close to the end of a leg has finished it. */
 const LEG_END_RADIUS_M = 25;
 
-/** A rider this close to the start of a leg has not set off: a train's platform is about this long. */
+/** A rider this close to the start of a leg has not departed: a train's platform is about this long. */
 const LEG_START_RADIUS_M = 100;
 
 /** A first fix may be this far ahead of the timetable. */
@@ -104,9 +104,9 @@ function updateAnchor(legs, route, anchor, fix) {
   return distanceM === null ? anchor : { distanceM, time: fix.time };
 }
 
-function getPhase({ leg, legIndex, hasSetOff, now }) {
-  if (isRide(leg)) return hasSetOff || (leg.isInSeatTransfer && !leg.cancellation) ? 'riding' : 'waiting';
-  return legIndex === 0 && !hasSetOff && now < toEpochMs(leg.start) ? 'leaving' : 'moving';
+function getPhase({ leg, legIndex, hasDeparted, now }) {
+  if (isRide(leg)) return hasDeparted || (leg.isInSeatTransfer && !leg.cancellation) ? 'riding' : 'waiting';
+  return legIndex === 0 && !hasDeparted && now < toEpochMs(leg.start) ? 'leaving' : 'moving';
 }
 
 function listRemainingStops(leg, { stopDistancesM }, distanceM) {
@@ -117,9 +117,9 @@ function listRemainingStops(leg, { stopDistancesM }, distanceM) {
 }
 
 /**
- * Works out where the rider is at `now`: from `fix` (`{lat, lon, accuracyM, time}` or null) when it is
+ * Computes where the rider is at `now`: from `fix` (`{lat, lon, accuracyM, time}` or null) when it is
  * recent and plausible, and otherwise from the legs' times, corrected by the delay at the last good fix.
- * An estimate from times is never remembered, so the next good fix can correct it in either direction.
+ * An estimate from times is never stored, so the next good fix can correct it in either direction.
  *
  * @param {{legs: object[], route: import('./route').RouteSection[], anchor: Anchor | null, fix: object | null, now: number}} input
  * @returns {Progress}
@@ -136,11 +136,11 @@ export function computeProgress({ legs: plannedLegs, route, anchor: previousAnch
 
   const legIndex = findLegIndex(route, distanceM, endRadiusM);
   const [leg, section] = [legs[legIndex], route[legIndex]];
-  const hasSetOff = estimatedM > section.startM || !isAtLegStart(section, distanceM);
+  const hasDeparted = estimatedM > section.startM || !isAtLegStart(section, distanceM);
   const remainingM = section.endM - Math.max(distanceM, section.startM);
 
   return {
-    phase: isAtDestination(route, distanceM, endRadiusM) ? 'arrived' : getPhase({ leg, legIndex, hasSetOff, now }),
+    phase: isAtDestination(route, distanceM, endRadiusM) ? 'arrived' : getPhase({ leg, legIndex, hasDeparted, now }),
     legIndex,
     legs,
     remainingStops: listRemainingStops(leg, section, distanceM),

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../config/constants';
 import { getCountdownMinutes } from '../departures/countdown';
 import { describePlatform } from '../itinerary/itineraryText';
-import { isRide } from '../itinerary/legs';
+import { countRideStops, isNamedAfterNetwork, isRide } from '../itinerary/legs';
 import { getRegionDate, toEpochMs } from '../regionTime';
 import { getDestinationName, getRideName } from './tripText';
 
@@ -13,7 +13,7 @@ import { getDestinationName, getRideName } from './tripText';
  * @property {number} [fraction] Progress through the leg.
  */
 
-/** Words a countdown with the `now`, `in` or `at` key under `keyPrefix`. */
+/** Formats a countdown with the `now`, `in` or `at` key under `keyPrefix`. */
 function describeCountdown(keyPrefix, time, now, values, { t, format }) {
   const minutes = getCountdownMinutes(toEpochMs(time), now);
   if (minutes === 0) return t(`${keyPrefix}.now`, values);
@@ -26,8 +26,10 @@ function describeCountdown(keyPrefix, time, now, values, { t, format }) {
     : t('step.laterDay', { day: format.formatDay(date), time: clockTime });
 }
 
-function describeBoardingPoint(ride, { t }) {
-  return [ride.network.name, ride.from.name, describePlatform(ride, t)].filter(Boolean).join(' · ');
+function describeDeparturePoint(ride, { t }) {
+  return [!isNamedAfterNetwork(ride) && ride.network.name, ride.from.name, describePlatform(ride, t)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function listRideDetails(ride, translator) {
@@ -36,7 +38,7 @@ function listRideDetails(ride, translator) {
     {
       icon: ride.mode,
       title: translator.t('step.ride', { ride: getRideName(ride, translator), headsign: ride.headsign }),
-      subtitle: describeBoardingPoint(ride, translator),
+      subtitle: describeDeparturePoint(ride, translator),
       time: ride.start,
     },
   ];
@@ -89,7 +91,7 @@ function describeWaiting({ plannedLeg: ride, now }, translator) {
   const alighting = {
     icon: 'stop',
     title: t('step.getOffAt', { stop: ride.to.name }),
-    subtitle: t('step.stopCount', { count: ride.intermediateStops.filter(({ isSkipped }) => !isSkipped).length + 1 }),
+    subtitle: t('itinerary:stopCount', { count: countRideStops(ride) }),
     time: ride.end,
   };
   return { title, details: [...listRideDetails(ride, translator), alighting], ride };

@@ -1,6 +1,5 @@
+// Sentences about a trip. `translator` is the value of `useTripTranslator`.
 import { isRide } from '../itinerary/legs';
-
-/** `translator` is `{t, format}`: the `trip` namespace's `t` and the result of `useFormat`. */
 
 export function getDestinationName(legs, { t }) {
   return legs.at(-1).to.name || t('destination');

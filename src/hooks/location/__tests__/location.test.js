@@ -51,6 +51,14 @@ test('drops a fix older than 5 minutes when a request finds no new one', async (
   expect(result.current.position).toBeNull();
 });
 
+test('keeps a recent fix on a return to the foreground when the system has none cached', async () => {
+  const { location, result } = await renderLocation({ permission: 'granted' });
+  await setAppState('background');
+  location.update({ position: null });
+  await setAppState('active');
+  expect(result.current.position).toMatchObject(CANNES);
+});
+
 test('stops the watch in the background', async () => {
   const { location } = await renderLocation({ permission: 'granted' }, true);
   await waitFor(() => expect(location.getState().watcherCount).toBe(1));

@@ -58,6 +58,16 @@ test('swaps the origin and the destination', async () => {
   expect(getButton('To, My location')).toBeOnTheScreen();
 });
 
+test('marks the destination on the map', async () => {
+  await openPlan({ destination: OFFICE });
+
+  const { overlays } = (await screen.findByTestId('map-view', { includeHiddenElements: true })).props;
+
+  expect(overlays.find(({ id }) => id === 'endpoints').data.features).toMatchObject([
+    { properties: { kind: 'destination' }, geometry: { coordinates: [OFFICE.lon, OFFICE.lat] } },
+  ]);
+});
+
 test('opens the place search when Search is pressed without a destination', async () => {
   await openPlan({});
 
@@ -146,6 +156,24 @@ describe('recent searches', () => {
     fireEvent.press(screen.getByText('from Home'));
 
     expect(await waitForPlanRequest()).toMatchObject({ origin: HOME, destination: OFFICE, timeMode: 'now' });
+  });
+
+  test('say why they do not run while offline', async () => {
+    const { platform } = await openPlan({}, { actions: [recordSearch({ origin: HOME, destination: OFFICE })] });
+    act(() => platform.connectivity.setOnline(false));
+
+    fireEvent.press(screen.getByText('from Home'));
+
+    expect(await screen.findByText('Planning needs a connection')).toBeOnTheScreen();
+  });
+
+  test('return on Undo after they are cleared', async () => {
+    await openPlan({}, { actions: [recordSearch({ origin: HOME, destination: OFFICE })] });
+    fireEvent.press(getButton('Clear recent searches'));
+
+    fireEvent.press(await findButton('Undo'));
+
+    expect(screen.getByText('from Home')).toBeOnTheScreen();
   });
 
   test('can be cleared', async () => {

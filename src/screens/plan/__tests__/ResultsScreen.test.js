@@ -11,7 +11,7 @@ import {
 } from '../../../../dev/testing/buildItinerary';
 import { createConnectivity } from '../../../../dev/testing/standins/connectivity';
 import { createLocation } from '../../../../dev/testing/standins/location';
-import { MINUTE_MS, PLAN_TIMEOUT_MS } from '../../../config/constants';
+import { MINUTE_MS, PLAN_TIMEOUT_MS, SECOND_MS } from '../../../config/constants';
 import { preferencesChanged } from '../../../store/preferencesSlice';
 import { findButton, getButton, HOME, OFFICE, setUpPlanTests } from './planTestSetup';
 
@@ -81,6 +81,36 @@ describe('itineraries', () => {
 
     expect(screen.queryByText('Live')).toBeNull();
     expect(listTimeRanges()).toEqual(['08:20 – 08:50']);
+  });
+
+  test('are not called scheduled offline while one is still live', async () => {
+    setPlan([buildItinerary(delayRide(buildRide('A', '08:20', '08:50'), 4, '08:00'))]);
+    const { platform } = await openResults();
+    await findCards();
+
+    act(() => platform.connectivity.setOnline(false));
+
+    expect(screen.getByText(/showing the last live times/)).toBeOnTheScreen();
+  });
+
+  test('are tagged when a transfer no longer works', async () => {
+    setPlan([
+      buildItinerary(delayRide(buildRide('B', '08:30', '08:40'), 15, '08:00'), buildRide('C', '08:50', '09:00')),
+    ]);
+    await openResults();
+
+    expect(await screen.findByText('Not enough time to change')).toBeOnTheScreen();
+  });
+
+  test('stop refreshing in the background', async () => {
+    const { queryClient } = await openResults();
+    await findCards();
+
+    await setAppState('background');
+    const activeQueries = queryClient.getQueryCache().findAll({ queryKey: ['plan'], type: 'active' });
+    await setAppState('active');
+
+    expect(activeQueries).toEqual([]);
   });
 
   test('open an alert from the icon on its leg', async () => {
@@ -187,7 +217,7 @@ describe('failures', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(PLAN_TIMEOUT_MS));
 
-    expect(screen.getByText('Planning took too long')).toBeOnTheScreen();
+    expect(await screen.findByText('Planning took too long', {}, { timeout: SECOND_MS })).toBeOnTheScreen();
     expect(listRequests('/plan')).toHaveLength(1);
   });
 

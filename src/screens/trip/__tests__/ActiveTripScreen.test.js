@@ -40,7 +40,7 @@ async function pressButton(name) {
 }
 
 const findHeading = (name) => screen.findByRole('heading', { name });
-const listScheduled = ({ platform }) =>
+const listScheduledNotifications = ({ platform }) =>
   platform.notifications.getScheduled().map(({ title, timestampMs }) => [title, timestampMs]);
 
 function renderButtons(options) {
@@ -89,7 +89,7 @@ describe('a started trip', () => {
   });
 
   test('schedules a notification before leaving and before each stop to get off', async () => {
-    expect(listScheduled(await startTrip())).toEqual([
+    expect(listScheduledNotifications(await startTrip())).toEqual([
       ['Leave at 08:00', toTime('07:55')],
       ['Get ready to get off', toTime('08:18')],
       ['Get ready to get off', toTime('08:34')],
@@ -110,7 +110,7 @@ describe('a started trip', () => {
     expect([app.location.getState().watcherCount, app.platform.keepAwake.isActive()]).toEqual([1, true]);
     await setAppState('background');
     expect([app.location.getState().watcherCount, app.platform.keepAwake.isActive()]).toEqual([0, false]);
-    expect(listScheduled(app)).toHaveLength(2);
+    expect(listScheduledNotifications(app)).toHaveLength(2);
   });
 
   test('resumes from its banner after a restart, with the delay of the last fix', async () => {
@@ -147,7 +147,37 @@ describe('a started trip', () => {
     await pressButton('End');
     await pressButton('End trip');
     expect(selectActiveTrip(app.store.getState())).toBeNull();
-    expect(listScheduled(app)).toEqual([]);
+    expect(listScheduledNotifications(app)).toEqual([]);
+  });
+
+  test('returns to Plan when it is done', async () => {
+    const { navigationRef } = await startTrip();
+    await setClock('08:41');
+    await pressButton('Done');
+    expect(navigationRef.getCurrentRoute().name).toBe('Plan');
+  });
+
+  test('closes its list of steps when another screen opens', async () => {
+    const { navigationRef } = await startTrip();
+    await pressButton('All steps');
+    await act(async () => navigationRef.navigate('AlertDetail', { alertId: 'envibus:works' }));
+    expect(screen.queryByText('Dugommier', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('keeps a rider who has left the route in view', async () => {
+    const { moveRider } = await startTrip();
+    await moveRider([-600, 0]);
+    const [west] = (await screen.findByTestId('map-view', { includeHiddenElements: true })).props.camera.bounds;
+    expect(west).toBe(toPosition([-600, 0]).lon);
+  });
+
+  test('stops polling its rides in the background', async () => {
+    const { queryClient } = await startTrip();
+    const countPolledRides = () =>
+      queryClient.getQueryCache().findAll({ queryKey: ['tripStatus'], type: 'active' }).length;
+    expect(countPolledRides()).toBe(2);
+    await setAppState('background');
+    expect(countPolledRides()).toBe(0);
   });
 
   test('ends by itself 30 minutes after the arrival', async () => {
@@ -160,7 +190,7 @@ describe('a started trip', () => {
     const app = await startTrip();
     await act(() => app.store.dispatch(erasePersonalState()));
     expect(await app.platform.storage.getItem('mimosa/trips')).toBeNull();
-    expect(listScheduled(app)).toEqual([]);
+    expect(listScheduledNotifications(app)).toEqual([]);
   });
 
   test('replaces another trip only after confirmation', async () => {
@@ -183,7 +213,7 @@ describe('a leave reminder', () => {
   test('moves with a delay of the first ride', async () => {
     const app = await addReminder();
     await receiveFirstRideStatus(app, { delayMin: 3 });
-    expect(listScheduled(app)).toEqual([['Leave at 08:03', toTime('07:58')]]);
+    expect(listScheduledNotifications(app)).toEqual([['Leave at 08:03', toTime('07:58')]]);
   });
 
   test('notifies when the first ride is cancelled', async () => {
@@ -195,7 +225,7 @@ describe('a leave reminder', () => {
   test('repeats a cancellation at its time, instead of saying to leave', async () => {
     const app = await addReminder();
     await receiveFirstRideStatus(app, { isCancelled: true });
-    expect(listScheduled(app)).toEqual([['Bus A is cancelled', toTime('07:55')]]);
+    expect(listScheduledNotifications(app)).toEqual([['Bus A is cancelled', toTime('07:55')]]);
   });
 
   test('is scheduled again once its banner has led to allowing exact alarms', async () => {
@@ -213,10 +243,16 @@ describe('a leave reminder', () => {
     expect(await screen.findByRole('button', { name: /Leave now/ })).toBeOnTheScreen();
   });
 
+  test('reads out its legs as one sentence', async () => {
+    await renderApp({ actions: [reminderAdded(TRIP)] });
+    await pressButton(/Leave in/);
+    expect(await screen.findByLabelText(/^Walk 5.*; Bus A \(Envibus\) to Dugommier, scheduled; /)).toBeOnTheScreen();
+  });
+
   test('is removed by a second press', async () => {
     const app = await addReminder();
     await pressButton('Reminder at 07:55');
-    expect(listScheduled(app)).toEqual([]);
+    expect(listScheduledNotifications(app)).toEqual([]);
   });
 
   test('is not set without permission to notify', async () => {

@@ -9,7 +9,7 @@ const createNotice = (clockTime, isDue = false) => ({
   isDue,
 });
 
-function setUp() {
+function setUpNotifier() {
   const notifications = createNotifications({ permission: 'granted' });
   const haptics = { warn: jest.fn() };
   return {
@@ -29,14 +29,14 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('moves a scheduled notification when its time changes', () => {
-  const { updateNotices, listScheduledTimes } = setUp();
+  const { updateNotices, listScheduledTimes } = setUpNotifier();
   updateNotices([createNotice('08:18')]);
   updateNotices([createNotice('08:22')]);
   expect(listScheduledTimes()).toEqual([toTime('08:22')]);
 });
 
 test('does not schedule an unchanged notification again', () => {
-  const { updateNotices, notifications } = setUp();
+  const { updateNotices, notifications } = setUpNotifier();
   jest.spyOn(notifications, 'schedule');
   updateNotices([createNotice('08:18')]);
   updateNotices([createNotice('08:18')]);
@@ -44,21 +44,21 @@ test('does not schedule an unchanged notification again', () => {
 });
 
 test('schedules on the clock of a phone that is 4 minutes fast', () => {
-  const { updateNotices, listScheduledTimes } = setUp();
+  const { updateNotices, listScheduledTimes } = setUpNotifier();
   setServerTime(toTime('07:56'));
   updateNotices([createNotice('08:18')]);
   expect(listScheduledTimes()).toEqual([toTime('08:22')]);
 });
 
 test('cancels a notification that leaves the list', () => {
-  const { updateNotices, listScheduledTimes } = setUp();
+  const { updateNotices, listScheduledTimes } = setUpNotifier();
   updateNotices([createNotice('08:18')]);
   updateNotices([]);
   expect(listScheduledTimes()).toEqual([]);
 });
 
 test('shows a notice that is due early once, with one haptic, in place of the scheduled one', () => {
-  const { updateNotices, notifications, haptics, listScheduledTimes } = setUp();
+  const { updateNotices, notifications, haptics, listScheduledTimes } = setUpNotifier();
   [false, true, false, true].forEach((isDue) => updateNotices([createNotice('08:02', isDue)]));
   expect(notifications.getShown()).toHaveLength(1);
   expect(haptics.warn).toHaveBeenCalledTimes(1);
@@ -66,7 +66,7 @@ test('shows a notice that is due early once, with one haptic, in place of the sc
 });
 
 test('does not repeat a notification that the system showed while the phone was locked', () => {
-  const { updateNotices, notifications } = setUp();
+  const { updateNotices, notifications } = setUpNotifier();
   updateNotices([createNotice('08:02')]);
   jest.setSystemTime(toTime('08:03'));
   updateNotices([createNotice('08:02', true)]);
@@ -74,7 +74,7 @@ test('does not repeat a notification that the system showed while the phone was 
 });
 
 test('schedules a delivered notice again when a delay moves it by more than 3 minutes', () => {
-  const { updateNotices, listScheduledTimes } = setUp();
+  const { updateNotices, listScheduledTimes } = setUpNotifier();
   updateNotices([createNotice('08:01')]);
   updateNotices([createNotice('08:01', true)]);
   updateNotices([createNotice('08:10')]);
@@ -82,7 +82,7 @@ test('schedules a delivered notice again when a delay moves it by more than 3 mi
 });
 
 test('shows a notice without a time at once', () => {
-  const { updateNotices, notifications } = setUp();
+  const { updateNotices, notifications } = setUpNotifier();
   updateNotices([createNotice(null, true)]);
   expect(notifications.getShown()).toHaveLength(1);
 });

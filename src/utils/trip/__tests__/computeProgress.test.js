@@ -11,12 +11,12 @@ import {
 import { applyTripStatus } from '../legTimes';
 
 /** Summarises progress as `phase legIndex`, with the names of the remaining stops on a ride. */
-function summarize({ progress: { phase, legIndex, remainingStops } }) {
+function summarizeProgress({ progress: { phase, legIndex, remainingStops } }) {
   const stops = phase === 'riding' ? remainingStops.map(({ name }) => name) : [];
   return [phase, legIndex, ...stops].join(' ');
 }
 
-const follow = (...observations) => followTrip(TWO_RIDE_ITINERARY, ...observations);
+const followTwoRideTrip = (...observations) => followTrip(TWO_RIDE_ITINERARY, ...observations);
 const updateFirstRide = (options) =>
   applyTripStatus(TWO_RIDE_ITINERARY, buildTripStatus(FIRST_RIDE, options), toTime('07:00'));
 
@@ -31,38 +31,38 @@ describe('without a fix', () => {
     ['08:32', 'riding 3 Sarrazine'],
     ['08:40', 'arrived 4'],
   ])('at %s the times give "%s"', (clockTime, expected) => {
-    expect(summarize(follow([clockTime]))).toBe(expected);
+    expect(summarizeProgress(followTwoRideTrip([clockTime]))).toBe(expected);
   });
 
   test('follows live times', () => {
-    expect(summarize(followTrip(updateFirstRide({ delayMin: 2 }), ['08:11']))).toContain('Trianon');
+    expect(summarizeProgress(followTrip(updateFirstRide({ delayMin: 2 }), ['08:11']))).toContain('Trianon');
   });
 
   test('does not count a skipped stop', () => {
     const itinerary = updateFirstRide({ skippedStopIds: ['Chancel'] });
-    expect(summarize(followTrip(itinerary, ['08:06']))).toBe('riding 1 Trianon Dugommier');
+    expect(summarizeProgress(followTrip(itinerary, ['08:06']))).toBe('riding 1 Trianon Dugommier');
   });
 
   test('does not board a cancelled ride', () => {
-    expect(summarize(followTrip(updateFirstRide({ isCancelled: true }), ['08:15']))).toBe('waiting 1');
+    expect(summarizeProgress(followTrip(updateFirstRide({ isCancelled: true }), ['08:15']))).toBe('waiting 1');
   });
 
   test('does not board a ride that left before the rider could reach it', () => {
-    expect(summarize(followTrip(updateFirstRide({ delayMin: 10 }), ['08:35']))).toBe('waiting 3');
+    expect(summarizeProgress(followTrip(updateFirstRide({ delayMin: 10 }), ['08:35']))).toBe('waiting 3');
   });
 });
 
 describe('with fixes', () => {
   test('keeps waiting at the stop after the scheduled departure', () => {
-    expect(summarize(follow(['08:12', [305, 10]]))).toBe('waiting 1');
+    expect(summarizeProgress(followTwoRideTrip(['08:12', [305, 10]]))).toBe('waiting 1');
   });
 
   test('recognises a rider who reaches the stop early', () => {
-    expect(summarize(follow(['07:40', [300, 0]]))).toBe('waiting 1');
+    expect(summarizeProgress(followTwoRideTrip(['07:40', [300, 0]]))).toBe('waiting 1');
   });
 
   test('moves the arrival by the delay of a bus without live times', () => {
-    const { progress } = follow(['08:14:30', [300, 1000]]);
+    const { progress } = followTwoRideTrip(['08:14:30', [300, 1000]]);
     expect(progress.legs[1].end).toBe(toTimeText('08:24'));
   });
 
@@ -72,12 +72,14 @@ describe('with fixes', () => {
   });
 
   test('follows a rider who caught an earlier bus of the line', () => {
-    const guidance = follow(['07:50', [300, 0]], ['07:56', [300, 1200]]);
-    expect(summarize(guidance)).toBe('riding 1 Chancel Dugommier');
+    const guidance = followTwoRideTrip(['07:50', [300, 0]], ['07:56', [300, 1200]]);
+    expect(summarizeProgress(guidance)).toBe('riding 1 Chancel Dugommier');
   });
 
   test('does not bring back a passed stop on receiver noise', () => {
-    expect(summarize(follow(['08:10', [300, 1010]], ['08:10:05', [300, 980]]))).toBe('riding 1 Chancel Dugommier');
+    expect(summarizeProgress(followTwoRideTrip(['08:10', [300, 1010]], ['08:10:05', [300, 980]]))).toBe(
+      'riding 1 Chancel Dugommier',
+    );
   });
 
   test('matches a train that strays from a line drawn straight between stations', () => {
@@ -93,11 +95,11 @@ describe('with fixes', () => {
   });
 
   test('does not report an arrival to a rider who is at the destination before the trip', () => {
-    expect(summarize(follow(['07:30', [2450, 3300]]))).toBe('leaving 0');
+    expect(summarizeProgress(followTwoRideTrip(['07:30', [2450, 3300]]))).toBe('leaving 0');
   });
 
   test('stays arrived when the rider walks back along the route', () => {
-    expect(summarize(follow(['08:40', [2450, 3300]], ['08:45', [2450, 3050]]))).toBe('arrived 4');
+    expect(summarizeProgress(followTwoRideTrip(['08:40', [2450, 3300]], ['08:45', [2450, 3050]]))).toBe('arrived 4');
   });
 });
 
@@ -105,18 +107,18 @@ describe('in a tunnel', () => {
   const lastFix = ['08:13', [300, 600]]; // 5 minutes late
 
   test('continues from the last fix at the pace of the timetable', () => {
-    const guidance = follow(lastFix, ['08:17']);
-    expect(summarize(guidance)).toBe('riding 1 Chancel Dugommier');
+    const guidance = followTwoRideTrip(lastFix, ['08:17']);
+    expect(summarizeProgress(guidance)).toBe('riding 1 Chancel Dugommier');
     expect(guidance.progress.isLocated).toBe(false);
   });
 
   test('goes back when the next fix shows that the bus was held', () => {
-    const guidance = follow(lastFix, ['08:17'], ['08:18', [300, 800]]);
-    expect(summarize(guidance)).toBe('riding 1 Trianon Chancel Dugommier');
+    const guidance = followTwoRideTrip(lastFix, ['08:17'], ['08:18', [300, 800]]);
+    expect(summarizeProgress(guidance)).toBe('riding 1 Trianon Chancel Dugommier');
   });
 
   test('ignores a fix from cell towers', () => {
-    expect(follow(lastFix, ['08:17', [300, 2900], 800]).progress.isLocated).toBe(false);
+    expect(followTwoRideTrip(lastFix, ['08:17', [300, 2900], 800]).progress.isLocated).toBe(false);
   });
 });
 
@@ -124,20 +126,24 @@ describe('on a GPS jump', () => {
   const lastFix = ['08:08', [300, 600]];
 
   test('ignores a fix on the route that the bus cannot have reached', () => {
-    expect(summarize(follow(lastFix, ['08:08:05', [300, 2900]]))).toBe('riding 1 Trianon Chancel Dugommier');
+    expect(summarizeProgress(followTwoRideTrip(lastFix, ['08:08:05', [300, 2900]]))).toBe(
+      'riding 1 Trianon Chancel Dugommier',
+    );
   });
 
   test('ignores a fix far behind', () => {
-    expect(summarize(follow(lastFix, ['08:08:05', [0, 0]]))).toBe('riding 1 Trianon Chancel Dugommier');
+    expect(summarizeProgress(followTwoRideTrip(lastFix, ['08:08:05', [0, 0]]))).toBe(
+      'riding 1 Trianon Chancel Dugommier',
+    );
   });
 
   test('ignores a fix off the route', () => {
-    expect(follow(lastFix, ['08:08:05', [-2000, 700]]).progress.anchor.time).toBe(toTime('08:08'));
+    expect(followTwoRideTrip(lastFix, ['08:08:05', [-2000, 700]]).progress.anchor.time).toBe(toTime('08:08'));
   });
 
   test('accepts the next plausible fix', () => {
-    const guidance = follow(lastFix, ['08:08:05', [300, 2900]], ['08:10:30', [300, 1100]]);
-    expect(summarize(guidance)).toBe('riding 1 Chancel Dugommier');
+    const guidance = followTwoRideTrip(lastFix, ['08:08:05', [300, 2900]], ['08:10:30', [300, 1100]]);
+    expect(summarizeProgress(guidance)).toBe('riding 1 Chancel Dugommier');
   });
 });
 
@@ -158,7 +164,7 @@ describe('on a loop', () => {
   const countStops = (...observations) => followTrip(loop, ...observations).progress.remainingStops.length;
 
   test('does not take the first stop for the last', () => {
-    expect(summarize(followTrip(loop, ['07:59', [0, 0]]))).toBe('waiting 0');
+    expect(summarizeProgress(followTrip(loop, ['07:59', [0, 0]]))).toBe('waiting 0');
   });
 
   test('picks the outward pass on the way out', () => {

@@ -14,15 +14,16 @@ import { chooseAlternative, getReplanning, joinAlternative } from '../alternativ
 import { applyTripStatus } from '../legTimes';
 import { listNotices } from '../notices';
 
-const update = (ride, options) => applyTripStatus(TWO_RIDE_ITINERARY, buildTripStatus(ride, options), toTime('07:00'));
+const updateRide = (ride, options) =>
+  applyTripStatus(TWO_RIDE_ITINERARY, buildTripStatus(ride, options), toTime('07:00'));
 
 describe('findDisruption', () => {
   test('accepts a delay that leaves exactly minTransferSec', () => {
-    expect(followTrip(update(FIRST_RIDE, { delayMin: 3 }), ['08:10']).disruption).toBeNull();
+    expect(followTrip(updateRide(FIRST_RIDE, { delayMin: 3 }), ['08:10']).disruption).toBeNull();
   });
 
   test('reports a delay that leaves less than minTransferSec', () => {
-    const { disruption } = followTrip(update(FIRST_RIDE, { delayMin: 4 }), ['08:10']);
+    const { disruption } = followTrip(updateRide(FIRST_RIDE, { delayMin: 4 }), ['08:10']);
     expect(disruption).toEqual({ kind: 'transfer', legIndex: 3 });
   });
 
@@ -31,17 +32,17 @@ describe('findDisruption', () => {
   });
 
   test('drops the warning once the rider is at the connecting stop', () => {
-    expect(followTrip(update(FIRST_RIDE, { delayMin: 5 }), ['08:26', [450, 3000]]).disruption).toBeNull();
+    expect(followTrip(updateRide(FIRST_RIDE, { delayMin: 5 }), ['08:26', [450, 3000]]).disruption).toBeNull();
   });
 
   test('reports the cancellation of a later ride', () => {
-    const { disruption } = followTrip(update(SECOND_RIDE, { isCancelled: true }), ['07:50']);
+    const { disruption } = followTrip(updateRide(SECOND_RIDE, { isCancelled: true }), ['07:50']);
     expect(disruption).toEqual({ kind: 'cancelled', legIndex: 3 });
   });
 
   test('ignores the cancellation of a finished ride', () => {
     expect(
-      followTrip(update(FIRST_RIDE, { isCancelled: true }), ['08:03', [300, 0]], ['08:24', [450, 3000]]).disruption,
+      followTrip(updateRide(FIRST_RIDE, { isCancelled: true }), ['08:03', [300, 0]], ['08:24', [450, 3000]]).disruption,
     ).toBeNull();
   });
 
@@ -55,27 +56,27 @@ describe('findDisruption', () => {
 });
 
 describe('getReplanning', () => {
-  const replan = (itinerary, ...observations) =>
+  const replanTrip = (itinerary, ...observations) =>
     getReplanning({ ...followTrip(itinerary, ...observations), hereLabel: 'Here' });
 
   test('starts at the end of the current ride, 3 minutes after its live arrival', () => {
-    const { keptLegs, origin, time } = replan(update(FIRST_RIDE, { delayMin: 8 }), ['08:20']);
+    const { keptLegs, origin, time } = replanTrip(updateRide(FIRST_RIDE, { delayMin: 8 }), ['08:20']);
     expect(keptLegs).toHaveLength(2);
     expect(origin).toMatchObject({ label: 'Dugommier', stopId: 'Dugommier' });
     expect(time).toBe(toTime('08:31'));
   });
 
   test('starts here and now for a rider who has not boarded', () => {
-    const replanning = replan(update(SECOND_RIDE, { isCancelled: true }), ['07:55']);
+    const replanning = replanTrip(updateRide(SECOND_RIDE, { isCancelled: true }), ['07:55']);
     expect(replanning).toMatchObject({ keptLegs: [], origin: { label: 'Here' }, time: toTime('07:55') });
   });
 
   test('starts near the planned time for a trip that is hours away', () => {
-    expect(replan(update(FIRST_RIDE, { isCancelled: true }), ['05:00']).time).toBe(toTime('07:45'));
+    expect(replanTrip(updateRide(FIRST_RIDE, { isCancelled: true }), ['05:00']).time).toBe(toTime('07:45'));
   });
 
   test('ends the current ride one stop earlier when its last stop is skipped', () => {
-    const { keptLegs, origin } = replan(update(FIRST_RIDE, { skippedStopIds: ['Dugommier'] }), ['08:07']);
+    const { keptLegs, origin } = replanTrip(updateRide(FIRST_RIDE, { skippedStopIds: ['Dugommier'] }), ['08:07']);
     expect(origin.stopId).toBe('Chancel');
     expect(keptLegs[1]).toMatchObject({ to: { callIndex: 2 }, end: toTimeText('08:15'), cancellation: null });
   });
@@ -144,7 +145,7 @@ describe('listNotices', () => {
   });
 
   test('replaces the alighting notice of a cancelled ride with the disruption', () => {
-    const guidance = followTrip(update(SECOND_RIDE, { isCancelled: true }), ['08:10']);
+    const guidance = followTrip(updateRide(SECOND_RIDE, { isCancelled: true }), ['08:10']);
     expect(listKeys(guidance)).toEqual(['alight-1', 'cancelled-3']);
   });
 
