@@ -130,6 +130,20 @@ func TestSubscriptionReplacesPreviousOne(t *testing.T) {
 	expectMessages(t, connection, "b=2")
 }
 
+func TestSubscriptionsPastTheBurstAreDelayed(t *testing.T) {
+	hub, startedAt := newTestHub(t, 10), time.Now()
+	connection := hub.connect("a")
+	for range subscriptionBurst + 1 {
+		expectMessages(t, connection, "a=1")
+		hub.subscribe(connection, "a")
+	}
+	expectMessages(t, connection, "a=1")
+
+	if elapsed := time.Since(startedAt); elapsed < time.Second/subscriptionsPerSecond {
+		t.Errorf("%d subscriptions were read in %s", subscriptionBurst+2, elapsed)
+	}
+}
+
 func TestInvalidSubscriptionClosesConnection(t *testing.T) {
 	expectClose(t, newTestHub(t, 10).connect("invalid"), websocket.ClosePolicyViolation)
 }
