@@ -1,7 +1,7 @@
 import { createLineFavorite, createRouteFavorite, toStorageItems } from '../dev/testing/riderData';
 import { expect, test } from './support/fixtures';
 import { getButton, openTab } from './support/navigation';
-import { getFavorite, MANDELIEU_TO_CANNES, planFavoriteRoute, startDrag } from './support/personalScreens';
+import { dragFirstFavorite, getFavorite, MANDELIEU_TO_CANNES, planFavoriteRoute } from './support/personalScreens';
 
 test.describe('with three favorite lines', () => {
   const LABELS = ['First', 'Second', 'Third'];
@@ -17,7 +17,8 @@ test.describe('with three favorite lines', () => {
   });
 
   test('a dragged order survives a restart', async ({ page, app }) => {
-    await startDrag(page, page.getByTestId('drag-handle').first(), { y: 135 });
+    const [first, third] = await Promise.all(['First', 'Third'].map((label) => getFavorite(page, label).boundingBox()));
+    await dragFirstFavorite(page, third.y - first.y);
     await page.mouse.up();
     await expect(getLabels(page)).toHaveText(['Second', 'Third', 'First']);
 
@@ -29,7 +30,7 @@ test.describe('with three favorite lines', () => {
   test('a drop above the heading leaves the first favorite in place', async ({ page }) => {
     const favorite = getFavorite(page, 'First');
     const initialBox = await favorite.boundingBox();
-    await startDrag(page, page.getByTestId('drag-handle').first(), { y: -60 });
+    await dragFirstFavorite(page, -60);
     await page.mouse.up();
     await expect.poll(() => favorite.boundingBox()).toEqual(initialBox);
     await expect(getLabels(page)).toHaveText(LABELS);

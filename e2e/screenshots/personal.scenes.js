@@ -3,6 +3,7 @@ import { createRouteFavorite, toStorageItems } from '../../dev/testing/riderData
 import { MINUTE_MS } from '../../src/config/constants';
 import { getButton, openTab, pushScreen } from '../support/navigation';
 import {
+  dragFirstFavorite,
   fillStorage,
   getFavorite,
   GRASSE_TO_SOPHIA,
@@ -114,19 +115,27 @@ function defineFavoritesScene(name, arrangeScene = () => {}) {
 defineFavoritesScene('favorites');
 
 defineFavoritesScene('favorites-lines', async ({ page, app }) => {
-  await scrollToText(page, app, 'favorites:sections.line');
+  // The list mounts its last rows as it scrolls.
+  await page
+    .getByRole('heading', { name: app.t('favorites:sections.line') })
+    .evaluate((element) => element.scrollIntoView());
   await scrollToText(page, app, 'favorites:noLongerServed');
 });
 
-defineFavoritesScene('favorites-drag', ({ page }) =>
-  startDrag(page, page.getByTestId('drag-handle').first(), { y: 110 }),
-);
+defineFavoritesScene('favorites-drag', ({ page }) => dragFirstFavorite(page, 110));
 
 defineFavoritesScene('favorites-expired-timetable', async ({ page, app }) => {
   await app.setOffline(true);
   await page.clock.setSystemTime('2028-01-10T08:00:00+01:00');
   await expectText(page, app, 'timetable:noTimetable.title');
 });
+
+defineTabScene(
+  'favorites',
+  'favorites-night',
+  { ...WITH_FAVORITES, startTime: '2026-12-01T23:50:00+01:00' },
+  ({ page, app }) => expectText(page, app, 'common:days.tomorrow'),
+);
 
 defineFavoritesScene('favorites-offline', ({ app }) => app.setOffline(true));
 

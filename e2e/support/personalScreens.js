@@ -39,6 +39,17 @@ export async function startDrag(page, locator, { x = 0, y = 0 }) {
   await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 15 });
 }
 
+/** Lifts the first favorite by its handle and moves it down by `distanceDp`, without releasing it. */
+export async function dragFirstFavorite(page, distanceDp) {
+  const handle = page.getByTestId('drag-handle').first();
+  await handle.hover();
+  const box = await handle.boundingBox();
+  await page.mouse.down();
+  // The row grows once it is lifted, and follows the pointer only from then on.
+  await expect.poll(() => handle.boundingBox()).not.toEqual(box);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distanceDp, { steps: 30 });
+}
+
 export async function swipeLeft(page, locator) {
   await startDrag(page, locator, { x: -130 });
   await page.mouse.up();

@@ -41,7 +41,7 @@ export const LIGHT_THEME = {
     onAccent: '#172B4D',
     border: '#E4E6EB',
     fill: '#EBECF0',
-    pressed: '#EBECF0',
+    pressed: '#F0F2F5',
     control: '#8993A4',
     inverseSurface: '#172B4D',
     onInverse: '#FFFFFF',

@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 
-import { SECOND_MS } from '../config/constants';
 import { getTickTime, subscribeToClock } from '../services/clock';
 
 /**
@@ -9,9 +8,4 @@ import { getTickTime, subscribeToClock } from '../services/clock';
  */
 export function useClockValue(selectValue) {
   return useSyncExternalStore(subscribeToClock, () => selectValue(getTickTime()));
-}
-
-/** Returns the server-corrected time in epoch milliseconds, rounded down to `stepMs`. */
-export function useNow(stepMs = 10 * SECOND_MS) {
-  return useClockValue((now) => now - (now % stepMs));
 }

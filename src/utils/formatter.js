@@ -5,6 +5,8 @@ const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 const NO_BREAK_SPACE = '\u00A0';
 
 const padNumber = (number) => String(number).padStart(2, '0');
+/** The first of the month is an ordinal, and the day stays on the line of its month. */
+const applyFrenchDayStyle = (text) => text.replace(/(\d+)\s/, (_, day) => (day === '1' ? '1er' : day) + NO_BREAK_SPACE);
 export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Creates the functions that format times, dates and quantities. Times are in the region's time zone. */
@@ -16,7 +18,7 @@ export function createFormatter({ t, language, is24Hour }) {
     const format = new Intl.DateTimeFormat(locale, { ...options, day: 'numeric', timeZone: 'UTC' });
     return (date) => {
       const text = format.format(Date.parse(date)).replace(',', '');
-      return language === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
+      return language === 'fr' ? applyFrenchDayStyle(text) : text;
     };
   }
   const formatDate = createDateFormatter({ weekday: 'long', month: 'long' });

@@ -4,9 +4,9 @@ import { useAlertPeriod } from '../../hooks/alerts/useAlertPeriod';
 import { useOpenAlert } from '../../hooks/alerts/useOpenAlert';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Banner } from '../common';
-import { SEVERITY_STYLES } from './severityStyles';
+import { getBannerTone, SEVERITY_STYLES } from './severityStyles';
 
-/** `lines` are the lines to name beside the validity period. An upcoming alert is grey, as service is still normal. */
+/** `lines` are the lines to name beside the validity period. */
 export function AlertBanner({ alert, lines }) {
   const { t } = useTranslation('alerts');
   const openAlert = useOpenAlert();
@@ -14,11 +14,9 @@ export function AlertBanner({ alert, lines }) {
   const period = useAlertPeriod(alert);
   const names = lines.map((line) => line.shortName).join(', ');
 
-  const { icon, tone } = SEVERITY_STYLES[alert.severity];
-  const isUpcoming = alert.state === 'upcoming';
   const severityLabel = t(`severityLabel.${alert.severity}`);
   const details = [
-    isUpcoming && t('state.upcoming'),
+    alert.state === 'upcoming' && t('state.upcoming'),
     names && t('lineNames', { count: lines.length, names }),
     period,
   ].filter(Boolean);
@@ -28,8 +26,8 @@ export function AlertBanner({ alert, lines }) {
   return (
     <Banner
       aria-label={[severityLabel, alert.header, ...details].join(', ')}
-      icon={icon}
-      tone={isUpcoming ? 'neutral' : tone}
+      icon={SEVERITY_STYLES[alert.severity].icon}
+      tone={getBannerTone(alert)}
       title={alert.header}
       message={message}
       onPress={() => openAlert(alert.id)}

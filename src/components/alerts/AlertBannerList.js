@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { useAlertsQuery } from '../../hooks/alerts/useAlertsQuery';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { Button } from '../common';
+import { Banner, Button } from '../common';
 import { AlertBanner } from './AlertBanner';
+import { getBannerTone } from './severityStyles';
 
 /** More banners than this would push the departures off a small screen. */
 const COLLAPSED_BANNER_COUNT = 2;
-const LARGE_TEXT_COLLAPSED_BANNER_COUNT = 1;
 
 /** Each banner names those of `lines` that its alert affects. */
-export function AlertBannerList({ alerts, lines = [], style }) {
+export function AlertBannerList({ alerts, lines = [] }) {
   const { t } = useTranslation('alerts');
   const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -21,11 +21,16 @@ export function AlertBannerList({ alerts, lines = [], style }) {
   useAlertsQuery({ refetchOnMount: true, retryOnMount: true });
   if (alerts.length === 0) return null;
 
-  const collapsedCount = isLargeText ? LARGE_TEXT_COLLAPSED_BANNER_COUNT : COLLAPSED_BANNER_COUNT;
-  const extraCount = alerts.length - collapsedCount;
+  // With large text, a single banner can fill the screen.
+  if (isLargeText && !isExpanded) {
+    const title = t('alertCount', { count: alerts.length });
+    return <Banner tone={getBannerTone(alerts[0])} title={title} onPress={() => setIsExpanded(true)} />;
+  }
+
+  const extraCount = alerts.length - COLLAPSED_BANNER_COUNT;
   return (
-    <View style={[styles.list, style]}>
-      {(isExpanded ? alerts : alerts.slice(0, collapsedCount)).map((alert) => (
+    <View style={styles.list}>
+      {(isExpanded ? alerts : alerts.slice(0, COLLAPSED_BANNER_COUNT)).map((alert) => (
         <AlertBanner key={alert.id} alert={alert} lines={lines.filter((line) => alert.lineIds.includes(line.id))} />
       ))}
       {extraCount > 0 && (

@@ -1,6 +1,6 @@
 import { useLineAlerts } from '../../hooks/alerts/useAlerts';
 import { AlertBannerList } from './AlertBannerList';
 
-export function LineAlertBanners({ lineId, style }) {
-  return <AlertBannerList alerts={useLineAlerts(lineId)} style={style} />;
+export function LineAlertBanners({ lineId }) {
+  return <AlertBannerList alerts={useLineAlerts(lineId)} />;
 }

@@ -8,3 +8,8 @@ export const SEVERITY_STYLES = {
   warning: { icon: TriangleAlert, tone: 'warning' },
   severe: { icon: OctagonAlert, tone: 'error' },
 };
+
+/** An upcoming alert is grey, as service is still normal. */
+export function getBannerTone({ state, severity }) {
+  return state === 'upcoming' ? 'neutral' : SEVERITY_STYLES[severity].tone;
+}

@@ -30,7 +30,7 @@ export function Toast({ message, action, onDismiss }) {
       entering={FadeIn.duration(150)}
       style={[styles.toast, isLargeText && styles.wrappingToast, { bottom: bottom + BOTTOM_OFFSET }]}
     >
-      <AppText role="alert" color="onInverse" style={styles.message}>
+      <AppText role="alert" variant={isLargeText ? 'callout' : 'body'} color="onInverse" style={styles.message}>
         {message}
       </AppText>
       {action && (

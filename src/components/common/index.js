@@ -8,7 +8,6 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmDialog } from './ConfirmDialog';
-export { Dialog } from './Dialog';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';

@@ -5,20 +5,25 @@ import { useCountdown } from '../../hooks/departures/useCountdown';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText, TIME_COLORS, TimeStatus } from '../common';
 
-/** "14 min", "Now" or a clock time, above its status. With `isInline`, or in the small size, they share one line. */
+/**
+ * "14 min", "Now" or a clock time, above its status. They share one line with `isInline`, and in the small size
+ * unless the time is on a later day.
+ */
 export function DepartureTime({ departure, size = 'large', isInline }) {
   const { t } = useTranslation('departures');
   const { formatDay, formatTime } = useFormat();
   const { expectedAt, status } = departure;
   const { minutes, laterDate } = useCountdown(expectedAt);
   const isSmall = size === 'small';
+  const isSingleLine = isInline || (isSmall && !laterDate);
+  const isStatusFirst = isSmall && isSingleLine;
   const color = TIME_COLORS[status];
   const figureProps = { variant: isSmall ? 'headline' : 'figure', weight: 'bold', color, tabular: true };
   const smallTextProps = { variant: 'caption', weight: 'semiBold', color, maxFontSizeMultiplier: 1.5 };
 
   return (
-    <View style={isInline || isSmall ? styles.inline : styles.stacked}>
-      {isSmall && <TimeStatus status={status} hasLiveLabel={false} />}
+    <View style={isSingleLine ? styles.inline : styles.stacked}>
+      {isStatusFirst && <TimeStatus status={status} hasLiveLabel={false} />}
       {laterDate && <AppText {...smallTextProps}>{formatDay(laterDate)}</AppText>}
       <AppText {...figureProps}>
         <AppText {...figureProps} isStruck={status === 'cancelled'}>
@@ -26,7 +31,7 @@ export function DepartureTime({ departure, size = 'large', isInline }) {
         </AppText>
         {minutes > 0 && <AppText {...smallTextProps}> {t('minuteUnit')}</AppText>}
       </AppText>
-      {!isSmall && <TimeStatus status={status} />}
+      {!isStatusFirst && <TimeStatus status={status} />}
     </View>
   );
 }

@@ -17,23 +17,18 @@ export const FavoriteDepartureRow = memo(function FavoriteDepartureRow({ departu
     <View accessible role="group" aria-label={label} style={[styles.row, isLargeText && styles.stackedRow]}>
       <View style={[styles.destination, !isLargeText && styles.inlineDestination]}>
         <View style={styles.badge}>{line && <LineBadge line={line} />}</View>
-        <AppText
-          variant="callout"
-          numberOfLines={isLargeText ? 2 : 1}
-          isStruck={departure.status === 'cancelled'}
-          style={styles.headsign}
-        >
+        <AppText variant="callout" isStruck={departure.status === 'cancelled'} style={styles.headsign}>
           {departure.headsign}
         </AppText>
       </View>
-      <DepartureTime departure={departure} size="small" isInline />
+      <DepartureTime departure={departure} size="small" isInline={isLargeText} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingTop: SPACING.sm },
   destination: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   inlineDestination: { flex: 1 },
   badge: { minWidth: 40, alignItems: 'center' },

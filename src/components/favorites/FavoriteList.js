@@ -24,6 +24,8 @@ const INITIAL_ROW_COUNT = 6;
 /** In screen heights. A dragged row must stay mounted however far the list scrolls. */
 const WINDOW_SIZE = 3;
 const DRAG_WINDOW_SIZE = 2 * MAX_FAVORITE_COUNT;
+/** By default, the rows under a dragged one show through it. */
+const OPAQUE_CELL = { opacity: 1 };
 
 /** Every kind of favorite in one virtualised list. `onEdit` receives the props of `FavoriteEditor`. */
 export function FavoriteList({ favorites, onEdit }) {
@@ -73,6 +75,8 @@ export function FavoriteList({ favorites, onEdit }) {
         keyExtractor={(row) => row.key}
         renderItem={renderRow}
         onReorder={handleDrop}
+        shouldUpdateActiveItem
+        cellAnimations={OPAQUE_CELL}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={isDragging ? DRAG_WINDOW_SIZE : WINDOW_SIZE}
         ListHeaderComponent={banners}

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsActive } from 'react-native-reorderable-list';
 
 import { SCROLL_PRESS_DELAY_MS, SPACING } from '../../config/theme';
 import { useFavoriteActions } from '../../hooks/favorites/useFavoriteActions';
@@ -23,6 +24,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
   const { t } = useTranslation('favorites');
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+  const isDragged = useIsActive();
   const { deleteFavorite } = useFavoriteActions();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -40,7 +42,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
   const commands = useFavoriteCommands({ favorite, index, count, onRename: () => openEditor('rename') });
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isDragged && styles.draggedCard]}>
       <SwipeToDelete onDelete={() => deleteFavorite(favorite)}>
         <View style={isPressed && styles.pressed}>
           <View style={styles.header}>
@@ -65,8 +67,9 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: { marginBottom: SPACING.sm, padding: 0, overflow: 'hidden' },
+  draggedCard: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.primary, ...shadows.floating },
   pressed: { backgroundColor: colors.pressed },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   inlineControls: { flexDirection: 'row' },

@@ -94,7 +94,7 @@ export function LineList() {
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xs },
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
-  chips: { marginHorizontal: -SCREEN_PADDING, marginTop: SPACING.xs, marginBottom: -SPACING.xs },
+  chips: { marginHorizontal: -SCREEN_PADDING, marginTop: SPACING.xs },
   banner: { marginTop: SPACING.sm },
   heading: { paddingTop: SPACING.lg, marginBottom: SPACING.sm },
 });

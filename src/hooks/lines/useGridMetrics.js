@@ -10,7 +10,6 @@ export const MAX_GRID_FONT_SCALE = 1.4;
 const COLUMN_WIDTH_24H = 62;
 const COLUMN_WIDTH_12H = 84;
 const MIN_NAME_WIDTH = 124;
-const MAX_NAME_WIDTH = 260;
 /** Part of one more column stays visible, to show that the grid scrolls. */
 const PARTIAL_COLUMN = 0.55;
 
@@ -23,8 +22,8 @@ export function useGridMetrics() {
     const columnWidth = Math.round((is24Hour ? COLUMN_WIDTH_24H : COLUMN_WIDTH_12H) * scale);
     const gridWidth = width - 2 * SCREEN_PADDING;
     const columnCount = Math.max(1, Math.floor((gridWidth - MIN_NAME_WIDTH) / columnWidth - PARTIAL_COLUMN));
-    const nameWidth = Math.min(MAX_NAME_WIDTH, Math.round(gridWidth - (columnCount + PARTIAL_COLUMN) * columnWidth));
-    const partialColumnWidth = Math.round(PARTIAL_COLUMN * columnWidth);
+    const nameWidth = Math.max(MIN_NAME_WIDTH, Math.round(gridWidth - (columnCount + PARTIAL_COLUMN) * columnWidth));
+    const partialColumnWidth = gridWidth - nameWidth - columnCount * columnWidth;
     return { rowHeight: Math.round(TOUCH_TARGET * scale), columnWidth, columnCount, partialColumnWidth, nameWidth };
   }, [width, fontScale, is24Hour]);
 }

@@ -22,12 +22,14 @@ import { NotFoundScreen } from '../../components/timetable/NotFoundScreen';
 import { useDepartureDetail } from '../../hooks/departures/useDepartureDetail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { isLive } from '../../utils/departures/departure';
 import { getRegionDate } from '../../utils/regionTime';
 
 export function DepartureDetailScreen({ route }) {
   const { t } = useTranslation('departures');
   const { formatDay } = useFormat();
+  const isLargeText = useIsLargeText();
   const { pushScreen } = useAppNavigation();
   const { callIndex } = route.params;
   const { detail, isLoading, refresh } = useDepartureDetail(route.params);
@@ -57,13 +59,15 @@ export function DepartureDetailScreen({ route }) {
   const { line, pattern, headsign, calls, isCancelled, vehicle, bookingRule } = detail;
   const call = calls[callIndex];
   const cancellationTitle = isCancelled ? t('trip.cancelled') : t('trip.skipped', { name: call.name });
+  // With large text, the badge would leave no room for a long headsign.
+  const lineText = isLargeText ? t('common:lineName', { name: line.shortName }) : line.network.name;
   return (
     <Screen>
       <StackHeader
-        leading={<LineBadge line={line} size="large" />}
+        leading={!isLargeText && <LineBadge line={line} size="large" />}
         title={headsign}
         titleLabel={t('trip.to', { headsign })}
-        subtitle={`${line.network.name} · ${formatDay(getRegionDate(call.expectedAt))}`}
+        subtitle={`${lineText} · ${formatDay(getRegionDate(call.expectedAt))}`}
       />
       <ScreenScrollView refreshControl={<RefreshIndicator onRefresh={refresh} />}>
         <OfflineBanner hasLiveTimes={calls.some(isLive)} />

@@ -14,6 +14,7 @@ const TOKEN_PAIRS = [
   ...TEXT_TOKENS.flatMap((token) => [
     [token, 'surface'],
     [token, 'background'],
+    [token, 'pressed'],
   ]),
   ...Object.values(TONES).map(({ foreground, background }) => [foreground, background]),
   ['onPrimary', 'primary'],

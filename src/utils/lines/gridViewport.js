@@ -4,14 +4,16 @@ import { getCellTime } from './buildTimetableGrid';
 export const findFirstRowIndex = (trip, rows) => rows.findIndex((row) => row.callIndexes.has(trip.pattern));
 
 /**
- * Returns where a grid opens: `columnIndex` is the first trip that starts at or after `time`, and `rowIndex` the
- * first stop of the `columnCount` trips that start next. Once every trip has started, it uses the last ones.
+ * Returns where a grid opens: the first column and the first row of the `columnCount` trips that start next after
+ * `time`, or of the last trips once every one has started.
  */
 export function getInitialViewport({ rows, trips }, time, columnCount) {
-  const upcomingTrips = trips.filter((trip) => getCallTime(trip, 0) >= time).slice(0, columnCount);
-  const visibleTrips = upcomingTrips.length > 0 ? upcomingTrips : trips.slice(-columnCount);
+  const upcomingTrips = trips
+    .filter((trip) => getCallTime(trip, 0) >= time)
+    .sort((first, second) => getCallTime(first, 0) - getCallTime(second, 0));
+  const visibleTrips = upcomingTrips.length > 0 ? upcomingTrips.slice(0, columnCount) : trips.slice(-columnCount);
   return {
-    columnIndex: trips.indexOf(upcomingTrips[0] ?? trips.at(-1)),
+    columnIndex: trips.findIndex((trip) => visibleTrips.includes(trip)),
     rowIndex: Math.min(...visibleTrips.map((trip) => findFirstRowIndex(trip, rows))),
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import bundle from '../../../../dev/fake-api/responses/bundle.json';
 import { renderApp, renderWithApp } from '../../../../dev/testing/render';
@@ -124,6 +125,18 @@ describe('on other screens', () => {
     await renderWithAlerts(<StopAlertBanners stopId="envibus:Inria" />);
     await screen.findByText('Shelter');
     expect(listHeaders()).toEqual(['Shelter', 'Roadworks']);
+  });
+
+  test("with large text, a stop's alerts are counted, and listed on request", async () => {
+    const window = Dimensions.get('window');
+    Dimensions.set({ window: { ...window, fontScale: 2 } });
+    try {
+      await renderWithAlerts(<StopAlertBanners stopId="envibus:Inria" />);
+      fireEvent.press(await screen.findByRole('button', { name: '2 alerts' }));
+      expect(listHeaders()).toEqual(['Shelter', 'Roadworks']);
+    } finally {
+      await act(async () => Dimensions.set({ window }));
+    }
   });
 
   test("a leg's link opens its alert", async () => {

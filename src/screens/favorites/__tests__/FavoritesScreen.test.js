@@ -78,6 +78,21 @@ describe('the list', () => {
     expect(await screen.findByText('No timetable for this date')).toBeVisible();
   });
 
+  test('reads the departures again on Retry after the timetable failed', async () => {
+    const platform = await rider.createPlatform({ records: { favorites: [createStop('Inria')] } });
+    const database = await platform.openDatabase('timetable.db');
+    let shouldFail = true;
+    const query = (sql, parameters) =>
+      shouldFail && sql.includes('trips') ? Promise.reject(new Error('SQLITE_IOERR')) : database.query(sql, parameters);
+    await renderWithApp(<FavoritesScreen />, {
+      platform: { ...platform, openDatabase: async () => ({ ...database, query }) },
+    });
+    await screen.findByText('Departures could not be loaded');
+    shouldFail = false;
+    await pressButton('Retry');
+    expect(await screen.findAllByText('Antibes')).toHaveLength(2);
+  });
+
   test('marks only the stops and lines that the timetable lacks', async () => {
     await renderWithFavorites([createStop('Inria'), createStop('Removed'), createLineFavorite('envibus:9', 'Old')]);
     expect(await screen.findByLabelText('Removed, no longer served')).toBeVisible();
