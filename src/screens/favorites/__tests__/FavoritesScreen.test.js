@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildBundle } from '../../../../dev/testing/buildBundle';
@@ -25,7 +25,7 @@ async function renderWithFavorites(favorites, { element = <FavoritesScreen />, .
   return { ...result, getLabels: () => selectFavorites(result.store.getState()).map((favorite) => favorite.label) };
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function runAccessibilityAction(name, actionName) {
   fireEvent(await screen.findByLabelText(name), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -89,7 +89,7 @@ describe('the list', () => {
     });
     await screen.findByText('Departures could not be loaded');
     shouldFail = false;
-    await pressButton('Retry');
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
     expect(await screen.findAllByText('Antibes')).toHaveLength(2);
   });
 
