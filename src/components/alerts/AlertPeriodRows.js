@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { appendDistantYear } from '../../utils/alerts/alertPeriod';
 import { capitalizeText } from '../../utils/formatter';
 import { getRegionDate } from '../../utils/regionTime';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { DEPARTURE_WINDOW_MS } from '../../utils/departures/mergeDepartures';
 import { addDays, getRegionDate } from '../../utils/regionTime';
 import { Banner, BookingNotice, RowGroup, SectionTitle } from '../common';

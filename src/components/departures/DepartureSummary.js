@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormat } from '../../hooks/useFormat';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { DEPARTED_GRACE_MS } from '../../utils/departures/mergeDepartures';
 import { AppText, Card, TimeStatus } from '../common';
 import { DelayText } from './DelayText';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNoDepartureReason } from '../../hooks/departures/useNoDepartureReason';
 import { useFormat } from '../../hooks/useFormat';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { addDays, getRegionDate } from '../../utils/regionTime';
 import { findFirstUncoveredDate } from '../../utils/timetable/validity';
 import { EmptyState } from '../common';

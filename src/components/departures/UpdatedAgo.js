@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SECOND_MS } from '../../config/constants';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { isEstimateFresh } from '../../utils/liveStatus';
 import { AppText } from '../common';
 

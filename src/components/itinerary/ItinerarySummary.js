@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { useDepartureStatus } from '../../hooks/itinerary/useDepartureStatus';
 import { useFormat } from '../../hooks/useFormat';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { describeEffort } from '../../utils/itinerary/itineraryText';
 import { findBrokenRide } from '../../utils/itinerary/legs';
 import { getRegionDate } from '../../utils/regionTime';

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTimetable } from '../../hooks/timetable/useTimetable';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { listLineStops } from '../../utils/lines/listLineStops';
 import { findBookingRule, findMainPattern } from '../../utils/lines/patterns';
 import { getRegionDate } from '../../utils/regionTime';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../../hooks/lines/useGridMetrics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getNow } from '../../services/clock';
 import { findNextTripIndex, getInitialViewport } from '../../utils/lines/gridViewport';

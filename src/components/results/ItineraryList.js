@@ -7,7 +7,7 @@ import { useFreshItineraries } from '../../hooks/itinerary/useFreshItineraries';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { findFirstArrival, isCatchable } from '../../utils/itinerary/departureStatus';
 import { sortItineraries } from '../../utils/plan/sortItineraries';
 import { addDays, getRegionDate, toEpochMs } from '../../utils/regionTime';

@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { hasLiveTimes } from '../../utils/itinerary/liveItinerary';
 import { Banner, OfflineBanner } from '../common';
 

@@ -5,7 +5,7 @@ import { useTimetableStatus } from '../../hooks/timetable/useTimetable';
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { getRegionDate } from '../../utils/regionTime';
 import { AppText, IconButton, ListRow, RowGroup } from '../common';
 

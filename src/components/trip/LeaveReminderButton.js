@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { MINUTE_MS } from '../../config/constants';
 import { useTripTranslator } from '../../hooks/trip/useTripTranslator';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { usePlatform } from '../../hooks/usePlatform';
 import { reminderAdded, reminderRemoved, selectActiveTrip, selectReminders } from '../../store/tripsSlice';
 import { getReminderTime } from '../../utils/trip/notices';

@@ -7,7 +7,7 @@ import { GuidanceContext } from '../../hooks/trip/useGuidance';
 import { useLiveTripTimes } from '../../hooks/trip/useLiveTripTimes';
 import { useTripExpiry } from '../../hooks/trip/useTripExpiry';
 import { useTripNotices } from '../../hooks/trip/useTripNotices';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { selectActiveTrip, selectReminders } from '../../store/tripsSlice';
 import { computeReminderGuidance } from '../../utils/trip/guidance';
 

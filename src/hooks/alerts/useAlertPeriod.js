@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeAlertPeriod } from '../../utils/alerts/alertPeriod';
 import { getRegionDate } from '../../utils/regionTime';
 import { useFormat } from '../useFormat';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 export function useAlertPeriod(alert) {
   const { t } = useTranslation('alerts');

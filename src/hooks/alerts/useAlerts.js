@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { referencesLineOfStop, referencesStop } from '../../utils/alerts/alertMatching';
 import { compareAlerts, getAlertState } from '../../utils/alerts/alertState';
 import { useTimetable } from '../timetable/useTimetable';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 import { useAlertsQuery } from './useAlertsQuery';
 
 const NO_ALERTS = [];

@@ -1,6 +1,6 @@
 import { getCountdownMinutes } from '../../utils/departures/countdown';
 import { getRegionDate } from '../../utils/regionTime';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 /**
  * Returns the `minutes` until `time` (null when a clock time is shown instead) and, with a clock time on a later day,

@@ -9,7 +9,7 @@ import { isEstimateFresh } from '../../utils/liveStatus';
 import { toEpochMs } from '../../utils/regionTime';
 import { useTimetable } from '../timetable/useTimetable';
 import { useTimetableQuery } from '../timetable/useTimetableQuery';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 import { useTripStatus } from './useTripStatus';
 
 const useIsEstimateFresh = (receivedAt) => useClockValue((now) => isEstimateFresh(receivedAt, now));

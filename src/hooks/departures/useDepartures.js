@@ -15,7 +15,7 @@ import { useTimetable } from '../timetable/useTimetable';
 import { getTimetableQuery } from '../timetable/useTimetableQuery';
 import { useApi } from '../useApi';
 import { useIsScreenActive } from '../useIsScreenActive';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 // SQLite is read once a period, with extra rows to replace the departures that leave during it.
 const READ_PERIOD_MS = 5 * MINUTE_MS;

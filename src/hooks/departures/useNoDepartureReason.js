@@ -1,7 +1,7 @@
 import { getRegionDate } from '../../utils/regionTime';
 import { coversDate } from '../../utils/timetable/validity';
 import { useTimetable } from '../timetable/useTimetable';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 /** Returns why `stop` has no departure left: 'noTimetable' for today, 'arrivalsOnly' or 'noService'. */
 export function useNoDepartureReason(stop) {

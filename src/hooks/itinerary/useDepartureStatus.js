@@ -1,5 +1,5 @@
 import { getDepartureStatus } from '../../utils/itinerary/departureStatus';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 /** Returns the current `getDepartureStatus` of an itinerary, and re-renders only when it changes. */
 export function useDepartureStatus(itinerary, maxCountdownMin) {

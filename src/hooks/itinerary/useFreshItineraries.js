@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { expireEstimates, getLatestExpiry } from '../../utils/itinerary/liveItinerary';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 /** Returns `itineraries` with each estimate replaced by its scheduled time from the second that it expires. */
 export function useFreshItineraries(itineraries) {

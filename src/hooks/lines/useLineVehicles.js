@@ -6,7 +6,7 @@ import { isEstimateFresh } from '../../utils/liveStatus';
 import { useRealtimeTopics } from '../realtime/useRealtimeTopics';
 import { useApi } from '../useApi';
 import { useIsScreenActive } from '../useIsScreenActive';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 const NO_VEHICLES = [];
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../config/constants';
 import { useApi } from '../useApi';
 import { useIsScreenActive } from '../useIsScreenActive';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 const MAX_STATUS_AGE_MS = 10 * MINUTE_MS;
 const NO_STATIONS = [];

@@ -5,7 +5,7 @@ import { isCheckDue } from '../../utils/timetable/validity';
 import { useApi } from '../useApi';
 import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 
 const FIRST_INSTALL_RETRY_MS = 30 * SECOND_MS;
 const UPDATE_RETRY_MS = 15 * MINUTE_MS;

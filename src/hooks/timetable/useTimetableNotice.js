@@ -9,7 +9,7 @@ import { getRegionDate } from '../../utils/regionTime';
 import { isCopyStale } from '../../utils/timetable/validity';
 import { useFormat } from '../useFormat';
 import { useIsOnline } from '../useIsOnline';
-import { useClockValue } from '../useNow';
+import { useClockValue } from '../useClockValue';
 import { useTimetableStatus } from './useTimetable';
 
 const FAILURE_ICONS = { network: CloudAlert, install: CloudAlert, storageFull: HardDrive };
