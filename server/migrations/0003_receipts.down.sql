@@ -1,2 +1,2 @@
 DROP TABLE deletion_receipts;
-ALTER TABLE deletion_requests DROP COLUMN has_receipt;
+ALTER TABLE deletion_requests DROP COLUMN needs_receipt;

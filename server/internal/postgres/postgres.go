@@ -6,11 +6,13 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -69,6 +71,24 @@ func applyMigrations(database *sql.DB) error {
 		return err
 	}
 	return migrator.Up()
+}
+
+// checkSchemaVersion fails when the database lacks an embedded migration. It accepts a later schema, since
+// the replicas of one release keep running after the next release's migration.
+func checkSchemaVersion(ctx context.Context, tx pgx.Tx) error {
+	names, err := fs.Glob(migrations.Files, "*.up.sql")
+	if err != nil {
+		return err
+	}
+	var version int
+	// A dirty version is a migration that has not finished.
+	if err := tx.QueryRow(ctx, "SELECT CASE WHEN dirty THEN version - 1 ELSE version END FROM schema_migrations").Scan(&version); err != nil {
+		return err
+	}
+	if version < len(names) {
+		return fmt.Errorf("the database has schema version %d and this release needs %d, run `mimosa migrate`", version, len(names))
+	}
+	return nil
 }
 
 // wrapError prefixes a non-nil err with the operation, and names the remedy for a missing table or column.

@@ -16,6 +16,8 @@ const (
 	maxRequestsPerReceipt   = 1000
 )
 
+const recordReceiptTimeout = 5 * time.Second
+
 // DiagnosticReport is an error report that a rider chose to send.
 type DiagnosticReport struct {
 	InstallID  uuid.UUID
@@ -52,10 +54,10 @@ func (s *Store) AddDeletionRequest(ctx context.Context, installID uuid.UUID) err
 		INSERT INTO deletion_requests AS request (install_id) VALUES ($1)
 		ON CONFLICT (install_id) DO UPDATE SET
 			id = excluded.id,
-			requested_at = CASE WHEN request.has_receipt THEN now() ELSE request.requested_at END,
-			deleted_report_count = CASE WHEN request.has_receipt THEN 0 ELSE request.deleted_report_count END,
+			requested_at = CASE WHEN request.completed_at IS NULL OR request.needs_receipt THEN request.requested_at ELSE now() END,
+			deleted_report_count = CASE WHEN request.completed_at IS NULL OR request.needs_receipt THEN request.deleted_report_count ELSE 0 END,
 			completed_at = NULL,
-			has_receipt = false
+			needs_receipt = false
 		WHERE EXISTS (SELECT FROM diagnostic_reports WHERE install_id = $1)`, installID)
 	return wrapError("store the deletion request", err)
 }
@@ -75,41 +77,59 @@ func (s *Store) CompleteDeletionRequest(ctx context.Context, requestID uuid.UUID
 			WHERE install_id = (SELECT install_id FROM deletion_requests WHERE id = $1 AND completed_at IS NULL)
 			RETURNING id
 		)
-		UPDATE deletion_requests SET completed_at = now(), deleted_report_count = deleted_report_count + (SELECT count(*) FROM deleted)
+		UPDATE deletion_requests
+		SET completed_at = now(), needs_receipt = true, deleted_report_count = deleted_report_count + (SELECT count(*) FROM deleted)
 		WHERE id = $1 AND completed_at IS NULL`, requestID)
 	return wrapError("complete the deletion request", err)
 }
 
-// SendDueReceipt calls send with the completed requests that have no receipt, and records its success.
+// SendDueReceipt calls send with the requests that need a receipt, and records its success.
 // It does nothing without such a request, while another replica sends, or after maxReceiptsPerHour.
 func (s *Store) SendDueReceipt(ctx context.Context, send func([]DeletionRequest) error) error {
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		var hasLock bool
-		if err := tx.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock($1)", receiptLockKey).Scan(&hasLock); err != nil || !hasLock {
-			return err
-		}
-		rows, _ := tx.Query(ctx, `
-			SELECT id, install_id, requested_at, deleted_report_count FROM deletion_requests
-			WHERE NOT has_receipt AND completed_at IS NOT NULL
-			  AND (SELECT count(*) FROM deletion_receipts WHERE sent_at > now() - interval '1 hour') < $1
-			ORDER BY requested_at LIMIT $2`, maxReceiptsPerHour, maxRequestsPerReceipt)
-		requests, err := pgx.CollectRows(rows, pgx.RowToStructByPos[DeletionRequest])
-		if err != nil || len(requests) == 0 {
-			return err
-		}
-		if err := send(requests); err != nil {
-			return err
-		}
-		requestIDs := make([]uuid.UUID, len(requests))
-		for index, request := range requests {
-			requestIDs[index] = request.ID
-		}
-		_, err = tx.Exec(ctx, `
-			WITH receipt AS (INSERT INTO deletion_receipts DEFAULT VALUES)
-			UPDATE deletion_requests SET has_receipt = true WHERE id = ANY ($1)`, requestIDs)
+	tx, err := s.pool.Begin(ctx)
+	if err != nil {
+		return wrapError("connect to the database", err)
+	}
+	defer func() { _ = tx.Rollback(ctx) }()
+	requests, err := lockDueRequests(ctx, tx)
+	if err != nil || len(requests) == 0 {
+		return wrapError("list the requests that need a receipt", err)
+	}
+	if err := send(requests); err != nil {
 		return err
-	})
-	return wrapError("send the deletion receipt", err)
+	}
+	// A shutdown must not cancel the record of a sent mail, which the next start-up would send again.
+	recordContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), recordReceiptTimeout)
+	defer cancel()
+	return wrapError("record the deletion receipt", commitReceipt(recordContext, tx, requests))
+}
+
+// lockDueRequests returns the requests of the next receipt, which no other replica gets until tx ends.
+func lockDueRequests(ctx context.Context, tx pgx.Tx) ([]DeletionRequest, error) {
+	var hasLock bool
+	if err := tx.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock($1)", receiptLockKey).Scan(&hasLock); err != nil || !hasLock {
+		return nil, err
+	}
+	rows, _ := tx.Query(ctx, `
+		SELECT id, install_id, requested_at, deleted_report_count FROM deletion_requests
+		WHERE needs_receipt AND completed_at IS NOT NULL
+		  AND (SELECT count(*) FROM deletion_receipts WHERE sent_at > now() - interval '1 hour') < $1
+		ORDER BY requested_at LIMIT $2`, maxReceiptsPerHour, maxRequestsPerReceipt)
+	return pgx.CollectRows(rows, pgx.RowToStructByPos[DeletionRequest])
+}
+
+func commitReceipt(ctx context.Context, tx pgx.Tx, requests []DeletionRequest) error {
+	requestIDs := make([]uuid.UUID, len(requests))
+	for index, request := range requests {
+		requestIDs[index] = request.ID
+	}
+	_, err := tx.Exec(ctx, `
+		WITH receipt AS (INSERT INTO deletion_receipts DEFAULT VALUES)
+		UPDATE deletion_requests SET needs_receipt = false WHERE id = ANY ($1)`, requestIDs)
+	if err != nil {
+		return err
+	}
+	return tx.Commit(ctx)
 }
 
 // DeleteExpiredRiderData deletes the reports, completed requests and receipts that are older than retention.

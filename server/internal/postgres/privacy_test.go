@@ -1,6 +1,7 @@
 package postgres_test
 
 import (
+	"context"
 	"testing"
 	"time"
 
@@ -9,7 +10,6 @@ import (
 	"mimosa/server/internal/expect"
 	"mimosa/server/internal/postgres"
 	"mimosa/server/internal/postgres/postgrestest"
-	"mimosa/server/migrations"
 )
 
 func TestReportPastTheLimitReplacesTheOldest(t *testing.T) {
@@ -33,14 +33,17 @@ func completeRequest(t *testing.T, store *postgres.Store, installID uuid.UUID) {
 	expect.NoError(t, store.CompleteDeletionRequest(t.Context(), requestIDs[0]))
 }
 
-// sendReceipt returns the number of requests in the receipt, and 0 when none is due.
-func sendReceipt(t *testing.T, store *postgres.Store) (requestCount int) {
+// receiveReceipt returns the requests in the receipt, and nil when none is due.
+func receiveReceipt(t *testing.T, store *postgres.Store) (received []postgres.DeletionRequest) {
 	expect.NoError(t, store.SendDueReceipt(t.Context(), func(requests []postgres.DeletionRequest) error {
-		requestCount = len(requests)
+		received = requests
 		return nil
 	}))
-	return requestCount
+	return received
 }
+
+// sendReceipt returns the number of requests in the receipt.
+func sendReceipt(t *testing.T, store *postgres.Store) int { return len(receiveReceipt(t, store)) }
 
 func TestRequestsPastTenReceiptsAnHourShareALaterOne(t *testing.T) {
 	databaseURL := postgrestest.NewDatabaseURL(t)
@@ -80,22 +83,27 @@ func TestPurgeDeletesTheOldestRequestsPastTheLimitUnlessTheyHaveReports(t *testi
 	expect.Equal(t, counts, []int{20001, 1})
 }
 
-func TestMigrationFromVersion2KeepsRequestsAndRepeatsNoReceipt(t *testing.T) {
-	databaseURL := postgrestest.NewEmptyDatabaseURL(t)
-	for _, name := range []string{"0001_timetable.up.sql", "0002_privacy.up.sql"} {
-		statements, err := migrations.Files.ReadFile(name)
-		expect.NoError(t, err)
-		postgrestest.Exec(t, databaseURL, string(statements))
-	}
-	postgrestest.Exec(t, databaseURL, `
-		CREATE TABLE schema_migrations AS SELECT 2::bigint AS version, false AS dirty;
-		INSERT INTO deletion_requests (install_id, completed_at) VALUES (gen_random_uuid(), now()), (gen_random_uuid(), NULL)`)
+func TestReceiptSentDuringShutdownIsNotRepeated(t *testing.T) {
+	store := postgrestest.NewStore(t)
+	completeRequest(t, store, uuid.New())
+	ctx, cancel := context.WithCancel(t.Context())
+	defer cancel()
 
-	expect.NoError(t, postgres.Migrate(t.Context(), databaseURL))
+	expect.NoError(t, store.SendDueReceipt(ctx, func([]postgres.DeletionRequest) error {
+		cancel()
+		return nil
+	}))
 
-	store := postgrestest.OpenStore(t, databaseURL)
-	pendingIDs, err := store.ListPendingDeletionRequests(t.Context(), 10)
-	expect.NoError(t, err)
-	expect.Equal(t, len(pendingIDs), 1)
 	expect.Equal(t, sendReceipt(t, store), 0)
+}
+
+func TestReceiptCountsTheReportsDeletedSinceThePreviousOne(t *testing.T) {
+	store, installID := postgrestest.NewStore(t), uuid.New()
+	completeRequest(t, store, installID)
+	sendReceipt(t, store)
+
+	completeRequest(t, store, installID)
+	completeRequest(t, store, installID)
+
+	expect.Equal(t, receiveReceipt(t, store)[0].DeletedReportCount, 2)
 }

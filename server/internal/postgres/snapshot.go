@@ -42,10 +42,14 @@ func (s *Store) GetValidUntil(ctx context.Context) (map[string]timetable.Date, e
 }
 
 // LoadSnapshot reads the feeds of the given networks, and every artifact, in one transaction.
+// It fails on an outdated schema, so that a replica whose writes would fail does not become ready.
 func (s *Store) LoadSnapshot(ctx context.Context, networkIDs []string) (*Snapshot, error) {
 	snapshot := &Snapshot{ImportedAt: map[string]time.Time{}}
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
 	err := pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) error {
+		if err := checkSchemaVersion(ctx, tx); err != nil {
+			return err
+		}
 		if err := tx.QueryRow(ctx, selectRevision).Scan(&snapshot.Revision); err != nil {
 			return err
 		}
