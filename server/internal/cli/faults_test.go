@@ -10,6 +10,8 @@ import (
 	"net/url"
 	"os"
 	"os/exec"
+	"runtime"
+	"sync/atomic"
 	"syscall"
 	"testing"
 
@@ -65,6 +67,40 @@ func TestImportSucceedsAfterAKilledOne(t *testing.T) {
 	d := killImportOfLaterFeed(t)
 	d.importFeeds()
 	expectResult(t, d.startReadyReplica().post("/plan", planBody), http.StatusOK, laterArrival)
+}
+
+// startHangingScheduledImport returns once a replica's import waits for its feed. isDownloading is true
+// until that import ends.
+func startHangingScheduledImport(t *testing.T) (r *replica, isDownloading *atomic.Bool) {
+	isDownloading = &atomic.Bool{}
+	feedServer := httptest.NewServer(http.HandlerFunc(func(_ http.ResponseWriter, request *http.Request) {
+		isDownloading.Store(true)
+		<-request.Context().Done()
+		isDownloading.Store(false)
+	}))
+	t.Cleanup(feedServer.Close)
+	t.Cleanup(feedServer.CloseClientConnections)
+	d := newDeployment(t, "")
+	d.writeRegionFile(fmt.Sprintf(`importSchedule: "@every 1s"
+networks: [{id: bus, name: Bus, area: Antibes, colour: "#0A6FC2", gtfsFeedUrl: %q}]`, feedServer.URL))
+	r = d.startReplica()
+	expect.WaitUntil(t, "the import downloads its feed", isDownloading.Load)
+	return r, isDownloading
+}
+
+func TestSIGTERMEndsTheScheduledImport(t *testing.T) {
+	r, isDownloading := startHangingScheduledImport(t)
+	expect.NoError(t, r.command.Process.Signal(syscall.SIGTERM))
+	expect.WaitUntil(t, "the import ends", func() bool { return !isDownloading.Load() })
+}
+
+func TestSIGKILLEndsTheScheduledImport(t *testing.T) {
+	if runtime.GOOS != "linux" {
+		t.Skip("only Linux signals a process when its parent dies")
+	}
+	r, isDownloading := startHangingScheduledImport(t)
+	expect.NoError(t, r.command.Process.Kill())
+	expect.WaitUntil(t, "the import ends", func() bool { return !isDownloading.Load() })
 }
 
 // startProxiedReplica is startImportedReplica with every connection to PostgreSQL going through proxy.

@@ -12,7 +12,7 @@ const maxNiceValue = 19
 // startAtLowestPriority starts command in a process group of its own. On Linux, the priority of a
 // process applies to its first thread only, whereas that of a group applies to every thread.
 func startAtLowestPriority(command *exec.Cmd) error {
-	command.SysProcAttr = &syscall.SysProcAttr{Setpgid: true}
+	command.SysProcAttr = newProcessAttributes()
 	if err := command.Start(); err != nil {
 		return err
 	}

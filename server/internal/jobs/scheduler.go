@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"os/exec"
+	"runtime"
 	"slices"
 	"time"
 
@@ -85,6 +86,9 @@ func (s *Scheduler) importIfDue(ctx context.Context, schedule cron.Schedule, sta
 	// A container's CPU quota ignores priorities, so the import also keeps to one core.
 	command.Env = append(os.Environ(), "GOMAXPROCS=1")
 	command.Stdout, command.Stderr = output, output
+	// Linux kills the child when the thread that started it ends, so that thread is reserved until then.
+	runtime.LockOSThread()
+	defer runtime.UnlockOSThread()
 	if err := startAtLowestPriority(command); err != nil {
 		return true, err
 	}
