@@ -1,7 +1,9 @@
 package realtime
 
 import (
+	"bytes"
 	"strings"
+	"unicode"
 
 	"golang.org/x/net/html"
 )
@@ -44,7 +46,7 @@ func stripMarkup(source string) string {
 	if !strings.Contains(source, "<") {
 		return html.UnescapeString(source)
 	}
-	var text strings.Builder
+	var text bytes.Buffer
 	tokenizer := html.NewTokenizer(strings.NewReader(source))
 	for {
 		switch tokenizer.Next() {
@@ -60,8 +62,18 @@ func stripMarkup(source string) string {
 			}
 		case html.EndTagToken:
 			name, _ := tokenizer.TagName()
+			if string(name) == "li" {
+				removeTrailingBullet(&text)
+			}
 			text.WriteString(tagSeparators[string(name)][1])
 		}
+	}
+}
+
+// removeTrailingBullet removes the bullet of a list item that has no text.
+func removeTrailingBullet(text *bytes.Buffer) {
+	if before, isEmptyItem := bytes.CutSuffix(bytes.TrimRightFunc(text.Bytes(), unicode.IsSpace), []byte("\n•")); isEmptyItem {
+		text.Truncate(len(before))
 	}
 }
 
