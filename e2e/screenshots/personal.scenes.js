@@ -1,5 +1,5 @@
 import bundle from '../../dev/fake-api/responses/bundle.json';
-import { createRouteFavorite, toStorageItems } from '../../dev/testing/riderData';
+import { createRouteFavorite, createStopFavorite, toStorageItems } from '../../dev/testing/riderData';
 import { MINUTE_MS } from '../../src/config/constants';
 import { getButton, openTab, pushScreen } from '../support/navigation';
 import {
@@ -133,7 +133,12 @@ defineFavoritesScene('favorites-expired-timetable', async ({ page, app }) => {
 defineTabScene(
   'favorites',
   'favorites-night',
-  { ...WITH_FAVORITES, startTime: '2026-12-01T23:50:00+01:00' },
+  {
+    storage: toStorageItems({
+      favorites: [createStopFavorite('envibus:biot-village', 'Biot Village'), ...SAMPLE_FAVORITES],
+    }),
+    startTime: '2026-12-01T23:50:00+01:00',
+  },
   ({ page, app }) => expectText(page, app, 'common:days.tomorrow'),
 );
 

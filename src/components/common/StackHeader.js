@@ -29,7 +29,7 @@ export function StackHeader({ title, titleLabel, subtitle, leading, actions }) {
             role="heading"
             aria-label={titleLabel}
             variant="title"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
