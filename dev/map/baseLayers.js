@@ -5,7 +5,7 @@ const polygonClipping = require('polygon-clipping');
 const { refineSea, roundRing } = require('./coastline');
 
 /** Wider than the served area, so that the edge of the sea is off screen: [west, south, east, north]. */
-const ARCHIVE_BOUNDS = [5.9, 42.7, 8.2, 44.4];
+const ARCHIVE_BOUNDS = [5.2, 41.8, 8.5, 44.6];
 
 /** Street detail is kept for the served area only. */
 const DETAIL_BOUNDS = [6.6, 43.4, 7.55, 43.95];

@@ -35,6 +35,7 @@ export function StepRow({
   const sentence = [formatTime(time), name, accessTag?.label, ...descriptions, ...tags.map((tag) => tag?.label)]
     .filter(Boolean)
     .join(', ');
+  const hasAccessIcon = accessTag?.isIconOnly && !isLargeText;
   const Heading = onPress ? Touchable : View;
   const headingProps = onPress
     ? { onPress, accessibilityHint: t('showOnMap'), style: [styles.heading, styles.target] }
@@ -67,14 +68,13 @@ export function StepRow({
         <Heading aria-label={sentence} {...headingProps}>
           {isLargeText && times}
           <View style={styles.place}>
-            <AppText variant="headline" style={styles.name}>
-              {name}
-            </AppText>
-            {accessTag?.isIconOnly && !isLargeText ? (
-              <Icon icon={accessTag.icon} size={16} color={accessTag.tone} />
-            ) : (
-              accessTag && <Tag {...accessTag} />
-            )}
+            <View style={styles.nameRow}>
+              <AppText variant="headline" style={styles.name}>
+                {name}
+              </AppText>
+              {hasAccessIcon && <Icon icon={accessTag.icon} size={16} color={accessTag.tone} />}
+            </View>
+            {accessTag && !hasAccessIcon && <Tag {...accessTag} />}
             {status && (
               <View style={isLargeText ? styles.stackedStatus : styles.status}>
                 <TimeStatus status={status} />
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm },
   spacedContent: { paddingBottom: SPACING.md },
   place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  nameRow: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
   status: { marginLeft: 'auto' },
   stackedStatus: { width: '100%' },

@@ -30,7 +30,7 @@ export function PlaceFields({ origin, destination, onEdit, onSwap }) {
         onPress={() => onEdit(target)}
         style={styles.field}
       >
-        <View style={styles.marker}>{marker}</View>
+        {!isLargeText && <View style={styles.marker}>{marker}</View>}
         <AppText
           weight="medium"
           color={place ? placeColor : 'textSecondary'}
@@ -53,8 +53,8 @@ export function PlaceFields({ origin, destination, onEdit, onSwap }) {
       <View style={styles.fields}>
         {renderField('origin', origin, <View style={styles.originRing} />)}
         <View>
-          <DottedLine style={styles.connector} />
-          <Divider style={styles.divider} />
+          {!isLargeText && <DottedLine style={styles.connector} />}
+          <Divider style={!isLargeText && styles.divider} />
         </View>
         {renderField('destination', destination, <Icon icon={MapPin} size={MARKER_SIZE} color="error" />)}
       </View>

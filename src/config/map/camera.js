@@ -1,4 +1,4 @@
-export const MIN_ZOOM = 8;
+export const MIN_ZOOM = 7;
 export const MAX_ZOOM = 18;
 export const STREET_ZOOM = 15;
 

@@ -68,6 +68,7 @@ export function ChooseOnMapScreen() {
         <BaseMap
           label={t('choose.hint')}
           overlays={overlays}
+          showsLines
           camera={camera}
           padding={{ bottom: PANEL_OVERLAP }}
           onGestureStart={() => setIsMoving(true)}

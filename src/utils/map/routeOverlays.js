@@ -50,25 +50,24 @@ function createRouteLayers(palette) {
       palette,
     );
   const stopColors = { color: palette.stopFill, strokeColor: palette.stopStroke };
+  // These are too many to move a town's name aside, so they are drawn under it.
+  const createMinorDots = (id, kind, minZoom) => ({
+    ...createDotLayer(id, filterByKind(kind), {
+      ...stopColors,
+      radius: interpolateByZoom(minZoom, 1.6, 15, 4.5),
+      strokeWidth: interpolateByZoom(minZoom, 0.6, 15, 2),
+    }),
+    beforeId: FIRST_LABEL_LAYER_ID,
+    minzoom: minZoom,
+  });
 
   return [
     // A dash of length 0 with round caps is a dot.
     createLine('route-walks', 'walk', { 'line-color': palette.walk, 'line-width': 4.5, 'line-dasharray': [0, 1.8] }),
     createLine('route-casings', 'ride', { 'line-color': ['get', 'casingColor'], 'line-width': CASING_WIDTH }),
     createLine('route-rides', 'ride', { 'line-color': ['get', 'color'], 'line-width': ROUTE_WIDTH }),
-    {
-      ...createDotLayer('route-stops', filterByKind('stop'), {
-        ...stopColors,
-        radius: interpolateByZoom(10.5, 1.5, 15, 4.5),
-        strokeWidth: interpolateByZoom(10.5, 0.5, 15, 2),
-      }),
-      minzoom: 10.5,
-    },
-    createDotLayer('route-stations', filterByKind('station'), {
-      ...stopColors,
-      radius: interpolateByZoom(9, 1.8, 15, 4.5),
-      strokeWidth: interpolateByZoom(9, 0.8, 15, 2),
-    }),
+    createMinorDots('route-stops', 'stop', 10.5),
+    createMinorDots('route-stations', 'station', 8),
     createDotLayer('route-key-stops', filterByKind('keyStop'), { ...stopColors, radius: 5, strokeWidth: 2.5 }),
     createOriginLayer('route-origin', palette),
     createClearanceLayer('route-key-stop-clearances', ['any', filterByKind('keyStop'), filterByKind('origin')], 18),
