@@ -170,10 +170,7 @@ defineScene('departure-skipped-stop', {}, async ({ page, app }) => {
 
 defineScene('departure-past', { startTime: '2026-12-01T23:30:00+01:00' }, async ({ page, app }) => {
   await openLine(page, app, 'envibus:20', 'timetable');
-  await page
-    .getByRole('button', { name: /^(Leaves|Départ de) / })
-    .last()
-    .click();
+  await page.getByRole('button', { name: /17:55,/ }).click();
   await expectText(page, app, 'departures:trip.wasDueFrom');
   await waitForMap(page);
 });

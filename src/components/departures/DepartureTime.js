@@ -6,8 +6,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { AppText, TIME_COLORS, TimeStatus } from '../common';
 
 /**
- * "14 min", "Now" or a clock time, above its status. They share one line with `isInline`, and in the small size
- * unless the time is on a later day.
+ * "14 min", "Now" or a clock time, above its status, or before it with `isInline`. In the small size, a time
+ * without a day follows its status on one line.
  */
 export function DepartureTime({ departure, size = 'large', isInline }) {
   const { t } = useTranslation('departures');
@@ -15,14 +15,13 @@ export function DepartureTime({ departure, size = 'large', isInline }) {
   const { expectedAt, status } = departure;
   const { minutes, laterDate } = useCountdown(expectedAt);
   const isSmall = size === 'small';
-  const isSingleLine = isInline || (isSmall && !laterDate);
-  const isStatusFirst = isSmall && isSingleLine;
+  const isStatusFirst = isSmall && !isInline && !laterDate;
   const color = TIME_COLORS[status];
   const figureProps = { variant: isSmall ? 'headline' : 'figure', weight: 'bold', color, tabular: true };
   const smallTextProps = { variant: 'caption', weight: 'semiBold', color, maxFontSizeMultiplier: 1.5 };
 
   return (
-    <View style={isSingleLine ? styles.inline : styles.stacked}>
+    <View style={isInline || isStatusFirst ? styles.inline : styles.stacked}>
       {isStatusFirst && <TimeStatus status={status} hasLiveLabel={false} />}
       {laterDate && <AppText {...smallTextProps}>{formatDay(laterDate)}</AppText>}
       <AppText {...figureProps}>
