@@ -9,7 +9,7 @@ export const MINUTE_MS = 60_000;
 
 const SEARCH = { origin: CANNES, destination: SOPHIA, modes: ['bus', 'train'] };
 
-export const toPosition = ([lat, lon]) => ({ lat, lon });
+const toPosition = ([lat, lon]) => ({ lat, lon });
 
 export async function openAroundMe({ page, app }) {
   await app.open();
