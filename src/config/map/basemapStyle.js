@@ -110,7 +110,7 @@ function createLabelLayers(palette) {
       minzoom: 10.5,
       maxzoom: 16,
     },
-    { ...createLabel('town-labels', 'localities', townLayout), filter: isTown, maxzoom: 15 },
+    { ...createLabel('town-labels', 'localities', townLayout), filter: isTown, minzoom: 8, maxzoom: 15 },
   ];
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   buildItinerary,
@@ -54,6 +55,17 @@ test('shares the itinerary as plain text', async () => {
     '  Bus A (Envibus) to Valbonne',
     '08:35 A end',
   ]);
+});
+
+test('still offers Buy ticket, once, with large text', async () => {
+  const defaultWindow = Dimensions.get('window');
+  const dimensionsSpy = jest.spyOn(Dimensions, 'get').mockReturnValue({ ...defaultWindow, fontScale: 2 });
+  await openItinerary([RIDE]);
+
+  const buttons = await screen.findAllByRole('button', { name: 'Buy ticket' });
+  dimensionsSpy.mockRestore();
+
+  expect(buttons).toHaveLength(1);
 });
 
 describe('live updates', () => {
