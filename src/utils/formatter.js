@@ -1,5 +1,4 @@
-import { getNow } from '../services/clock';
-import { addDays, getRegionClock, getRegionDate } from './regionTime';
+import { addDays, getRegionClock } from './regionTime';
 
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 const NO_BREAK_SPACE = '\u00A0';
@@ -10,7 +9,7 @@ const applyFrenchDayStyle = (text) => text.replace(/(\d+)\s/, (_, day) => (day =
 export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Creates the functions that format times, dates and quantities. Times are in the region's time zone. */
-export function createFormatter({ t, language, is24Hour }) {
+export function createFormatter({ t, language, is24Hour, today }) {
   const locale = LOCALES[language];
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
@@ -36,7 +35,6 @@ export function createFormatter({ t, language, is24Hour }) {
 
     /** `Today`, `Tomorrow` or `Tue 1 Dec` */
     formatDay(date) {
-      const today = getRegionDate(getNow());
       if (date === today) return t('common:days.today');
       if (date === addDays(today, 1)) return t('common:days.tomorrow');
       return capitalizeText(formatWeekdayDate(date));

@@ -2,12 +2,14 @@ import { useLayoutEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useClockValue } from '../../hooks/useClockValue';
 import { FormatContext } from '../../hooks/useFormat';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePlatform } from '../../hooks/usePlatform';
 import { i18n, resolveLanguage } from '../../locales';
 import { selectLanguagePreference, selectTimeFormatPreference } from '../../store/preferencesSlice';
 import { createFormatter } from '../../utils/formatter';
+import { getRegionDate } from '../../utils/regionTime';
 
 /** Applies the language and time format preferences to translations and to `useFormat`. */
 export function LanguageProvider({ children }) {
@@ -17,14 +19,16 @@ export function LanguageProvider({ children }) {
   const language = resolveLanguage(useSelector(selectLanguagePreference), locale);
   const timeFormat = useSelector(selectTimeFormatPreference);
   const is24Hour = timeFormat === 'system' ? locale.uses24HourClock() : timeFormat === '24h';
+  // A new formatter at midnight re-renders every "Today" and "Tomorrow", also in memoised components.
+  const today = useClockValue(getRegionDate);
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
 
   const formatter = useMemo(
-    () => createFormatter({ t: i18n.getFixedT(language), language, is24Hour }),
-    [language, is24Hour],
+    () => createFormatter({ t: i18n.getFixedT(language), language, is24Hour, today }),
+    [language, is24Hour, today],
   );
 
   return (

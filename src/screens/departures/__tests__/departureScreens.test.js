@@ -221,6 +221,15 @@ describe('Departure detail', () => {
     expect(await screen.findByRole('button', { name: 'Inria, 08:09, Live, 2 min early' })).toBeOnTheScreen();
   });
 
+  test('changes the day of the departure from "Tomorrow" to "Today" at midnight', async () => {
+    jest.setSystemTime(Date.parse(`${TODAY}T23:59:00+01:00`));
+    await openStop({ times: ['06:10'], connectivity: createConnectivity({ isOnline: false }) });
+    fireEvent.press(await findDeparture('Tomorrow at 06:10, scheduled'));
+    await screen.findByText('Envibus · Tomorrow');
+    await advanceSeconds(61);
+    expect(screen.getByText('Envibus · Today')).toBeOnTheScreen();
+  });
+
   test('closes one screen on a double tap of Back', async () => {
     const { navigationRef } = await openStop();
     fireEvent.press(await findDeparture('in 10 minutes, scheduled'));

@@ -88,7 +88,8 @@ test.each([
   ['upcoming', '2026-12-05T08:00', '2027-01-03T18:00', '5 Dec – 3 Jan'],
 ])('on 1 December, an %s alert from %s to %s reads "%s"', (state, start, end, expectedText) => {
   const t = i18n.getFixedT('en', 'alerts');
-  const context = { today: '2026-12-01', t, format: createFormatter({ t, language: 'en', is24Hour: true }) };
+  const today = '2026-12-01';
+  const context = { today, t, format: createFormatter({ t, language: 'en', is24Hour: true, today }) };
   const alert = { state, startsAt: Date.parse(`${start}+01:00`), endsAt: end && Date.parse(`${end}+01:00`) };
   expect(describeAlertPeriod(alert, context)).toBe(expectedText);
 });
