@@ -1,5 +1,6 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 
+import { expireFirstRideEstimate } from '../utils/itinerary/liveItinerary';
 import { toEpochMs } from '../utils/regionTime';
 import { applyTripStatus } from '../utils/trip/legTimes';
 import { isTrip } from '../utils/trip/trip';
@@ -7,6 +8,12 @@ import { isTrip } from '../utils/trip/trip';
 const NO_TRIPS = { active: null, reminders: [] };
 
 const excludeTrip = (reminders, tripId) => reminders.filter(({ id }) => id !== tripId);
+
+function updateItineraries(trips, updateItinerary) {
+  for (const trip of [trips.active, ...trips.reminders].filter(Boolean)) {
+    trip.itinerary = updateItinerary(current(trip).itinerary);
+  }
+}
 
 /** `active` is the trip in progress. `reminders` are the trips that have a leave reminder, earliest first. */
 export const tripsSlice = createSlice({
@@ -32,9 +39,10 @@ export const tripsSlice = createSlice({
       trips.reminders = excludeTrip(trips.reminders, tripId);
     },
     tripStatusReceived(trips, { payload: { status, now } }) {
-      for (const trip of [trips.active, ...trips.reminders].filter(Boolean)) {
-        trip.itinerary = applyTripStatus(current(trip).itinerary, status, now);
-      }
+      updateItineraries(trips, (itinerary) => applyTripStatus(itinerary, status, now));
+    },
+    tripPollingFailed(trips, { payload: { now } }) {
+      updateItineraries(trips, (itinerary) => expireFirstRideEstimate(itinerary, now));
     },
   },
   selectors: {
@@ -52,6 +60,13 @@ export const tripsRecord = {
     field === 'reminders' ? Array.isArray(value) && value.every(isTrip) : value === null || isTrip(value),
 };
 
-export const { anchorSaved, reminderAdded, reminderRemoved, tripEnded, tripStarted, tripStatusReceived } =
-  tripsSlice.actions;
+export const {
+  anchorSaved,
+  reminderAdded,
+  reminderRemoved,
+  tripEnded,
+  tripPollingFailed,
+  tripStarted,
+  tripStatusReceived,
+} = tripsSlice.actions;
 export const { selectActiveTrip, selectReminders } = tripsSlice.selectors;

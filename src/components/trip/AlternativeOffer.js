@@ -18,8 +18,7 @@ export function AlternativeOffer({ guidance }) {
   const format = useFormat();
   const { haptics } = usePlatform();
   const isOnline = useIsOnline();
-  const { query, originName, acceptAlternative } = useAlternative(guidance);
-  const alternative = query.data;
+  const { query, alternative, originName, acceptAlternative } = useAlternative(guidance);
 
   if (!alternative) {
     if (isOnline && query.isPending) {

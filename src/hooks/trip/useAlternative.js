@@ -6,6 +6,7 @@ import { SECOND_MS } from '../../config/constants';
 import { getNow } from '../../services/clock';
 import { fetchPlan } from '../../services/plan/planService';
 import { reminderAdded, reminderRemoved, tripStarted } from '../../store/tripsSlice';
+import { expireEstimates } from '../../utils/itinerary/liveItinerary';
 import { chooseAlternative, getReplanning, joinAlternative } from '../../utils/trip/alternative';
 import { createTrip } from '../../utils/trip/trip';
 import { useApi } from '../useApi';
@@ -14,11 +15,11 @@ import { useIsScreenActive } from '../useIsScreenActive';
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
- * Plans the best route that avoids the disruption of `guidance`. The query's data is null when there is none.
+ * Plans the best route that avoids the disruption of `guidance`. `alternative` is null when there is none.
  * `acceptAlternative` replaces the trip, keeping the ride that the rider is on.
  */
 export function useAlternative(guidance) {
-  const { trip, isStarted, progress, disruption } = guidance;
+  const { trip, isStarted, progress, disruption, now } = guidance;
   const { t } = useTranslation();
   const api = useApi();
   const dispatch = useDispatch();
@@ -37,9 +38,10 @@ export function useAlternative(guidance) {
     staleTime: 0,
     gcTime: 0,
   });
+  const alternative = query.data ? expireEstimates(query.data, now) : null;
 
   function acceptAlternative() {
-    const newTrip = createTrip(joinAlternative(keptLegs, query.data), trip.request);
+    const newTrip = createTrip(joinAlternative(keptLegs, alternative), trip.request);
     if (isStarted) {
       dispatch(tripStarted({ ...newTrip, anchor: keptLegs.length > 0 ? progress.anchor : null }));
     } else {
@@ -48,5 +50,5 @@ export function useAlternative(guidance) {
     }
   }
 
-  return { query, originName: keptLegs.length > 0 ? origin.label : null, acceptAlternative };
+  return { query, alternative, originName: keptLegs.length > 0 ? origin.label : null, acceptAlternative };
 }

@@ -52,3 +52,13 @@ export function expireEstimates(itinerary, now) {
     itinerary,
   );
 }
+
+/**
+ * Like `expireEstimates`, for the first ride only and only until its scheduled departure. That ride sets the time to
+ * leave, and a bus can make up a delay before it reaches the rider.
+ */
+export function expireFirstRideEstimate(itinerary, now) {
+  const ride = itinerary.legs.find(isRide);
+  if (!ride || toEpochMs(ride.scheduledStart) <= now || !hasExpiredEstimate(ride, now)) return itinerary;
+  return replaceRide(itinerary, itinerary.legs.indexOf(ride), restoreSchedule(ride));
+}

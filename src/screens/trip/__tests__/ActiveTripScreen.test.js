@@ -12,10 +12,12 @@ import {
   PLAN_REQUEST,
   toPosition,
   toTime,
+  toTimeText,
   TWO_RIDE_ITINERARY,
 } from '../../../../dev/testing/tripFixtures';
 import { LeaveReminderButton } from '../../../components/trip/LeaveReminderButton';
 import { StartTripButton } from '../../../components/trip/StartTripButton';
+import * as planService from '../../../services/plan/planService';
 import { erasePersonalState } from '../../../store/storedState';
 import {
   reminderAdded,
@@ -24,6 +26,7 @@ import {
   tripStarted,
   tripStatusReceived,
 } from '../../../store/tripsSlice';
+import { applyTripStatus } from '../../../utils/trip/legTimes';
 import { createTrip } from '../../../utils/trip/trip';
 
 const TRIP = createTrip(TWO_RIDE_ITINERARY, PLAN_REQUEST);
@@ -63,7 +66,7 @@ async function startTrip(overrides) {
 }
 
 function receiveFirstRideStatus({ store }, options) {
-  const status = buildTripStatus(FIRST_RIDE, options);
+  const status = buildTripStatus(FIRST_RIDE, { receivedAt: new Date().toISOString(), ...options });
   return act(async () => store.dispatch(tripStatusReceived({ status, now: Date.now() })));
 }
 
@@ -129,6 +132,34 @@ describe('a started trip', () => {
     await receiveFirstRideStatus(app, { delayMin: 6 });
     expect(await screen.findByText('Your connection is at risk')).toBeOnTheScreen();
     expect(screen.getByText(/as soon as you’re back online/)).toBeOnTheScreen();
+  });
+
+  test('says to leave at the scheduled time once a delay has expired offline', async () => {
+    const app = await startTrip({ connectivity: createConnectivity({ isOnline: false }) });
+    await receiveFirstRideStatus(app, { delayMin: 3, receivedAt: toTimeText('07:48') });
+    await findHeading('Leave in 14 min');
+    await setClock('07:50:30');
+    expect(await findHeading('Leave in 9 min')).toBeOnTheScreen();
+  });
+
+  test('keeps a delay that expires offline during the ride', async () => {
+    const app = await startTrip({ connectivity: createConnectivity({ isOnline: false }) });
+    await setClock('08:09');
+    await receiveFirstRideStatus(app, { delayMin: 3 });
+    await setClock('08:12');
+    expect(await screen.findByText('estimated')).toBeOnTheScreen();
+  });
+
+  test('offers an alternative at its scheduled time once its delay has expired offline', async () => {
+    const status = buildTripStatus(FIRST_RIDE, { delayMin: 2, receivedAt: toTimeText('07:48') });
+    const alternative = applyTripStatus(buildItinerary([FIRST_RIDE]), status, Date.now());
+    jest.spyOn(planService, 'fetchPlan').mockResolvedValueOnce({ itineraries: [alternative] });
+    const app = await startTrip();
+    await receiveFirstRideStatus(app, { isCancelled: true });
+    await screen.findByText('08:07 – 08:22');
+    await act(async () => app.platform.connectivity.setOnline(false));
+    await setClock('07:50:30');
+    expect(screen.getByText('08:05 – 08:20')).toBeOnTheScreen();
   });
 
   test('no longer says to leave for a cancelled ride', async () => {
