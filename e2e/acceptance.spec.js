@@ -175,7 +175,7 @@ test.describe('8. Deleting a favorite', () => {
   test.use({ storage: toStorageItems({ favorites }) });
 
   test('undo after a swipe restores the original position', async ({ page, app }) => {
-    const shownLabels = page.getByText(/^(First|Second|Third)$/);
+    const shownLabels = page.getByText(/^(First|Second|Third)$/).filter({ visible: true });
     await app.open();
     await openTab(page, app, 'favorites');
     await expect(getFavorite(page, 'First')).toContainText('Palm Bus');

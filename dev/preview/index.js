@@ -9,6 +9,7 @@ import { defineAlertRefreshTask } from '../../src/services/alerts/alertRefreshTa
 import { accessibilityInfo } from '../testing/standins/accessibilityInfo';
 import { createBackgroundTask } from '../testing/standins/backgroundTask';
 import { createKeepAwake } from '../testing/standins/keepAwake';
+import { cancelClickAfterDrag } from './cancelClickAfterDrag';
 import { emulateFontScale } from './emulateFontScale';
 import { exposeToTests } from './exposeToTests';
 import { connectivity } from './standins/connectivity';
@@ -56,6 +57,7 @@ const platform = {
 };
 
 if (Number(fontScale) !== 1) emulateFontScale(Number(fontScale));
+cancelClickAfterDrag();
 exposeToTests('navigationRef', navigationRef);
 defineAlertRefreshTask(platform);
 registerRootComponent(() => <App platform={platform} />);
