@@ -1,12 +1,18 @@
 import { createLineFavorite, createRouteFavorite, toStorageItems } from '../dev/testing/riderData';
 import { expect, test } from './support/fixtures';
 import { getButton, openTab } from './support/navigation';
-import { dragFirstFavorite, getFavorite, MANDELIEU_TO_CANNES, planFavoriteRoute } from './support/personalScreens';
+import {
+  dragFavorite,
+  dragFirstFavorite,
+  getFavorite,
+  MANDELIEU_TO_CANNES,
+  planFavoriteRoute,
+} from './support/personalScreens';
 
 test.describe('with three favorite lines', () => {
   const LABELS = ['First', 'Second', 'Third'];
   const favorites = ['A', 'B', '1'].map((name, index) => createLineFavorite(`palmbus:${name}`, name, LABELS[index]));
-  const getLabels = (page) => page.getByText(/^(First|Second|Third|Beach)$/);
+  const getLabels = (page) => page.getByText(/^(First|Second|Third|Beach)$/).filter({ visible: true });
 
   test.use({ storage: toStorageItems({ favorites }) });
 
@@ -25,6 +31,12 @@ test.describe('with three favorite lines', () => {
     await page.reload();
     await openTab(page, app, 'favorites');
     await expect(getLabels(page)).toHaveText(['Second', 'Third', 'First']);
+  });
+
+  test('a long press on the row drags it without opening it', async ({ page }) => {
+    await dragFavorite(page, getFavorite(page, 'First'), 75);
+    await page.mouse.up();
+    await expect(getLabels(page)).toHaveText(['Second', 'First', 'Third']);
   });
 
   test('a drop above the heading leaves the first favorite in place', async ({ page }) => {

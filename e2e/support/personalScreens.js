@@ -4,6 +4,8 @@ import { expect } from './fixtures';
 import { getButton, openTab } from './navigation';
 import { getItineraryCards } from './planScreens';
 
+const PAN_ACTIVATION_WAIT_MS = 150;
+
 export const GRASSE_TO_SOPHIA = {
   origin: { label: 'Grasse Centre Ville', lat: 43.6598, lon: 6.9236, stopId: 'sillages:grasse-centre-ville' },
   destination: { label: 'Saint-Philippe', lat: 43.6172, lon: 7.0747, stopId: 'envibus:saint-philippe' },
@@ -39,15 +41,19 @@ export async function startDrag(page, locator, { x = 0, y = 0 }) {
   await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 15 });
 }
 
-/** Lifts the first favorite by its handle and moves it down by `distanceDp`, without releasing it. */
-export async function dragFirstFavorite(page, distanceDp) {
-  const handle = page.getByTestId('drag-handle').first();
-  await handle.hover();
-  const box = await handle.boundingBox();
+/** Lifts a favorite with a long press on `locator` and moves it down by `distanceDp`, without releasing it. */
+export async function dragFavorite(page, locator, distanceDp) {
+  await locator.hover();
+  const box = await locator.boundingBox();
   await page.mouse.down();
-  // The row grows once it is lifted, and follows the pointer only from then on.
-  await expect.poll(() => handle.boundingBox()).not.toEqual(box);
+  // The row grows once it is lifted, and the pan gesture activates just after that.
+  await expect.poll(() => locator.boundingBox()).not.toEqual(box);
+  await page.waitForTimeout(PAN_ACTIVATION_WAIT_MS);
   await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distanceDp, { steps: 30 });
+}
+
+export function dragFirstFavorite(page, distanceDp) {
+  return dragFavorite(page, page.getByTestId('drag-handle').first(), distanceDp);
 }
 
 export async function swipeLeft(page, locator) {

@@ -1,23 +1,13 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { Pressable, StyleSheet } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { TOUCH_TARGET } from '../../config/theme';
-import { usePlatform } from '../../hooks/usePlatform';
 import { Icon } from '../common';
 
 /** Hidden from screen readers, which reorder with the row's accessibility actions. */
-export function DragHandle() {
-  const { haptics } = usePlatform();
-  const startDrag = useReorderableDrag();
-
-  function handlePressIn() {
-    haptics.select();
-    startDrag();
-  }
-
+export function DragHandle(dragProps) {
   return (
-    <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={handlePressIn} style={styles.handle}>
+    <Pressable aria-hidden tabIndex={-1} testID="drag-handle" style={styles.handle} {...dragProps}>
       <Icon icon={GripVertical} color="control" />
     </Pressable>
   );

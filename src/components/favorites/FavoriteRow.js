@@ -8,6 +8,7 @@ import { useIsActive } from 'react-native-reorderable-list';
 import { SCROLL_PRESS_DELAY_MS, SPACING } from '../../config/theme';
 import { useFavoriteActions } from '../../hooks/favorites/useFavoriteActions';
 import { useFavoriteCommands } from '../../hooks/favorites/useFavoriteCommands';
+import { useRowDragProps } from '../../hooks/favorites/useListDrag';
 import { usePlaceLabel } from '../../hooks/plan/usePlaceLabel';
 import { useTimetable } from '../../hooks/timetable/useTimetable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -25,6 +26,8 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
   const isDragged = useIsActive();
+  const dragProps = useRowDragProps();
+  const isDraggable = count > 1;
   const { deleteFavorite } = useFavoriteActions();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -37,6 +40,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
     onPressIn: () => setIsPressed(true),
     onPressOut: () => setIsPressed(false),
     unstable_pressDelay: SCROLL_PRESS_DELAY_MS,
+    ...(isDraggable && dragProps),
   };
   const openEditor = (initialStep) => onEdit({ favorite, index, count, initialStep });
   const commands = useFavoriteCommands({ favorite, index, count, onRename: () => openEditor('rename') });
@@ -55,7 +59,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, index, count, o
                 label={t('edit', { label: favorite.label })}
                 onPress={() => openEditor('menu')}
               />
-              {count > 1 && <DragHandle />}
+              {isDraggable && <DragHandle {...dragProps} />}
             </View>
           </View>
           {favorite.kind === 'stop' && timetable && !description.isNoLongerServed && (

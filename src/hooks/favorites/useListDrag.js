@@ -1,38 +1,47 @@
 import { useCallback, useMemo, useState } from 'react';
-import { Gesture, State } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { Gesture } from 'react-native-gesture-handler';
+import { useReorderableDrag } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { SCROLL_PRESS_DELAY_MS } from '../../config/theme';
+import { usePlatform } from '../usePlatform';
+
+const LONG_PRESS_MS = 400;
+/** The pan cancels a pending press when it activates, so the long press must come first. */
+const PAN_ACTIVATION_MS = LONG_PRESS_MS + 50;
+
 /**
- * Returns `isDragging`, and the `dragProps` of a `ReorderableList`. Their pan gesture activates only once a drag has
- * started, so that it takes no touch from scrolling, pull to refresh or a row's swipe.
+ * Returns `isDragging`, and the `dragProps` of a `ReorderableList`. Their pan gesture activates only after a long
+ * press, so that it takes no touch from scrolling, pull to refresh or a row's swipe.
  */
 export function useListDrag() {
   const [isDragging, setIsDragging] = useState(false);
-  const isDraggingOnUiThread = useSharedValue(false);
-
-  const panGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .manualActivation(true)
-        .onTouchesMove((event, stateManager) => {
-          'worklet';
-          if (event.state !== State.ACTIVE && isDraggingOnUiThread.get()) stateManager.activate();
-        }),
-    [isDraggingOnUiThread],
-  );
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_MS), []);
 
   const onDragStart = useCallback(() => {
     'worklet';
-    isDraggingOnUiThread.set(true);
     scheduleOnRN(setIsDragging, true);
-  }, [isDraggingOnUiThread]);
+  }, []);
 
   const onDragEnd = useCallback(() => {
     'worklet';
-    isDraggingOnUiThread.set(false);
     scheduleOnRN(setIsDragging, false);
-  }, [isDraggingOnUiThread]);
+  }, []);
 
   return { isDragging, dragProps: { panGesture, onDragStart, onDragEnd } };
+}
+
+/** Returns the props of a `Pressable` that starts the drag of its row on a long press. */
+export function useRowDragProps() {
+  const { haptics } = usePlatform();
+  const startDrag = useReorderableDrag();
+  return {
+    onLongPress() {
+      haptics.select();
+      startDrag();
+    },
+    // A press starts after its own delay, and `delayLongPress` counts from then.
+    unstable_pressDelay: SCROLL_PRESS_DELAY_MS,
+    delayLongPress: LONG_PRESS_MS - SCROLL_PRESS_DELAY_MS,
+  };
 }

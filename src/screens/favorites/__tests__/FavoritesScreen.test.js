@@ -63,6 +63,15 @@ describe('the list', () => {
     expect((await screen.findAllByLabelText(/^Edit /)).length).toBeLessThan(20);
   });
 
+  test('lifts a row on a long press of its handle, and not on the touch that starts a scroll', async () => {
+    const { platform } = await renderWithFavorites(STOPS);
+    const [handle] = await screen.findAllByTestId('drag-handle', { includeHiddenElements: true });
+    await fireEventAsync(handle, 'pressIn');
+    expect(platform.haptics.select).not.toHaveBeenCalled();
+    await fireEventAsync(handle, 'longPress');
+    expect(platform.haptics.select).toHaveBeenCalledTimes(1);
+  });
+
   test('requests departures and alerts again on pull to refresh', async () => {
     await renderWithFavorites(STOPS);
     const countRequests = () => ['/departures', '/alerts'].map((path) => rider.listRequests(path).length);
