@@ -150,7 +150,7 @@ defineScene('results-connection-lost', RIDER, async ({ page, app, feeds }) => {
   await openResults(page, app, getRiderCommute(feeds));
   await expect(getItineraryCards(page).first()).toBeVisible();
   await app.setOffline(true);
-  await expectText(page, app, 'common:offline.liveTitle');
+  await expectText(page, app, 'common:offline.liveMessage');
 });
 
 defineScene('results-refresh-failed', RIDER, async ({ page, app, feeds }) => {

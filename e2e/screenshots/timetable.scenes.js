@@ -119,7 +119,7 @@ defineScene('stop-offline-live', {}, async ({ page, app }) => {
   await openStop(page, app, STOP_ID);
   await expect(getDepartures(page, app.t('common:status.live')).first()).toBeVisible();
   await app.setOffline(true);
-  await expectText(page, app, 'common:offline.liveTitle');
+  await expectText(page, app, 'common:offline.liveMessage');
 });
 
 defineScene('stop-reservation', {}, async ({ page, app }) => {

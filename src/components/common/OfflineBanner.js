@@ -12,6 +12,12 @@ export function OfflineBanner({ hasLiveTimes, message, style }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (isOnline) return null;
-  const title = t(hasLiveTimes ? 'offline.liveTitle' : 'offline.title');
-  return <Banner icon={WifiOff} title={title} message={message} style={style} />;
+  return (
+    <Banner
+      icon={WifiOff}
+      title={t('offline.title')}
+      message={hasLiveTimes ? t('offline.liveMessage') : message}
+      style={style}
+    />
+  );
 }

@@ -154,9 +154,10 @@ describe('Stop departures', () => {
     await pushDepartures(createApiDeparture('08:11', { status: 'live', estimatedTime: toTime('08:09') }));
     await findDeparture('in 8 minutes, Live, 2 min early');
     await act(async () => platform.connectivity.setOnline(false));
-    expect(screen.getByText("You're offline — showing the last live times")).toBeOnTheScreen();
-    await advanceSeconds(121);
     expect(screen.getByText("You're offline — showing scheduled times")).toBeOnTheScreen();
+    expect(screen.getByText(/^Recent live times stay/)).toBeOnTheScreen();
+    await advanceSeconds(121);
+    expect(screen.queryByText(/^Recent live times stay/)).toBeNull();
   });
 
   test('opens one screen on a double tap', async () => {

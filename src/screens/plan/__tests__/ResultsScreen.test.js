@@ -83,14 +83,14 @@ describe('itineraries', () => {
     expect(listTimeRanges()).toEqual(['08:20 – 08:50']);
   });
 
-  test('are not called scheduled offline while one is still live', async () => {
+  test('have a note in the offline banner while one is still live', async () => {
     setPlan([buildItinerary(delayRide(buildRide('A', '08:20', '08:50'), 4, '08:00'))]);
     const { platform } = await openResults();
     await findCards();
 
     act(() => platform.connectivity.setOnline(false));
 
-    expect(screen.getByText(/showing the last live times/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Recent live times stay/)).toBeOnTheScreen();
   });
 
   test('are tagged when a transfer no longer works', async () => {
