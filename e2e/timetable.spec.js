@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../src/config/constants';
 import { expect, test } from './support/fixtures';
-import { pushScreen } from './support/navigation';
+import { getButton, pushScreen } from './support/navigation';
 import { getDepartures, moveToTenMinutesBeforeTrip, openLine, openLines, openStop } from './support/timetableScreens';
 
 const STOP_ID = 'palmbus:hotel-de-ville';
@@ -69,4 +69,14 @@ test('the daily check downloads nothing when the version is unchanged', async ({
   await expect(getDepartures(page).first()).toBeVisible();
 
   expect(paths.filter((path) => path.startsWith('/timetable/'))).toEqual(['/timetable/version']);
+});
+
+test("a toast leaves the buttons of a stop's footer uncovered", async ({ page, app }) => {
+  await openStop(page, app, STOP_ID);
+  await getButton(page, 'Add stop to favorites').click();
+
+  const toastBox = await page.getByText('Added to favorites').boundingBox();
+  const buttonBox = await getButton(page, 'Go here').boundingBox();
+
+  expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
 });

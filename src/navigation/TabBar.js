@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ToastClearance } from '../components/common';
 import { ActiveTripBanner } from '../components/trip/ActiveTripBanner';
 import { SPACING } from '../config/theme';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -19,7 +20,9 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View>
-      <ActiveTripBanner />
+      <ToastClearance>
+        <ActiveTripBanner />
+      </ToastClearance>
       <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
         {state.routes.map((route, index) => (
           <TabBarItem

@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 /** Clears the tab bar, and the action bar of a screen without one. */
 const BOTTOM_OFFSET = 84;
 
-export function Toast({ message, action, onDismiss }) {
+export function Toast({ message, action, clearance, onDismiss }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -28,7 +28,7 @@ export function Toast({ message, action, onDismiss }) {
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
-      style={[styles.toast, isLargeText && styles.wrappingToast, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, isLargeText && styles.wrappingToast, { bottom: bottom + BOTTOM_OFFSET + clearance }]}
     >
       <AppText role="alert" variant={isLargeText ? 'callout' : 'body'} color="onInverse" style={styles.message}>
         {message}

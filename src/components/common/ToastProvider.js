@@ -5,6 +5,7 @@ import { SECOND_MS } from '../../config/constants';
 import { usePlatform } from '../../hooks/usePlatform';
 import { i18n } from '../../locales';
 import { Toast } from './Toast';
+import { ToastClearanceContext } from './ToastClearance';
 
 const TIMEOUT_MS = 3.5 * SECOND_MS;
 const TIMEOUT_WITH_ACTION_MS = 8 * SECOND_MS;
@@ -26,6 +27,7 @@ async function getTimeoutMs(toast, accessibilityInfo) {
 export function ToastProvider({ children }) {
   const { accessibilityInfo } = usePlatform();
   const [toast, setToast] = useState(null);
+  const [clearance, setClearance] = useState(0);
 
   const showToast = useCallback(({ message, action }) => {
     const announcement = action ? i18n.t('toast.withAction', { message, action: action.label }) : message;
@@ -48,8 +50,10 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />}
+      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
+      {toast && (
+        <Toast message={toast.message} action={toast.action} clearance={clearance} onDismiss={() => setToast(null)} />
+      )}
     </ToastContext>
   );
 }

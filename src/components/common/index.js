@@ -40,4 +40,5 @@ export { Tag } from './Tag';
 export { TextField } from './TextField';
 export { TIME_COLORS, TimeStatus } from './TimeStatus';
 export { Touchable } from './Touchable';
+export { ToastClearance } from './ToastClearance';
 export { useToast } from './ToastProvider';

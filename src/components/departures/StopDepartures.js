@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../../config/theme';
 import { useDepartures } from '../../hooks/departures/useDepartures';
@@ -17,6 +16,7 @@ import {
   RefreshIndicator,
   ScreenScrollView,
   SkeletonRows,
+  ToastClearance,
 } from '../common';
 import { TimetableBanner } from '../timetable/TimetableBanner';
 import { DepartureBoard } from './DepartureBoard';
@@ -55,7 +55,7 @@ export function StopDepartures({ stop }) {
         {renderDepartures()}
         {isLargeText && planButtons}
       </ScreenScrollView>
-      {!isLargeText && <View style={styles.footer}>{planButtons}</View>}
+      {!isLargeText && <ToastClearance style={styles.footer}>{planButtons}</ToastClearance>}
     </>
   );
 }
