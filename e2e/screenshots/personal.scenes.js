@@ -89,7 +89,7 @@ defineScene('alerts-no-feed', { backend: 'fake' }, async ({ page, app, fakeApi }
   await app.open();
   await openTab(page, app, 'alerts');
   await page.getByRole('checkbox', { name: 'Envibus' }).click();
-  await expectText(page, app, 'alerts:noMatch.title');
+  await expectText(page, app, 'alerts:noFeedTitle');
 });
 
 defineTabScene('alerts', 'alert-detail', {}, async ({ page, app }) => {

@@ -62,7 +62,6 @@ export function AlertsScreen() {
       ) : (
         <ScreenScrollView refreshControl={refreshControl}>
           <StaleAlertsBanner />
-          <MissingFeedNotice networkIds={filter.networkIds} />
           {data ? (
             <NoAlertsState
               filter={filter}

@@ -75,6 +75,7 @@ describe('Alerts', () => {
     await renderWithAlerts(<AlertsScreen />, { bundle: { ...bundle, networks } });
     await pressChip('Sillages');
     expect(screen.getByText(/^Sillages does not share its alerts/)).toBeVisible();
+    expect(screen.queryByText(/^No disruption has been reported/)).toBeNull();
   });
 
   test('mounts only the visible rows of 500 alerts', async () => {
