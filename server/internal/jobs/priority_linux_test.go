@@ -2,8 +2,9 @@ package jobs
 
 import (
 	"os/exec"
-	"syscall"
 	"testing"
+
+	"golang.org/x/sys/unix"
 
 	"mimosa/server/internal/expect"
 )
@@ -13,9 +14,8 @@ func TestChildProcessGetsTheLowestPriority(t *testing.T) {
 	expect.NoError(t, startAtLowestPriority(command))
 	t.Cleanup(func() { _ = command.Wait() })
 
-	priority, err := syscall.Getpriority(syscall.PRIO_PROCESS, command.Process.Pid)
+	attributes, err := unix.SchedGetAttr(command.Process.Pid, 0)
 
 	expect.NoError(t, err)
-	// The system call returns 20 minus the nice value.
-	expect.Equal(t, 20-priority, 19)
+	expect.Equal(t, attributes.Policy, unix.SCHED_IDLE)
 }

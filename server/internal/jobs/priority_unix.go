@@ -1,4 +1,4 @@
-//go:build unix
+//go:build unix && !linux
 
 package jobs
 
@@ -9,10 +9,9 @@ import (
 
 const maxNiceValue = 19
 
-// startAtLowestPriority starts command in a process group of its own. On Linux, the priority of a
-// process applies to its first thread only, whereas that of a group applies to every thread.
+// startAtLowestPriority starts command in a process group of its own, with the highest nice value.
 func startAtLowestPriority(command *exec.Cmd) error {
-	command.SysProcAttr = newProcessAttributes()
+	command.SysProcAttr = &syscall.SysProcAttr{Setpgid: true}
 	if err := command.Start(); err != nil {
 		return err
 	}
