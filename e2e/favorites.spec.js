@@ -33,6 +33,15 @@ test.describe('with three favorite lines', () => {
     await expect(getLabels(page)).toHaveText(['Second', 'Third', 'First']);
   });
 
+  test('a drop that lands exactly on its new offset is saved', async ({ page }) => {
+    const getTop = async (label) => (await getFavorite(page, label).boundingBox()).y;
+    const rowOffset = (await getTop('Second')) - (await getTop('First'));
+    await dragFirstFavorite(page, rowOffset);
+    await page.mouse.up();
+    await expect(getLabels(page)).toHaveText(['Second', 'First', 'Third']);
+    await expect.poll(async () => (await getTop('First')) - (await getTop('Second'))).toBe(rowOffset);
+  });
+
   test('a long press on the row drags it without opening it', async ({ page }) => {
     await dragFavorite(page, getFavorite(page, 'First'), 75);
     await page.mouse.up();

@@ -33,7 +33,7 @@ export function FavoriteList({ favorites, onEdit }) {
   const dispatch = useDispatch();
   const listRef = useRef(null);
   const [dropCount, setDropCount] = useState(0);
-  const { isDragging, dragProps } = useListDrag();
+  const { isDragging, dragProps } = useListDrag(handleDrop);
   const { departuresByStopId, isError, refresh: refreshDepartures } = useFavoriteDepartures(favorites);
   const { refetch: refreshAlerts } = useAlertsQuery();
   const rows = useMemo(() => buildFavoriteRows(favorites), [favorites]);
@@ -43,7 +43,7 @@ export function FavoriteList({ favorites, onEdit }) {
   function handleDrop(drop) {
     dispatch(favoriteMoved(resolveDrop(rows, drop)));
     // The list resets the rows that a drag displaced only when it renders, and `rows` can be unchanged.
-    setDropCount(dropCount + 1);
+    setDropCount((count) => count + 1);
   }
 
   function renderRow({ item: { kind, favorite, index, count } }) {
@@ -72,9 +72,7 @@ export function FavoriteList({ favorites, onEdit }) {
         ref={listRef}
         data={rows}
         extraData={dropCount}
-        keyExtractor={(row) => row.key}
         renderItem={renderRow}
-        onReorder={handleDrop}
         shouldUpdateActiveItem
         cellAnimations={OPAQUE_CELL}
         initialNumToRender={INITIAL_ROW_COUNT}
