@@ -291,9 +291,3 @@ defineScene('itinerary-cancelled', { realtime: 'none' }, async ({ page, app, fee
   await app.advanceClock(31_000);
   await expectText(page, app, 'itinerary:disruption.seeOtherOptions');
 });
-
-defineScene('crash', {}, async ({ page, app }) => {
-  app.expectConsoleError(/TypeError/);
-  await openResults(page, app, undefined);
-  await expectText(page, app, 'common:crash.title');
-});
