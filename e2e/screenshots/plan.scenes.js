@@ -8,6 +8,7 @@ import {
   openResults,
   getStopPlace,
   getCommute,
+  listRides,
 } from '../support/planScreens';
 import { defineScene, expect } from '../support/scenes';
 
@@ -246,7 +247,7 @@ for (const [kind, spareSec] of [
   defineScene(`itinerary-${kind}-transfer`, { realtime: 'none' }, async ({ page, app, feeds, api }) => {
     const search = { ...getCommute(feeds), destination: getStopPlace(feeds, 'envibus', 'Eden Roc') };
     const [itinerary] = (await api.post('/plan', search)).itineraries;
-    const [previousRide, lastRide] = itinerary.legs.filter((leg) => leg.tripId).slice(-2);
+    const [previousRide, lastRide] = listRides(itinerary).slice(-2);
     const readyAt = itinerary.legs[itinerary.legs.indexOf(lastRide) - 1].end;
     feeds.delayTrip(previousRide.tripId, (Date.parse(lastRide.start) - Date.parse(readyAt)) / 1000 - spareSec);
     await app.pollFeeds();
@@ -287,7 +288,7 @@ defineScene('itinerary-cancelled', { realtime: 'none' }, async ({ page, app, fee
   const search = getCommute(feeds);
   const { itineraries } = await api.post('/plan', search);
   await openItinerary(page, app, search);
-  for (const { legs } of itineraries) feeds.cancelTrip(legs.findLast((leg) => leg.tripId).tripId);
+  for (const itinerary of itineraries) feeds.cancelTrip(listRides(itinerary).at(-1).tripId);
   await app.advanceClock(31_000);
   await expectText(page, app, 'itinerary:disruption.seeOtherOptions');
 });

@@ -38,12 +38,9 @@ func (h *RealtimeHandler) ListDepartures(c *gin.Context, params api.ListDepartur
 }
 
 func listAPIDepartures(snapshot *realtime.Snapshot, stops []timetable.StopIndex, now time.Time) []api.Departure {
-	found := departures.ListDepartures(snapshot, stops, now)
-	converted := make([]api.Departure, len(found))
-	for index, departure := range found {
-		converted[index] = toAPIDeparture(snapshot.Timetable, departure)
-	}
-	return converted
+	return api.MapSlice(departures.ListDepartures(snapshot, stops, now), func(departure departures.Departure) api.Departure {
+		return toAPIDeparture(snapshot.Timetable, departure)
+	})
 }
 
 func toAPIDeparture(tt *timetable.Timetable, departure departures.Departure) api.Departure {

@@ -30,11 +30,9 @@ func toAPIPlanResponse(snapshot *realtime.Snapshot, result *planning.Result) api
 }
 
 func toAPINetworkSummaries(tt *timetable.Timetable, networks []timetable.NetworkIndex) []api.NetworkSummary {
-	summaries := make([]api.NetworkSummary, len(networks))
-	for index, network := range networks {
-		summaries[index] = toAPINetworkSummary(&tt.Networks[network])
-	}
-	return summaries
+	return api.MapSlice(networks, func(network timetable.NetworkIndex) api.NetworkSummary {
+		return toAPINetworkSummary(&tt.Networks[network])
+	})
 }
 
 func toAPINetworkSummary(network *timetable.Network) api.NetworkSummary {
@@ -99,14 +97,13 @@ func setRideFields(converted *api.Leg, snapshot *realtime.Snapshot, leg *plannin
 	converted.AlertIds = snapshot.FindRideAlerts(realtime.Ride{
 		Trip: ride.Trip, Date: ride.Date, FromCall: ride.FromCall, ToCall: ride.ToCall, Start: leg.Start, End: leg.End,
 	})
-	converted.IntermediateStops = make([]api.IntermediateStop, len(ride.IntermediateCalls))
-	for index, call := range ride.IntermediateCalls {
+	converted.IntermediateStops = api.MapSlice(ride.IntermediateCalls, func(call planning.IntermediateCall) api.IntermediateStop {
 		stop := &tt.Stops[call.Stop]
-		converted.IntermediateStops[index] = api.IntermediateStop{
+		return api.IntermediateStop{
 			StopID: stop.ID, Name: stop.Name, Coord: toAPICoordinate(stop.Point),
 			Time: toAPITime(tt, call.Arrival), IsSkipped: call.IsSkipped,
 		}
-	}
+	})
 }
 
 // toAPILegEndpoint also returns the endpoint's stop ID, which is nil unless it is a platform.

@@ -36,18 +36,18 @@ type Way struct {
 // bounds, if the file has it, so that the street reaches the edge.
 func (e *Extract) clipWay(way Way, isLocated []bool) {
 	indexes := way.NodeIndexes
-	isInside := func(wayIndex int) bool {
-		return isLocated[indexes[wayIndex]] && e.Bounds.Contains(e.Nodes[indexes[wayIndex]].Point)
+	isInside := func(wayNodeIndex int) bool {
+		return isLocated[indexes[wayNodeIndex]] && e.Bounds.Contains(e.Nodes[indexes[wayNodeIndex]].Point)
 	}
-	for wayIndex := 0; wayIndex < len(indexes); wayIndex++ {
-		if !isInside(wayIndex) {
+	for wayNodeIndex := 0; wayNodeIndex < len(indexes); wayNodeIndex++ {
+		if !isInside(wayNodeIndex) {
 			continue
 		}
-		first := wayIndex
-		for wayIndex+1 < len(indexes) && isInside(wayIndex+1) {
-			wayIndex++
+		first := wayNodeIndex
+		for wayNodeIndex+1 < len(indexes) && isInside(wayNodeIndex+1) {
+			wayNodeIndex++
 		}
-		last := wayIndex
+		last := wayNodeIndex
 		if first > 0 {
 			if isLocated[indexes[first-1]] {
 				first--

@@ -121,9 +121,9 @@ func (r *reader) listReferencedNodes() {
 func (r *reader) locateStreets() {
 	for _, street := range r.streets {
 		street.way.NodeIndexes = make([]int32, len(street.nodeIDs))
-		for wayIndex, id := range street.nodeIDs {
+		for wayNodeIndex, id := range street.nodeIDs {
 			index, _ := slices.BinarySearch(r.nodeIDs, id)
-			street.way.NodeIndexes[wayIndex] = int32(index)
+			street.way.NodeIndexes[wayNodeIndex] = int32(index)
 		}
 		r.extract.clipWay(street.way, r.isLocated)
 	}

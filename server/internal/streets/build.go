@@ -51,13 +51,13 @@ func (b *builder) addWay(way osm.Way) {
 	vertices := &b.network.vertices
 	start, firstVertex, lengthM := way.NodeIndexes[0], vertices.Len(), 0.0
 	vertices.Append(b.extract.Nodes[start].Point)
-	for wayIndex := 1; wayIndex < len(way.NodeIndexes); wayIndex++ {
-		end, vertex := way.NodeIndexes[wayIndex], vertices.Len()
+	for wayNodeIndex := 1; wayNodeIndex < len(way.NodeIndexes); wayNodeIndex++ {
+		end, vertex := way.NodeIndexes[wayNodeIndex], vertices.Len()
 		vertices.Append(b.extract.Nodes[end].Point)
 		lengthM += geo.DistanceM(vertices.Get(vertex-1), vertices.Get(vertex))
-		isLast := wayIndex == len(way.NodeIndexes)-1
+		isLast := wayNodeIndex == len(way.NodeIndexes)-1
 		// A loop is split before it closes, so that a node identifies one end of an edge.
-		if !isLast && !b.isJunction[end] && lengthM < maxEdgeLengthM && way.NodeIndexes[wayIndex+1] != start {
+		if !isLast && !b.isJunction[end] && lengthM < maxEdgeLengthM && way.NodeIndexes[wayNodeIndex+1] != start {
 			continue
 		}
 		e := edge{

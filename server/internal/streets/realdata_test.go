@@ -54,8 +54,8 @@ func countSegmentsOnWays(extract *osm.Extract, path streets.Path, isIncluded fun
 }
 
 func isOnWay(extract *osm.Extract, way osm.Way, projection geo.Projection) bool {
-	for wayIndex := 1; wayIndex < len(way.NodeIndexes); wayIndex++ {
-		start, end := extract.Nodes[way.NodeIndexes[wayIndex-1]], extract.Nodes[way.NodeIndexes[wayIndex]]
+	for wayNodeIndex := 1; wayNodeIndex < len(way.NodeIndexes); wayNodeIndex++ {
+		start, end := extract.Nodes[way.NodeIndexes[wayNodeIndex-1]], extract.Nodes[way.NodeIndexes[wayNodeIndex]]
 		if _, distanceM := projection.ProjectOnSegment(start.Point, end.Point); distanceM < 0.05 {
 			return true
 		}

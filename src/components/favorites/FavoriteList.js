@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
@@ -32,19 +32,12 @@ export function FavoriteList({ favorites, onEdit }) {
   const { t } = useTranslation('favorites');
   const dispatch = useDispatch();
   const listRef = useRef(null);
-  const [dropCount, setDropCount] = useState(0);
-  const { isDragging, dragProps } = useListDrag(handleDrop);
   const { departuresByStopId, isError, refresh: refreshDepartures } = useFavoriteDepartures(favorites);
   const { refetch: refreshAlerts } = useAlertsQuery();
   const rows = useMemo(() => buildFavoriteRows(favorites), [favorites]);
+  const { isDragging, dragProps } = useListDrag((drop) => dispatch(favoriteMoved(resolveDrop(rows, drop))));
   const hasLiveTimes = Object.values(departuresByStopId).some((departures) => departures?.some(isLive));
   useScrollToTop(listRef);
-
-  function handleDrop(drop) {
-    dispatch(favoriteMoved(resolveDrop(rows, drop)));
-    // The list resets the rows that a drag displaced only when it renders, and `rows` can be unchanged.
-    setDropCount((count) => count + 1);
-  }
 
   function renderRow({ item: { kind, favorite, index, count } }) {
     if (!favorite) return <SectionTitle title={t(`sections.${kind}`)} style={styles.heading} />;
@@ -71,7 +64,6 @@ export function FavoriteList({ favorites, onEdit }) {
       <ReorderableList
         ref={listRef}
         data={rows}
-        extraData={dropCount}
         renderItem={renderRow}
         shouldUpdateActiveItem
         cellAnimations={OPAQUE_CELL}

@@ -9,7 +9,7 @@ import { measureDistanceToBoundsM } from '../../utils/geo/distance';
 import { extendBounds } from '../../utils/geo/geometry';
 import { createRiderOverlay } from '../../utils/map/positionOverlays';
 import { createItineraryOverlay } from '../../utils/map/routeOverlays';
-import { computeStretchBounds, findStretch } from '../../utils/trip/stretch';
+import { computeSegmentBounds, findVisibleSegment } from '../../utils/trip/visibleSegment';
 import { BaseMap } from '../map/BaseMap';
 import { RecenterButton } from '../map/RecenterButton';
 
@@ -18,7 +18,7 @@ const SHOWN_FIX_MAX_AGE_MS = MINUTE_MS;
 /** A rider who has left the route by up to this distance stays in view. */
 const MAX_FRAMED_DEVIATION_M = 1000;
 
-/** The itinerary, framed on the rider and the stretch ahead until the rider moves the map. */
+/** The itinerary, framed on the rider and the segment ahead until the rider moves the map. */
 export function TripMap({ guidance: { trip, route, progress, fix, now }, padding }) {
   const { t } = useTranslation('map');
   const palette = useMapPalette();
@@ -31,8 +31,8 @@ export function TripMap({ guidance: { trip, route, progress, fix, now }, padding
   const { lat, lon } = !vehicleMode && fix && now - fix.time < SHOWN_FIX_MAX_AGE_MS ? fix : point;
 
   const { path } = route[legIndex];
-  const { fromM, toM } = findStretch(route[legIndex], progress);
-  const frame = useMemo(() => computeStretchBounds(path, fromM, toM), [path, fromM, toM]);
+  const { fromM, toM } = findVisibleSegment(route[legIndex], progress);
+  const frame = useMemo(() => computeSegmentBounds(path, fromM, toM), [path, fromM, toM]);
   const isRiderFramed = !hasArrived && measureDistanceToBoundsM({ lat, lon }, frame) <= MAX_FRAMED_DEVIATION_M;
   const camera = useFittedCamera(isRiderFramed ? extendBounds(frame, { lat, lon }) : frame, padding);
   const { cameraProps, isFollowing, resetCamera } = useMapCamera(camera);

@@ -35,6 +35,7 @@ export function useListDrag(onDrop) {
   }, []);
 
   function onReorder(drop) {
+    // This also renders the list, which resets the displaced rows only then, even when `onDrop` changes no row.
     setPendingDrop(null);
     onDrop(drop);
   }

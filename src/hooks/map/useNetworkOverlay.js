@@ -1,7 +1,7 @@
-import polyline from '@mapbox/polyline';
 import { useMemo } from 'react';
 
 import { queryShapes } from '../../services/timetable/shapeQueries';
+import { createLineFeature } from '../../utils/geo/geometry';
 import { selectCoveringPatterns } from '../../utils/lines/patterns';
 import { createNetworkOverlay } from '../../utils/map/networkOverlay';
 import { useTimetableQuery } from '../timetable/useTimetableQuery';
@@ -9,7 +9,7 @@ import { useMapPalette } from './useMapPalette';
 
 async function queryLineRoutes(timetable, line) {
   const shapes = await queryShapes(timetable, selectCoveringPatterns(timetable.getLinePatterns(line.id)));
-  return shapes.map((shape) => ({ line, geometry: polyline.toGeoJSON(shape) }));
+  return shapes.map((shape) => ({ line, feature: createLineFeature(shape) }));
 }
 
 async function queryNetworkRoutes(timetable) {

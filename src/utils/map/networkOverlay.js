@@ -4,23 +4,18 @@ import {
   interpolateByZoom,
   ROUND_LINE_LAYOUT,
 } from '../../config/map/basemapStyle';
+import { mixColors } from '../color';
 import { createFeatureCollection } from '../geo/geometry';
 import { filterByKind } from './layers';
 
-/** The share of a line's own colour in its tint. The rest is a mid-tone, which keeps any colour visible and soft. */
+/**
+ * The share of a line's own colour in its tint. The rest is a mid-tone, which keeps any colour visible and soft.
+ * The tint is opaque, because translucent lines darken where they share a street.
+ */
 const TINT_STRENGTH = 0.5;
 
 /** Railway feeds have no shapes, and a straight line between two stations is misleading at street level. */
 const TRAIN_MAX_ZOOM = 13;
-
-/** Mixes two `#RRGGBB` colours. The result is opaque, because translucent lines darken where they share a street. */
-function mixColors(color, otherColor, colorShare) {
-  const readChannel = (hexColor, index) => parseInt(hexColor.slice(index, index + 2), 16);
-  const channels = [1, 3, 5].map((index) =>
-    Math.round(readChannel(color, index) * colorShare + readChannel(otherColor, index) * (1 - colorShare)),
-  );
-  return `rgb(${channels.join()})`;
-}
 
 function createLineLayer(id, mode, beforeId, color, width) {
   return {
@@ -56,16 +51,15 @@ function createTintedLayers() {
  * Builds the overlay of the whole network. Bus routes are drawn as streets wherever the archive has none.
  * With `showsLines`, every line is also drawn in a tint of its colour.
  *
- * @param {{line: {mode: string, colour: string}, geometry: object}[]} routes
+ * @param {{line: {mode: string, colour: string}, feature: object}[]} routes
  */
 export function createNetworkOverlay(routes, palette, showsLines) {
   return {
     id: 'network',
     data: createFeatureCollection(
-      routes.map(({ line, geometry }) => ({
-        type: 'Feature',
+      routes.map(({ line, feature }) => ({
+        ...feature,
         properties: { kind: line.mode, tint: mixColors(line.colour, palette.lineTint, TINT_STRENGTH) },
-        geometry,
       })),
     ),
     layers: [...createStreetLayers(palette), ...(showsLines ? createTintedLayers() : [])],

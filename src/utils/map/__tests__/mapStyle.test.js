@@ -20,11 +20,7 @@ const POINT = { lat: 43.6, lon: 7.05 };
 
 function createFullStyle(palette) {
   return composeStyle(createBasemapStyle(palette, ASSET_URLS), [
-    createNetworkOverlay(
-      [{ line: FIRST_RIDE.line, geometry: createLineFeature(FIRST_RIDE.geometry).geometry }],
-      palette,
-      true,
-    ),
+    createNetworkOverlay([{ line: FIRST_RIDE.line, feature: createLineFeature(FIRST_RIDE.geometry) }], palette, true),
     createEndpointOverlay(POINT, POINT, palette),
     createRadiusOverlay(POINT, 500, palette),
     createItineraryOverlay(TWO_RIDE_ITINERARY.legs, palette),

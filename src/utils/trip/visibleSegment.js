@@ -4,7 +4,7 @@ import { getPointAtDistance } from '../geo/path';
 /** How much of the current leg is in view ahead of the rider. */
 const LOOK_AHEAD_M = { walk: 600, bike: 1500, bus: 1200, train: 5000 };
 
-/** The stretch advances by this fraction of the look-ahead at a time, so that the map is still between two moves. */
+/** The segment advances by this fraction of the look-ahead at a time, so that the map is still between two moves. */
 const STEP_FRACTION = 1 / 3;
 
 /**
@@ -14,7 +14,7 @@ const STEP_FRACTION = 1 / 3;
  * @param {import('./route').RouteSection} section
  * @param {import('./computeProgress').Progress} progress
  */
-export function findStretch({ startM, endM, stopDistancesM }, { phase, legs, legIndex, remainingM }) {
+export function findVisibleSegment({ startM, endM, stopDistancesM }, { phase, legs, legIndex, remainingM }) {
   if (phase === 'waiting') return { fromM: startM, toM: startM };
   if (phase === 'arrived') return { fromM: endM, toM: endM };
 
@@ -26,7 +26,7 @@ export function findStretch({ startM, endM, stopDistancesM }, { phase, legs, leg
   return { fromM, toM: Math.min(endM, Math.max(fromM + LOOK_AHEAD_M[mode], nextStopM)) };
 }
 
-export function computeStretchBounds(path, fromM, toM) {
+export function computeSegmentBounds(path, fromM, toM) {
   const innerPoints = path.filter(({ distanceM }) => distanceM > fromM && distanceM < toM);
   return computeBounds([getPointAtDistance(path, fromM), ...innerPoints, getPointAtDistance(path, toM)]);
 }
